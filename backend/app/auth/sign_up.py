@@ -1,0 +1,39 @@
+"""Creates a business and its owner."""
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.auth.models import User
+from app.auth.passwords import hash_password
+from app.auth.schemas import SignUpRequest
+from app.auth.sign_in import authenticate_password
+from app.businesses.models import Business
+from app.businesses.slugs import generate_slug
+from app.members.models import MEMBER_COLORS, Member, MemberRole, MemberStatus
+
+
+async def get_or_create_user(db_session: AsyncSession, email: str, password: str) -> User:
+    """Create the account for email. When it exists, password must be its current password."""
+    if await db_session.scalar(select(User.id).where(User.email == email)):
+        return await authenticate_password(db_session, email, password)
+    user = User(email=email, password_hash=await hash_password(password))
+    db_session.add(user)
+    await db_session.flush()
+    return user
+
+
+async def create_business_with_owner(db_session: AsyncSession, sign_up_request: SignUpRequest) -> Member:
+    user = await get_or_create_user(db_session, sign_up_request.email, sign_up_request.password)
+    slug = await generate_slug(db_session, sign_up_request.business.name)
+    owner = Member(
+        business=Business(**sign_up_request.business.model_dump(), slug=slug),
+        user_id=user.id,
+        email=user.email,
+        display_name=sign_up_request.display_name,
+        role=MemberRole.OWNER,
+        status=MemberStatus.ACTIVE,
+        color=MEMBER_COLORS[0],
+    )
+    db_session.add(owner)
+    await db_session.flush()
+    return owner

@@ -1,0 +1,56 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ForeignKey, Index, Text, event, func
+from sqlalchemy.ext.hybrid import hybrid_property
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.core.database import BusinessRecord, assign_columns
+from app.core.text import fold_text
+
+
+class Client(BusinessRecord):
+    __tablename__ = "clients"
+    __table_args__ = (
+        Index(None, "business_id", "sort_name", "id"),
+        Index(None, "business_id", "email"),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+    )
+
+    first_name: Mapped[str]
+    last_name: Mapped[str] = mapped_column(default="")
+    email: Mapped[str | None]
+    phone: Mapped[str | None]
+    notes: Mapped[str] = mapped_column(default="")
+    medical_alerts: Mapped[str] = mapped_column(default="")
+    # The flagged answers and the submission time of the client's latest intake form.
+    reported_alerts: Mapped[str] = mapped_column(default="")
+    intake_submitted_at: Mapped[datetime | None]
+    sms_opt_in: Mapped[bool] = mapped_column(default=False)
+    email_opt_in: Mapped[bool] = mapped_column(default=True)
+    owner_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
+    version: Mapped[int] = mapped_column(default=1)
+    deleted_at: Mapped[datetime | None]
+    sort_name: Mapped[str] = mapped_column(Text(collation="C"))
+    search_text: Mapped[str]
+
+    @hybrid_property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name or ''}".strip()
+
+    @full_name.inplace.expression
+    @classmethod
+    def _full_name_expression(cls) -> ColumnElement[str]:
+        return func.rtrim(cls.first_name + " " + cls.last_name, type_=Text)
+
+
+def build_search_columns(full_name: str, email: str | None, phone: str | None) -> dict[str, str]:
+    """Return sort_name and search_text. Bulk statements bypass ORM events, so they call this directly."""
+    sort_name = fold_text(full_name)
+    return {"sort_name": sort_name, "search_text": " ".join(filter(None, [sort_name, email, phone]))}
+
+
+@event.listens_for(Client, "before_insert")
+@event.listens_for(Client, "before_update")
+def update_search_columns(_mapper: object, _connection: object, client: Client) -> None:
+    assign_columns(client, build_search_columns(client.full_name, client.email, client.phone))

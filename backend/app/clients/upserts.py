@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.clients.models import Client
+from app.clients.schemas import ClientUpsert
+from app.clients.visibility import select_visible_clients
+from app.core.database import assign_columns
+from app.core.errors import check_version
+from app.core.text import validate_phone
+from app.core.visibility import find_visible_record
+from app.members.models import Member
+
+
+def build_new_client(current_member: Member, client_id: UUID) -> Client:
+    owner_member_id = None if current_member.has_full_access else current_member.id
+    return Client(id=client_id, business_id=current_member.business_id, owner_member_id=owner_member_id, version=0)
+
+
+async def save_client(
+    db_session: AsyncSession, current_member: Member, client_id: UUID, client_upsert: ClientUpsert
+) -> Client:
+    """Create or update the client. The caller holds the business lock."""
+    client = await find_visible_record(db_session, select_visible_clients, current_member, client_id)
+    client = client or build_new_client(current_member, client_id)
+    check_version(client.version, client_upsert.version)
+
+    column_values = client_upsert.model_dump(exclude_unset=True) | {"version": client.version + 1}
+    if column_values.get("phone", client.phone) != client.phone:
+        column_values["phone"] = validate_phone(client_upsert.phone, current_member.business.country_code)
+    assign_columns(client, column_values)
+    db_session.add(client)
+    await db_session.flush()
+    return client

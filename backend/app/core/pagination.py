@@ -1,0 +1,77 @@
+"""Keyset pagination. A cursor encodes the sort key of the previous page's last row."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from pydantic import TypeAdapter
+from pydantic_core import from_json, to_json
+from sqlalchemy import Select, literal, tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from app.core.errors import ValidationFailedError
+from app.core.schemas import ApiSchema, Instant, LongText
+
+DEFAULT_PAGE_SIZE = 100
+MAX_PAGE_SIZE = 2_000
+SORT_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
+    str: TypeAdapter(LongText),
+    datetime: TypeAdapter(Instant),
+    UUID: TypeAdapter(UUID),
+}
+
+ItemT = TypeVar("ItemT", bound=ApiSchema)
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+SortColumns = Sequence[InstrumentedAttribute[Any]]
+PageLimit = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
+
+
+class Page(ApiSchema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
+    try:
+        return [
+            literal(SORT_VALUE_ADAPTERS[column.type.python_type].validate_python(value), column.type)
+            for column, value in zip(sort_columns, from_json(urlsafe_b64decode(cursor)), strict=True)
+        ]
+    except (ValueError, TypeError) as error:
+        raise ValidationFailedError({"cursor": "Use the nextCursor of the previous page."}) from error
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None
+    limit: int
+
+    def restrict_query(self, query: SelectT, sort_columns: SortColumns, *, is_descending: bool = False) -> SelectT:
+        """Order query by sort_columns, which must be unique together, and select this page plus one row."""
+        if self.cursor:
+            sort_key, cursor_key = tuple_(*sort_columns), tuple_(*decode_cursor(self.cursor, sort_columns))
+            query = query.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
+        ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
+        return query.order_by(*ordering).limit(self.limit + 1)
+
+    def build_page(
+        self, build_item: Callable[[Any], ItemT], rows: Sequence[Any], sort_columns: SortColumns
+    ) -> Page[ItemT]:
+        """Return the page for the rows or entities of a query that restrict_query produced."""
+        page_rows = rows[: self.limit]
+        next_cursor = None
+        if len(rows) > self.limit:
+            sort_values = [getattr(page_rows[-1], column.key) for column in sort_columns]
+            next_cursor = urlsafe_b64encode(to_json(sort_values)).decode()
+        return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
+async def get_page_request(cursor: str | None = None, limit: PageLimit = DEFAULT_PAGE_SIZE) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+Pagination = Annotated[PageRequest, Depends(get_page_request)]

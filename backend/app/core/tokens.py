@@ -1,0 +1,14 @@
+"""Random bearer tokens and their stored digests."""
+
+import hashlib
+import secrets
+
+TOKEN_BYTE_COUNT = 24
+
+
+def generate_token() -> str:
+    return secrets.token_urlsafe(TOKEN_BYTE_COUNT)
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

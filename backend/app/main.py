@@ -1,0 +1,47 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from app.core.context import Adapters, create_server_context
+from app.core.error_handlers import register_error_handlers
+from app.core.schemas import ErrorResponse
+from app.routers import ROUTERS
+from app.settings import Settings
+
+
+def get_operation_id(route: APIRoute) -> str:
+    """The app's generated hooks take their names from the operation id."""
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.context.engine.dispose()
+
+
+def build_api() -> FastAPI:
+    """Return the application without a server context, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="Effleur",
+        version="0.1.0",
+        lifespan=manage_lifespan,
+        generate_unique_id_function=get_operation_id,
+        responses={"4XX": {"model": ErrorResponse}},
+        # The interactive documentation pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = build_api()
+    app.state.context = create_server_context(settings, adapters)
+    return app

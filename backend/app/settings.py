@@ -1,0 +1,27 @@
+"""Server settings, read from environment variables of the same names in upper case."""
+
+from typing import Annotated
+
+import limits
+from pydantic import AfterValidator, Field
+from pydantic_settings import BaseSettings
+
+
+def validate_rate_limit(rate_limit: str) -> str:
+    limits.parse(rate_limit)
+    return rate_limit
+
+
+class DatabaseSettings(BaseSettings, hide_input_in_errors=True):
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+    database_pool_size: int = Field(default=10, ge=1)
+
+
+class Settings(DatabaseSettings):
+    public_url: str = Field(pattern=r"^https?://[^/]+$")
+    smtp_url: str = Field(pattern=r"^smtps?://")
+    mail_from_address: str
+    support_email: str
+    public_rate_limit: Annotated[str, AfterValidator(validate_rate_limit)] = "30/minute"
+    sms_gateway_url: str | None = None
+    payment_gateway: str | None = None

@@ -1,0 +1,33 @@
+"""Runs the periodic jobs. Any number of workers can run at once."""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from contextlib import suppress
+
+import structlog
+
+from app.core.context import ServerContext
+from app.messaging.delivery import deliver_due_messages
+
+Job = Callable[[ServerContext], Awaitable[None]]
+
+INTERVAL_SECONDS_BY_JOB: dict[Job, float] = {
+    deliver_due_messages: 0.5,
+}
+
+logger = structlog.get_logger()
+
+
+async def repeat_job(job: Job, context: ServerContext, stop_event: asyncio.Event) -> None:
+    while not stop_event.is_set():
+        try:
+            await job(context)
+        except Exception:
+            logger.exception("job_failed", job_name=job.__name__)
+        with suppress(TimeoutError):
+            await asyncio.wait_for(stop_event.wait(), INTERVAL_SECONDS_BY_JOB[job])
+
+
+async def run_worker(context: ServerContext, stop_event: asyncio.Event) -> None:
+    """Run every job at its interval. Once stop_event is set, return when the running jobs have finished."""
+    await asyncio.gather(*(repeat_job(job, context, stop_event) for job in INTERVAL_SECONDS_BY_JOB))

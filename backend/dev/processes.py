@@ -1,0 +1,46 @@
+"""Runs the development server as a child process, for tests and benchmarks."""
+
+import os
+import socket
+import subprocess
+import sys
+import time
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+
+import httpx
+
+from app.core.migrations import BACKEND_DIRECTORY
+
+STARTUP_TIMEOUT_SECONDS = 120
+POLL_INTERVAL_SECONDS = 0.1
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        return int(listener.getsockname()[1])
+
+
+def wait_until_healthy(server_url: str, process: subprocess.Popen[bytes]) -> None:
+    deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
+    while time.monotonic() < deadline and process.poll() is None:
+        with suppress(httpx.HTTPError):
+            httpx.get(f"{server_url}/health").raise_for_status()
+            return
+        time.sleep(POLL_INTERVAL_SECONDS)
+    raise RuntimeError(f"server_url={server_url} did not become healthy; exit code={process.poll()}")
+
+
+@contextmanager
+def run_server_process(environment: dict[str, str]) -> Iterator[str]:
+    """Run `python -m dev` on a free loopback port with environment added to this process's, and yield its URL."""
+    port = find_free_port()
+    server_url = f"http://127.0.0.1:{port}"
+    with subprocess.Popen(
+        [sys.executable, "-m", "dev"], cwd=BACKEND_DIRECTORY, env=os.environ | environment | {"PORT": str(port)}
+    ) as process:
+        try:
+            wait_until_healthy(server_url, process)
+            yield server_url
+        finally:
+            process.terminate()

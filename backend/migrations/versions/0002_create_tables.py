@@ -1,0 +1,503 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("country_code", sa.Text(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("street_address", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("contact_message", sa.Text(), nullable=False),
+        sa.Column("consent_text", sa.Text(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("directory_listed", sa.Boolean(), nullable=False),
+        sa.Column("lead_time_min", sa.Integer(), nullable=False),
+        sa.Column("window_days", sa.Integer(), nullable=False),
+        sa.Column("cancel_cutoff_hours", sa.Integer(), nullable=False),
+        sa.Column(
+            "pay_at_booking",
+            sa.Enum("none", "deposit", "full", name="payatbooking", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("payment_account_id", sa.Text(), nullable=True),
+        sa.Column("tax_rate_ppm", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+        sa.UniqueConstraint("slug", name=op.f("uq_businesses_slug")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+        prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("owner", "full", "partial", name="memberrole", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("invited", "active", "deactivated", name="memberstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("biography", sa.Text(), nullable=False),
+        sa.Column("license_number", sa.Text(), nullable=False),
+        sa.Column("max_daily_booked_min", sa.Integer(), nullable=True),
+        sa.Column("invite_token_hash", sa.Text(), nullable=True),
+        sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_selected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_members_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id"), ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("business_id", "email", name=op.f("uq_members_business_id_email")),
+        sa.UniqueConstraint("invite_token_hash", name=op.f("uq_members_invite_token_hash")),
+    )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_table(
+        "services",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("deposit_cents", sa.Integer(), nullable=True),
+        sa.Column("online_bookable", sa.Boolean(), nullable=False),
+        sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("buffer_min BETWEEN 0 AND 60", name=op.f("ck_services_buffer")),
+        sa.CheckConstraint("duration_min BETWEEN 15 AND 240", name=op.f("ck_services_duration")),
+        sa.CheckConstraint("price_cents >= 0", name=op.f("ck_services_price")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_services_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
+    )
+    op.create_index(op.f("ix_services_business_id"), "services", ["business_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_auth_sessions_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False)
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "availability_rules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_min", sa.Integer(), nullable=False),
+        sa.Column("end_min", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "0 <= start_min AND start_min < end_min AND end_min <= 1440", name=op.f("ck_availability_rules_range")
+        ),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_availability_rules_weekday")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_availability_rules_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_availability_rules_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_availability_rules")),
+    )
+    op.create_index(op.f("ix_availability_rules_business_id"), "availability_rules", ["business_id"], unique=False)
+    op.create_index(op.f("ix_availability_rules_member_id"), "availability_rules", ["member_id"], unique=False)
+    op.create_table(
+        "clients",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("medical_alerts", sa.Text(), nullable=False),
+        sa.Column("reported_alerts", sa.Text(), nullable=False),
+        sa.Column("intake_submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sms_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("email_opt_in", sa.Boolean(), nullable=False),
+        sa.Column("owner_member_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sort_name", sa.Text(collation="C"), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_clients_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["owner_member_id"], ["members.id"], name=op.f("fk_clients_owner_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
+    )
+    op.create_index(op.f("ix_clients_business_id_email"), "clients", ["business_id", "email"], unique=False)
+    op.create_index(
+        op.f("ix_clients_business_id_sort_name_id"), "clients", ["business_id", "sort_name", "id"], unique=False
+    )
+    op.create_index(op.f("ix_clients_owner_member_id"), "clients", ["owner_member_id"], unique=False)
+    op.create_index(
+        op.f("ix_clients_search_text"),
+        "clients",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_path", sa.Text(), nullable=False),
+        sa.Column("response_body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_idempotency_records_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_idempotency_records")),
+        sa.UniqueConstraint(
+            "member_id", "key", "request_path", name=op.f("uq_idempotency_records_member_id_key_request_path")
+        ),
+    )
+    op.create_table(
+        "slot_holds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("blocked_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_slot_holds_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_slot_holds_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_holds")),
+    )
+    op.create_index(op.f("ix_slot_holds_member_id"), "slot_holds", ["member_id"], unique=False)
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_time_off_range")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_time_off_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_time_off_member_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+    )
+    op.create_index(op.f("ix_time_off_business_id_ends_at"), "time_off", ["business_id", "ends_at"], unique=False)
+    op.create_index(op.f("ix_time_off_member_id_ends_at"), "time_off", ["member_id", "ends_at"], unique=False)
+    op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("blocked_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("is_conflict_overridden", sa.Boolean(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "online",
+                "facebook",
+                "website",
+                "phone",
+                "walk_in",
+                "other",
+                name="appointmentsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "booked",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "booked",
+                "checked_in",
+                "completed",
+                "cancelled",
+                "no_show",
+                name="appointmentstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("discount_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_rate_ppm", sa.Integer(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
+        sa.Column("paid_cents", sa.Integer(), nullable=False),
+        sa.Column("balance_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_state",
+            sa.Enum("unpaid", "deposit_paid", "paid", "refunded", name="paymentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("booking_id", sa.Uuid(), nullable=True),
+        sa.Column("booking_phone", sa.Text(), nullable=True),
+        sa.Column("booking_sms_opt_in", sa.Boolean(), nullable=True),
+        sa.Column("manage_token", sa.Text(), nullable=False),
+        sa.Column("calendar_sequence", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.column("member_id"), "="),
+            (sa.text("tstzrange(starts_at, blocked_until)"), "&&"),
+            where=sa.text("status <> 'cancelled' AND NOT is_conflict_overridden"),
+            using="gist",
+            name="ex_appointments_overlap",
+        ),
+        sa.CheckConstraint(
+            "blocked_until - ends_at = make_interval(mins => buffer_min)", name=op.f("ck_appointments_blocked_until")
+        ),
+        sa.CheckConstraint("buffer_min BETWEEN 0 AND 60", name=op.f("ck_appointments_buffer")),
+        sa.CheckConstraint("duration_min BETWEEN 15 AND 240", name=op.f("ck_appointments_duration")),
+        sa.CheckConstraint(
+            "ends_at - starts_at = make_interval(mins => duration_min)", name=op.f("ck_appointments_ends_at")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_appointments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_appointments_client_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_appointments_member_id")),
+        sa.ForeignKeyConstraint(["service_id"], ["services.id"], name=op.f("fk_appointments_service_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+        sa.UniqueConstraint("booking_id", name=op.f("uq_appointments_booking_id")),
+        sa.UniqueConstraint("manage_token", name=op.f("uq_appointments_manage_token")),
+    )
+    op.create_index(
+        op.f("ix_appointments_business_id_starts_at"), "appointments", ["business_id", "starts_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_client_id_starts_at"), "appointments", ["client_id", "starts_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_appointments_member_id_starts_at"), "appointments", ["member_id", "starts_at"], unique=False
+    )
+    op.create_index(op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False)
+    op.create_table(
+        "message_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("email", "sms", "push", name="messagechannel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "confirmed",
+                "cancelled",
+                "rescheduled",
+                "reminder",
+                "receipt",
+                "intake_request",
+                "waitlist",
+                "support",
+                "account",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("queued", "sent", "failed", name="messagestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_message_logs_appointment_id")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_message_logs_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message_logs")),
+    )
+    op.create_index(op.f("ix_message_logs_appointment_id"), "message_logs", ["appointment_id"], unique=False)
+    op.create_index(op.f("ix_message_logs_business_id"), "message_logs", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_message_logs_due_at"),
+        "message_logs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("original_payment_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_cents", sa.Integer(), nullable=False),
+        sa.Column("tip_cents", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("deposit", "full", "balance", "refund", name="paymentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "online_card",
+                "in_person_card",
+                "reader",
+                "cash",
+                "external",
+                name="paymentmethod",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "succeeded", "failed", name="paymentstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_payments_appointment_id")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_payments_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_payments_client_id")),
+        sa.ForeignKeyConstraint(["original_payment_id"], ["payments.id"], name=op.f("fk_payments_original_payment_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+    )
+    op.create_index(op.f("ix_payments_appointment_id"), "payments", ["appointment_id"], unique=False)
+    op.create_index(op.f("ix_payments_business_id_created_at"), "payments", ["business_id", "created_at"], unique=False)
+    op.create_index(op.f("ix_payments_client_id"), "payments", ["client_id"], unique=False)
+    op.create_index(op.f("ix_payments_original_payment_id"), "payments", ["original_payment_id"], unique=False)
+    op.create_table(
+        "soap_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("subjective", sa.Text(), nullable=False),
+        sa.Column("objective", sa.Text(), nullable=False),
+        sa.Column("assessment", sa.Text(), nullable=False),
+        sa.Column("plan", sa.Text(), nullable=False),
+        sa.Column("body_areas", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "pressure",
+            sa.Enum("light", "medium", "firm", "deep", name="pressure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "status", sa.Enum("draft", "signed", name="soapnotestatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("addenda", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_soap_notes_appointment_id")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_soap_notes_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_soap_notes_client_id")),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_soap_notes_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_soap_notes")),
+        sa.UniqueConstraint("appointment_id", "member_id", name=op.f("uq_soap_notes_appointment_id_member_id")),
+    )
+    op.create_index(op.f("ix_soap_notes_business_id"), "soap_notes", ["business_id"], unique=False)
+    op.create_index(op.f("ix_soap_notes_client_id"), "soap_notes", ["client_id"], unique=False)
+    op.create_index(op.f("ix_soap_notes_member_id"), "soap_notes", ["member_id"], unique=False)

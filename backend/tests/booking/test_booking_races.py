@@ -1,0 +1,59 @@
+import asyncio
+from collections import Counter
+
+import httpx
+import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
+
+from app.messaging.delivery import deliver_due_messages
+from dev.processes import run_server_process
+from tests.support.factories import build_booking_body, create_appointment, send_booking
+from tests.support.times import INITIAL_TIME, build_instant
+
+
+@pytest.fixture
+def server_urls(context):
+    """Two server processes on this test's database."""
+    environment = {
+        "DATABASE_URL": context.settings.database_url,
+        "DATABASE_POOL_SIZE": "5",
+        "SMTP_URL": context.settings.smtp_url,
+        "PUBLIC_RATE_LIMIT": context.settings.public_rate_limit,
+        "INITIAL_TIME": INITIAL_TIME.isoformat(),
+    }
+    with run_server_process(environment) as first_url, run_server_process(environment) as second_url:
+        yield [first_url, second_url]
+
+
+async def test_100_requests_for_one_slot_over_two_processes_book_once(server_urls, owner, service):
+    path = f"/public/businesses/{owner.business['slug']}/bookings"
+
+    async with httpx.AsyncClient(timeout=120) as network_client:
+        responses = await asyncio.gather(
+            *(network_client.post(url + path, json=build_booking_body(service)) for url in server_urls * 50)
+        )
+
+    outcomes = Counter((response.status_code, response.json().get("message")) for response in responses)
+    assert outcomes == {(201, None): 1, (409, "slot no longer available"): 99}
+    assert len(await owner.list_items("/appointments")) == 1
+
+
+async def test_concurrent_requests_for_overlapping_slots_book_once(context, smtp_server, owner, service):
+    responses = await asyncio.gather(
+        send_booking(owner, service, startsAt=build_instant("10:00")),
+        send_booking(owner, service, startsAt=build_instant("10:30")),
+    )
+    await deliver_due_messages(context)
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
+    assert len(await owner.list_items("/appointments")) == 1
+    assert len(smtp_server.list_messages("jordan@example.com")) == 1
+
+
+async def test_database_refuses_an_overlap_that_bypasses_the_lock(db_session, owner, full_member, service):
+    await create_appointment(owner, service)
+    await create_appointment(full_member, service)
+
+    with pytest.raises(IntegrityError, match="ex_appointments_overlap"):
+        await db_session.execute(text("UPDATE appointments SET member_id = :id"), {"id": owner.member["id"]})
