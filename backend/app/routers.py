@@ -1,23 +1,11 @@
-"""Every router of the server."""
+"""Every router of the server: the `router` of each feature module whose name ends in router.py."""
 
-from app.appointments.router import router as appointments_router
-from app.auth.router import router as auth_router
-from app.booking.router import router as booking_router
-from app.businesses.router import router as businesses_router
-from app.clients.router import router as clients_router
-from app.core.health_router import router as health_router
-from app.members.router import router as members_router
-from app.scheduling.availability_router import router as availability_router
-from app.services.router import router as services_router
+from importlib import import_module
+from pathlib import Path
 
-ROUTERS = (
-    appointments_router,
-    auth_router,
-    availability_router,
-    booking_router,
-    businesses_router,
-    clients_router,
-    health_router,
-    members_router,
-    services_router,
-)
+from fastapi import APIRouter
+
+ROUTERS: list[APIRouter] = [
+    import_module(f"app.{module_path.parent.name}.{module_path.stem}").router
+    for module_path in sorted(Path(__file__).parent.glob("*/*router.py"))
+]

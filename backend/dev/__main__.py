@@ -22,7 +22,7 @@ async def serve_with_worker(settings: DevSettings) -> None:
     app = create_dev_app(settings)
     await seed_demo_practice(app.state.context)
     # Request paths can contain tokens, so uvicorn's access log stays off.
-    server = uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, access_log=False))
+    server = uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, log_level="warning"))
     stop_event = asyncio.Event()
     worker_task = asyncio.create_task(run_worker(app.state.context, stop_event))
     try:
