@@ -1,0 +1,14 @@
+import {configure} from '@testing-library/react-native';
+import moment from 'moment-timezone';
+import {Platform, ReactNativeVersion} from 'react-native';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The preset reports version 1000.0, which makes React Navigation load an API that React Native has deprecated.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+configure({asyncUtilTimeout: 20_000});
+
+// The app reads the time only through moment, so this aligns its clock with the test server's.
+moment.now = () => Date.now() + Number(process.env.TEST_CLOCK_OFFSET_MS);

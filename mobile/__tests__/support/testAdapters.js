@@ -1,0 +1,43 @@
+import {Text} from 'react-native';
+
+import {TIME_ZONE} from './times';
+import {createFakeCardReader} from '../../dev/fakeCardReader';
+import {createMemoryStorage} from '../../src/adapters/memoryStorage';
+
+const createNetworkStatus = () => {
+  const listeners = new Set();
+  let isConnected = true;
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isConnected);
+      return () => listeners.delete(listener);
+    },
+    setIsConnected(value) {
+      isConnected = value;
+      listeners.forEach(listener => listener(value));
+    },
+  };
+};
+
+/** In-memory adapters for one device. Render twice with the same adapters to simulate a restart. */
+export const createTestAdapters = overrides => ({
+  serverUrl: process.env.TEST_SERVER_URL,
+  secureStorage: createMemoryStorage(),
+  preferenceStorage: createMemoryStorage(),
+  offlineStorage: createMemoryStorage(),
+  networkStatus: createNetworkStatus(),
+  deviceSettings: {getRegion: () => ({timeZone: TIME_ZONE, countryCode: 'US'}), getDeviceName: () => 'Test phone'},
+  filePicker: {pickFile: jest.fn(async () => null)},
+  imagePicker: {pickImage: jest.fn(async () => null)},
+  sharing: {shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {})},
+  clipboard: {writeText: jest.fn(async () => {})},
+  InAppBrowser: ({url}) => <Text>{`In-app browser: ${url}`}</Text>,
+  notifications: {
+    requestPermission: jest.fn(async () => true),
+    showNotification: jest.fn(async () => {}),
+    subscribeToPresses: jest.fn(() => () => {}),
+  },
+  cardReader: createFakeCardReader(),
+  ...overrides,
+});

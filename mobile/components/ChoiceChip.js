@@ -1,0 +1,62 @@
+import {StyleSheet} from 'react-native';
+
+import AppIcon from './AppIcon';
+import AppText from './AppText';
+import Touchable from './Touchable';
+import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
+import {useThemedStyles} from '../src/theme/useThemedStyles';
+
+/** A selectable option. `isStacked` puts `icon` above the label; `caption` goes under it. */
+const ChoiceChip = ({
+  label,
+  caption,
+  icon,
+  isStacked = Boolean(caption),
+  isSelected = false,
+  style,
+  ...touchableProps
+}) => {
+  const styles = useThemedStyles(createStyles);
+  const color = isSelected ? 'primary' : 'onSurface';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.chip, isStacked && styles.stacked, isSelected && styles.selected, style]}
+      {...touchableProps}>
+      {icon && <AppIcon name={icon} size={isStacked ? 22 : 18} color={color} />}
+      <AppText variant="labelLarge" color={color} isCentered isTabular style={styles.label}>
+        {label}
+      </AppText>
+      {caption ? (
+        <AppText variant="bodySmall" color={isSelected ? 'primary' : 'onSurfaceVariant'} isCentered>
+          {caption}
+        </AppText>
+      ) : null}
+    </Touchable>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    chip: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACING.xs,
+      maxWidth: '100%',
+      minWidth: SIZE.touchTarget,
+      minHeight: SIZE.touchTarget,
+      paddingHorizontal: SPACING.md,
+      borderWidth: 1,
+      borderColor: colors.outlineVariant,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.surface,
+    },
+    stacked: {flexDirection: 'column', gap: SPACING.xxs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md},
+    selected: {borderColor: colors.primary, backgroundColor: colors.primaryContainer},
+    label: {flexShrink: 1},
+  });
+
+export default ChoiceChip;

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {RefreshControl, StyleSheet, View} from 'react-native';
+import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import OfflineBanner from './OfflineBanner';
+import {usePullToRefresh} from '../src/hooks/usePullToRefresh';
+import {SIZE, SPACING} from '../src/theme/scales';
+import {useThemedStyles} from '../src/theme/useThemedStyles';
+
+/**
+ * A header, padded scrolling content, and a footer that holds the primary action above the keyboard.
+ * A screen with a virtualized list sets `isScrollable` to false, and pads the list itself.
+ * A screen that shows server data sets `offlineSubject` ("your services") to get the offline banner.
+ */
+const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrollable = true, onRefresh, children}) => {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom) + (floatingButton ? SIZE.floatingButton : 0);
+
+  return (
+    <View style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
+      {header ?? <View style={{height: insets.top}} />}
+      {offlineSubject && <OfflineBanner subject={offlineSubject} style={[styles.column, styles.banner]} />}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + SPACING.xl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          style={styles.body}
+          contentContainerStyle={[styles.column, styles.scrollContent, {paddingBottom}]}>
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {floatingButton}
+      {footer ? (
+        <KeyboardStickyView offset={{opened: insets.bottom}} style={[styles.footer, {paddingBottom: insets.bottom}]}>
+          <View
+            style={[styles.column, styles.footerContent]}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    screen: {flex: 1, backgroundColor: colors.background},
+    body: {flex: 1},
+    column: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', paddingHorizontal: SPACING.page},
+    banner: {paddingTop: SPACING.lg},
+    scrollContent: {flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.card},
+    footer: {borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface},
+    footerContent: {gap: SPACING.sm, paddingVertical: SPACING.lg},
+  });
+
+export default ScreenLayout;

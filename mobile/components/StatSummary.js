@@ -1,0 +1,33 @@
+import {Fragment} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import AppText from './AppText';
+import Card from './Card';
+import Divider from './Divider';
+import {SPACING} from '../src/theme/scales';
+
+/** A card of figures side by side. `stats` is `[{label, value}]`. */
+const StatSummary = ({stats}) => (
+  <Card style={styles.card}>
+    {stats.map(({label, value}, index) => (
+      <Fragment key={label}>
+        {index > 0 && <Divider />}
+        <View accessible style={styles.stat}>
+          <AppText variant="titleLarge" isCentered isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </AppText>
+          <AppText variant="bodySmall" color="onSurfaceMuted" isCentered>
+            {label}
+          </AppText>
+        </View>
+      </Fragment>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md},
+  stat: {flex: 1},
+});
+
+export default StatSummary;

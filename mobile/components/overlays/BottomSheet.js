@@ -1,0 +1,91 @@
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {Animated, Easing, Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {RADIUS, SPACING} from '../../src/theme/scales';
+import {useThemedStyles} from '../../src/theme/useThemedStyles';
+import AppText from '../AppText';
+import IconButton from '../IconButton';
+import Row from '../Row';
+
+const MAX_SHEET_WIDTH = 520;
+const ENTRANCE_OFFSET = 240;
+const ENTRANCE_ANIMATION = {toValue: 0, duration: 160, easing: Easing.out(Easing.cubic), useNativeDriver: true};
+
+const SheetPanel = ({title, onClose, footer, isScrollable = true, children}) => {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.xl;
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const [translateY] = useState(() => new Animated.Value(ENTRANCE_OFFSET));
+
+  useEffect(() => {
+    Animated.timing(translateY, ENTRANCE_ANIMATION).start();
+  }, [translateY]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      style={[
+        styles.panel,
+        {maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight), transform: [{translateY}]},
+        !isScrollable && {height: maxHeight},
+      ]}>
+      <Row style={styles.header}>
+        <AppText role="heading" variant="titleLarge" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton icon="close" label={`Close ${title}`} color="onSurfaceVariant" onPress={onClose} />
+      </Row>
+      {isScrollable ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+      {footer ? <View style={styles.section}>{footer}</View> : null}
+    </Animated.View>
+  );
+};
+
+/**
+ * A modal panel, which Android's back button closes. With `isScrollable` false it has full height, for a virtualized
+ * list. Its children render in a portal, outside the navigation context.
+ */
+const BottomSheet = ({isOpen, onClose, ...panelProps}) => {
+  const styles = useThemedStyles(createStyles);
+
+  // This runs before the portal mounts the panel, so an input in the sheet can still take focus.
+  useLayoutEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <Portal>
+      <Modal visible onDismiss={onClose} style={styles.modal} contentContainerStyle={styles.container}>
+        <SheetPanel onClose={onClose} {...panelProps} />
+      </Modal>
+    </Portal>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    modal: {justifyContent: 'flex-end', marginTop: 0, marginBottom: 0},
+    container: {alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH, borderRadius: RADIUS.sheet},
+    panel: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface},
+    header: {paddingLeft: SPACING.page, paddingRight: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.xs},
+    title: {flex: 1},
+    section: {gap: SPACING.lg, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page},
+  });
+
+export default BottomSheet;

@@ -1,0 +1,4 @@
+import {createBrowserAdapters} from './browserAdapters';
+import {renderInBrowser} from './renderInBrowser';
+
+renderInBrowser(createBrowserAdapters(window.location.origin));

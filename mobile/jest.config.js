@@ -1,0 +1,35 @@
+const {transform} = require('@react-native/jest-preset');
+
+// These packages publish ES modules or JSX only.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@reduxjs',
+  '@noble',
+  '@exodus',
+  'react-redux',
+  'react-error-boundary',
+  'immer',
+  'uuid',
+  'color',
+];
+
+const createProject = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupTests.js'],
+  transform: {...transform, '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transformIgnorePatterns: ['/test-support/', `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+});
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
+  globalTeardown: '<rootDir>/__tests__/support/globalTeardown.js',
+  testTimeout: 120_000,
+};

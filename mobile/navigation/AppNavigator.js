@@ -1,0 +1,46 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useMemo} from 'react';
+import {useTheme} from 'react-native-paper';
+
+import {LINKING} from './linking';
+import {listRoutes} from './routeRegistry';
+import {MODAL_OPTIONS, STACK_OPTIONS} from './stackOptions';
+import TabNavigator from './TabNavigator';
+import LaunchScreen from '../screens/auth/LaunchScreen';
+import {useGetSessionQuery} from '../src/api/generated/endpoints';
+import {useSession} from '../src/hooks/useSession';
+import {createNavigationTheme} from '../src/theme/themes';
+
+const Stack = createStackNavigator();
+
+const renderScreens = kind =>
+  listRoutes(kind).map(({name, component}) => <Stack.Screen key={name} name={name} component={component} />);
+
+const AppNavigator = () => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const {isRestored, token, memberId, member} = useSession();
+  const sessionQuery = useGetSessionQuery(undefined, {skip: !token});
+
+  if (!isRestored || (token && !member)) {
+    return <LaunchScreen sessionQuery={sessionQuery} />;
+  }
+  return (
+    <NavigationContainer theme={navigationTheme} linking={LINKING} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {member ? (
+          <Stack.Group navigationKey={memberId}>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Group screenOptions={MODAL_OPTIONS}>{renderScreens('modal')}</Stack.Group>
+          </Stack.Group>
+        ) : (
+          renderScreens('signedOut')
+        )}
+        <Stack.Group navigationKey={memberId ?? 'signedOut'}>{renderScreens('anySession')}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

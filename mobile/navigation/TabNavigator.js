@@ -1,0 +1,21 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+
+import {getTabName, listRoutes} from './routeRegistry';
+import TabBar from './TabBar';
+import TabStack from './TabStack';
+
+const Tab = createBottomTabNavigator();
+
+const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
+
+const TabNavigator = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    {listRoutes('tab').map(tabRoute => (
+      <Tab.Screen key={tabRoute.name} name={getTabName(tabRoute)}>
+        {() => <TabStack tabRoute={tabRoute} />}
+      </Tab.Screen>
+    ))}
+  </Tab.Navigator>
+);
+
+export default TabNavigator;

@@ -1,0 +1,22 @@
+import {getTabName, listRoutes} from './routeRegistry';
+
+const mapPaths = kind => Object.fromEntries(listRoutes(kind).map(({name, path}) => [name, path]));
+
+// A detail screen's path follows its tab's path: "calendar/appointments/:appointmentId".
+const buildTabConfig = tabRoute => [
+  getTabName(tabRoute),
+  {path: tabRoute.path, initialRouteName: tabRoute.name, screens: {[tabRoute.name]: '', ...mapPaths('detail')}},
+];
+
+export const LINKING = {
+  prefixes: ['effleur://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {screens: Object.fromEntries(listRoutes('tab').map(buildTabConfig))},
+      ...mapPaths('modal'),
+      ...mapPaths('signedOut'),
+      ...mapPaths('anySession'),
+    },
+  },
+};

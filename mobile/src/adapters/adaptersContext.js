@@ -1,0 +1,40 @@
+import {createContext, useContext} from 'react';
+
+/**
+ * @typedef {object} KeyValueStorage
+ * @property {(key: string) => Promise<string | null>} getItem
+ * @property {(key: string, value: string) => Promise<void>} setItem
+ * @property {(key: string) => Promise<void>} removeItem
+ */
+
+/**
+ * What an entry point passes to `App`. A picker resolves to null when the user cancels it.
+ *
+ * @typedef {object} Adapters
+ * @property {string} serverUrl
+ * @property {KeyValueStorage} secureStorage Holds the session token and encryption keys.
+ * @property {KeyValueStorage} preferenceStorage
+ * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
+ * @property {{subscribe: (listener: (isConnected: boolean) => void) => () => void}} networkStatus
+ * @property {{getRegion: () => {timeZone: string, countryCode?: string}, getDeviceName: () => string}} deviceSettings
+ * @property {{pickFile: () => Promise<{name: string, byteCount: number, readBytes: () => Promise<Uint8Array>} | null>}} filePicker
+ * @property {{pickImage: () => Promise<{base64: string} | null>}} imagePicker
+ * @property {object} sharing
+ * @property {(file: {fileName: string, mimeType: string, bytes: Uint8Array}) => Promise<void>} sharing.shareFile
+ * @property {(content: {title: string, text: string}) => Promise<void>} sharing.shareText
+ * @property {{writeText: (text: string) => Promise<void>}} clipboard
+ * @property {import('react').ComponentType<{url: string, title: string, onClose: () => void}>} InAppBrowser
+ *   Shows `url` while it is mounted.
+ * @property {object} notifications
+ * @property {() => Promise<boolean>} notifications.requestPermission
+ * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} notifications.showNotification
+ * @property {(listener: () => void) => () => void} notifications.subscribeToPresses
+ * @property {ReturnType<typeof import('./cardReader').createCardReader>} cardReader
+ * @property {import('react').ComponentType<{onSubmit: (credentials: object) => void}>} [SignInAccessory]
+ *   Rendered under the sign-in form.
+ */
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {Adapters} */
+export const useAdapters = () => useContext(AdaptersContext);

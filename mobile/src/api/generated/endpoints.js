@@ -1,0 +1,176 @@
+// Generated from backend/openapi.json by `npm run generate:api`.
+import { baseApi as api } from "../baseApi";
+export const addTagTypes = [
+    "appointments",
+    "clients",
+    "members",
+    "services",
+    "payments",
+    "account",
+    "businesses",
+    "availability",
+];
+const injectedRtkApi = api
+    .enhanceEndpoints({
+    addTagTypes,
+})
+    .injectEndpoints({
+    endpoints: (build) => ({
+        listAppointments: build.query({
+            query: (queryArg) => ({
+                url: `/appointments`,
+                params: {
+                    rangeStart: queryArg.rangeStart,
+                    rangeEnd: queryArg.rangeEnd,
+                    clientId: queryArg.clientId,
+                    memberId: queryArg.memberId,
+                    isDescending: queryArg.isDescending,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["appointments", "clients", "members", "services"],
+        }),
+        getAppointment: build.query({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}`,
+            }),
+            providesTags: ["appointments", "clients", "members", "services"],
+        }),
+        upsertAppointment: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}`,
+                method: "PUT",
+                body: queryArg.appointmentUpsert,
+                headers: {
+                    "Idempotency-Key": queryArg["Idempotency-Key"],
+                },
+            }),
+            invalidatesTags: ["appointments"],
+        }),
+        updateAppointmentStatus: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/status`,
+                method: "POST",
+                body: queryArg.statusUpdate,
+                headers: {
+                    "Idempotency-Key": queryArg["Idempotency-Key"],
+                },
+            }),
+            invalidatesTags: ["appointments", "payments"],
+        }),
+        signUp: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/signup`,
+                method: "POST",
+                body: queryArg.signUpRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        signIn: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/login`,
+                method: "POST",
+                body: queryArg.signInRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        signOut: build.mutation({
+            query: () => ({ url: `/auth/logout`, method: "POST" }),
+            invalidatesTags: [],
+        }),
+        getSession: build.query({
+            query: () => ({ url: `/auth/session` }),
+            providesTags: ["account", "businesses", "members"],
+        }),
+        getAvailability: build.query({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
+            }),
+            providesTags: ["availability"],
+        }),
+        updateAvailability: build.mutation({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
+                method: "PUT",
+                body: queryArg.availabilityUpdate,
+            }),
+            invalidatesTags: ["availability"],
+        }),
+        listBusinesses: build.query({
+            query: () => ({ url: `/businesses` }),
+            providesTags: ["businesses"],
+        }),
+        updateBusiness: build.mutation({
+            query: (queryArg) => ({
+                url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+                method: "PUT",
+                body: queryArg.businessUpdate,
+            }),
+            invalidatesTags: ["businesses"],
+        }),
+        listClients: build.query({
+            query: (queryArg) => ({
+                url: `/clients`,
+                params: {
+                    query: queryArg.query,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["clients", "appointments"],
+        }),
+        getClient: build.query({
+            query: (queryArg) => ({
+                url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+            }),
+            providesTags: ["clients", "appointments"],
+        }),
+        upsertClient: build.mutation({
+            query: (queryArg) => ({
+                url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+                method: "PUT",
+                body: queryArg.clientUpsert,
+                headers: {
+                    "Idempotency-Key": queryArg["Idempotency-Key"],
+                },
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        checkHealth: build.query({
+            query: () => ({ url: `/health` }),
+            providesTags: [],
+        }),
+        listMembers: build.query({
+            query: (queryArg) => ({
+                url: `/members`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["members"],
+        }),
+        listServices: build.query({
+            query: (queryArg) => ({
+                url: `/services`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["services"],
+        }),
+        upsertService: build.mutation({
+            query: (queryArg) => ({
+                url: `/services/${encodeURIComponent(String(queryArg.serviceId))}`,
+                method: "PUT",
+                body: queryArg.serviceUpsert,
+            }),
+            invalidatesTags: ["services"],
+        }),
+    }),
+    overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;

@@ -1,0 +1,1760 @@
+export interface paths {
+    "/appointments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Appointments */
+        get: operations["listAppointments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Appointment */
+        get: operations["getAppointment"];
+        /** Upsert Appointment */
+        put: operations["upsertAppointment"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Update Appointment Status */
+        post: operations["updateAppointmentStatus"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/signup": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign Up */
+        post: operations["signUp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign In */
+        post: operations["signIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign Out */
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/session": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Session */
+        get: operations["getSession"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/members/{member_id}/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Availability */
+        get: operations["getAvailability"];
+        /**
+         * Update Availability
+         * @description Replace the member's weekly work hours.
+         */
+        put: operations["updateAvailability"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/public/businesses/{slug}/slots": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Public Slots */
+        get: operations["listPublicSlots"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/public/businesses/{slug}/bookings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Public Booking */
+        post: operations["createPublicBooking"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/businesses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Businesses
+         * @description Return the business of the current session.
+         */
+        get: operations["listBusinesses"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/businesses/{business_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Business */
+        put: operations["updateBusiness"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Clients */
+        get: operations["listClients"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Client */
+        get: operations["getClient"];
+        /** Upsert Client */
+        put: operations["upsertClient"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check Health */
+        get: operations["checkHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Members */
+        get: operations["listMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/services": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Services
+         * @description Return the business's services, archived ones included.
+         */
+        get: operations["listServices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/services/{service_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Upsert Service */
+        put: operations["upsertService"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /**
+         * AppointmentAction
+         * @enum {string}
+         */
+        AppointmentAction: "edit" | "reschedule" | "check_in" | "complete" | "no_show" | "cancel" | "undo" | "collect_payment";
+        /** AppointmentResponse */
+        AppointmentResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Businessid
+             * Format: uuid
+             */
+            businessId: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Serviceid
+             * Format: uuid
+             */
+            serviceId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /** Durationmin */
+            durationMin: number;
+            /** Buffermin */
+            bufferMin: number;
+            source: components["schemas"]["AppointmentSource"];
+            /** Note */
+            note: string;
+            status: components["schemas"]["AppointmentStatus"];
+            previousStatus: components["schemas"]["AppointmentStatus"] | null;
+            /** Cancelreason */
+            cancelReason: string | null;
+            /** Pricecents */
+            priceCents: number;
+            /** Discountcents */
+            discountCents: number;
+            /** Taxcents */
+            taxCents: number;
+            /** Paidcents */
+            paidCents: number;
+            /** Balancecents */
+            balanceCents: number;
+            paymentState: components["schemas"]["PaymentState"];
+            /**
+             * Managetoken
+             * @description Null for a partial member, because its link can trigger a refund.
+             */
+            manageToken: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Clientname */
+            clientName: string;
+            /** Servicename */
+            serviceName: string;
+            /** Membername */
+            memberName: string;
+            /** Hasmedicalalerts */
+            hasMedicalAlerts: boolean;
+            /** Needsreassignment */
+            needsReassignment: boolean;
+            /** Allowedactions */
+            allowedActions: components["schemas"]["AppointmentAction"][];
+        };
+        /**
+         * AppointmentSource
+         * @enum {string}
+         */
+        AppointmentSource: "online" | "facebook" | "website" | "phone" | "walk_in" | "other";
+        /**
+         * AppointmentStatus
+         * @enum {string}
+         */
+        AppointmentStatus: "booked" | "checked_in" | "completed" | "cancelled" | "no_show";
+        /** AppointmentUpsert */
+        AppointmentUpsert: {
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Serviceid
+             * Format: uuid
+             */
+            serviceId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            source: components["schemas"]["AppointmentSource"];
+            /**
+             * Version
+             * @description 0 creates the appointment.
+             */
+            version: number;
+            /**
+             * Note
+             * @description Null keeps the stored note.
+             */
+            note?: string | null;
+            /**
+             * Durationmin
+             * @description Null keeps it, or takes a new service's.
+             */
+            durationMin?: number | null;
+            /**
+             * Pricecents
+             * @description Null keeps it, or takes a new service's.
+             */
+            priceCents?: number | null;
+            /**
+             * Overrideconflict
+             * @default false
+             */
+            overrideConflict: boolean;
+            /**
+             * Notifyclient
+             * @default true
+             */
+            notifyClient: boolean;
+        };
+        /** AvailabilityResponse */
+        AvailabilityResponse: {
+            /** Rules */
+            rules: components["schemas"]["WorkHoursRange"][];
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+        };
+        /** AvailabilityUpdate */
+        AvailabilityUpdate: {
+            /** Rules */
+            rules: components["schemas"]["WorkHoursRange"][];
+        };
+        /** BookingRequest */
+        BookingRequest: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Serviceid
+             * Format: uuid
+             */
+            serviceId: string;
+            /** Memberid */
+            memberId?: string | null;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Firstname */
+            firstName: string;
+            /**
+             * Lastname
+             * @default
+             */
+            lastName: string;
+            /** Email */
+            email: string;
+            /** Phone */
+            phone?: string | null;
+            /**
+             * Smsoptin
+             * @default false
+             */
+            smsOptIn: boolean;
+            /**
+             * Source
+             * @default online
+             * @enum {string}
+             */
+            source: "online" | "facebook" | "website";
+            /** Cardtoken */
+            cardToken?: string | null;
+        };
+        /** BookingResponse */
+        BookingResponse: {
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /** Managetoken */
+            manageToken: string;
+        };
+        /** BusinessCreate */
+        BusinessCreate: {
+            /** Name */
+            name: string;
+            /** Timezone */
+            timeZone: string;
+            /** Currency */
+            currency: string;
+            /** Countrycode */
+            countryCode: string;
+        };
+        /** BusinessResponse */
+        BusinessResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Timezone */
+            timeZone: string;
+            /** Currency */
+            currency: string;
+            /** Countrycode */
+            countryCode: string;
+            /** Slug */
+            slug: string;
+            /** Description */
+            description: string;
+            /** Photourl */
+            photoUrl: string | null;
+            /** Streetaddress */
+            streetAddress: string;
+            /** City */
+            city: string;
+            /** Region */
+            region: string;
+            /** Postalcode */
+            postalCode: string;
+            /** Phone */
+            phone: string | null;
+            /** Contactemail */
+            contactEmail: string | null;
+            /** Contactmessage */
+            contactMessage: string;
+            /** Consenttext */
+            consentText: string;
+            /** Ispublished */
+            isPublished: boolean;
+            /** Directorylisted */
+            directoryListed: boolean;
+            /** Leadtimemin */
+            leadTimeMin: number;
+            /** Windowdays */
+            windowDays: number;
+            /** Cancelcutoffhours */
+            cancelCutoffHours: number;
+            payAtBooking: components["schemas"]["PayAtBooking"];
+            /** Paymentaccountid */
+            paymentAccountId: string | null;
+            /** Taxrateppm */
+            taxRatePpm: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Currencysymbol */
+            readonly currencySymbol: string;
+            /**
+             * Currencyprecision
+             * @description The number of decimal digits in the currency's minor unit.
+             */
+            readonly currencyPrecision: number;
+        };
+        /**
+         * BusinessUpdate
+         * @description An omitted field keeps its stored value.
+         */
+        BusinessUpdate: {
+            /**
+             * Name
+             * @default
+             */
+            name: string;
+            /**
+             * Timezone
+             * @default
+             */
+            timeZone: string;
+            /**
+             * Currency
+             * @default
+             */
+            currency: string;
+            /**
+             * Countrycode
+             * @default
+             */
+            countryCode: string;
+            /**
+             * Slug
+             * @default
+             */
+            slug: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /**
+             * Streetaddress
+             * @default
+             */
+            streetAddress: string;
+            /**
+             * City
+             * @default
+             */
+            city: string;
+            /**
+             * Region
+             * @default
+             */
+            region: string;
+            /**
+             * Postalcode
+             * @default
+             */
+            postalCode: string;
+            /** Phone */
+            phone?: string | null;
+            /** Contactemail */
+            contactEmail?: string | null;
+            /**
+             * Contactmessage
+             * @default
+             */
+            contactMessage: string;
+            /**
+             * Consenttext
+             * @default
+             */
+            consentText: string;
+            /**
+             * Ispublished
+             * @default false
+             */
+            isPublished: boolean;
+            /**
+             * Directorylisted
+             * @default false
+             */
+            directoryListed: boolean;
+            /**
+             * Leadtimemin
+             * @default 0
+             */
+            leadTimeMin: number;
+            /**
+             * Windowdays
+             * @default 1
+             */
+            windowDays: number;
+            /**
+             * Cancelcutoffhours
+             * @default 0
+             */
+            cancelCutoffHours: number;
+            /** @default none */
+            payAtBooking: components["schemas"]["PayAtBooking"];
+            /**
+             * Taxrateppm
+             * @default 0
+             */
+            taxRatePpm: number;
+        };
+        /** ClientResponse */
+        ClientResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Businessid
+             * Format: uuid
+             */
+            businessId: string;
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            /** Fullname */
+            fullName: string;
+            /** Email */
+            email: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Notes */
+            notes: string;
+            /** Medicalalerts */
+            medicalAlerts: string;
+            /** Reportedalerts */
+            reportedAlerts: string;
+            /** Intakesubmittedat */
+            intakeSubmittedAt: string | null;
+            /** Smsoptin */
+            smsOptIn: boolean;
+            /** Emailoptin */
+            emailOptIn: boolean;
+            /** Ownermemberid */
+            ownerMemberId: string | null;
+            /** Version */
+            version: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+        };
+        /**
+         * ClientUpsert
+         * @description On update, an omitted optional field keeps its stored value.
+         */
+        ClientUpsert: {
+            /** Firstname */
+            firstName: string;
+            /**
+             * Version
+             * @description 0 creates the client.
+             */
+            version: number;
+            /**
+             * Lastname
+             * @default
+             */
+            lastName: string;
+            /** Email */
+            email?: string | null;
+            /** Phone */
+            phone?: string | null;
+            /**
+             * Notes
+             * @default
+             */
+            notes: string;
+            /**
+             * Medicalalerts
+             * @default
+             */
+            medicalAlerts: string;
+            /**
+             * Smsoptin
+             * @default false
+             */
+            smsOptIn: boolean;
+            /**
+             * Emailoptin
+             * @default true
+             */
+            emailOptIn: boolean;
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Fielderrors */
+            fieldErrors?: {
+                [key: string]: string;
+            } | null;
+        };
+        /** MemberResponse */
+        MemberResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Businessid
+             * Format: uuid
+             */
+            businessId: string;
+            /** Userid */
+            userId: string | null;
+            /** Email */
+            email: string;
+            /** Displayname */
+            displayName: string;
+            role: components["schemas"]["MemberRole"];
+            status: components["schemas"]["MemberStatus"];
+            /** Hasfullaccess */
+            hasFullAccess: boolean;
+            /** Color */
+            color: string;
+            /** Biography */
+            biography: string;
+            /** Licensenumber */
+            licenseNumber: string;
+            /** Maxdailybookedmin */
+            maxDailyBookedMin: number | null;
+        };
+        /**
+         * MemberRole
+         * @enum {string}
+         */
+        MemberRole: "owner" | "full" | "partial";
+        /**
+         * MemberStatus
+         * @enum {string}
+         */
+        MemberStatus: "invited" | "active" | "deactivated";
+        /** Page[AppointmentResponse] */
+        Page_AppointmentResponse_: {
+            /** Items */
+            items: components["schemas"]["AppointmentResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[BusinessResponse] */
+        Page_BusinessResponse_: {
+            /** Items */
+            items: components["schemas"]["BusinessResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[ClientResponse] */
+        Page_ClientResponse_: {
+            /** Items */
+            items: components["schemas"]["ClientResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[MemberResponse] */
+        Page_MemberResponse_: {
+            /** Items */
+            items: components["schemas"]["MemberResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[ServiceResponse] */
+        Page_ServiceResponse_: {
+            /** Items */
+            items: components["schemas"]["ServiceResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[SlotResponse] */
+        Page_SlotResponse_: {
+            /** Items */
+            items: components["schemas"]["SlotResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /**
+         * PayAtBooking
+         * @enum {string}
+         */
+        PayAtBooking: "none" | "deposit" | "full";
+        /**
+         * PaymentState
+         * @enum {string}
+         */
+        PaymentState: "unpaid" | "deposit_paid" | "paid" | "refunded";
+        /** ServiceResponse */
+        ServiceResponse: {
+            /** Name */
+            name: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /** Durationmin */
+            durationMin: number;
+            /** Buffermin */
+            bufferMin: number;
+            /** Pricecents */
+            priceCents: number;
+            /** Depositcents */
+            depositCents?: number | null;
+            /** Onlinebookable */
+            onlineBookable: boolean;
+            /** Memberids */
+            memberIds: string[];
+            /**
+             * Archived
+             * @default false
+             */
+            archived: boolean;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Businessid
+             * Format: uuid
+             */
+            businessId: string;
+        };
+        /** ServiceUpsert */
+        ServiceUpsert: {
+            /** Name */
+            name: string;
+            /**
+             * Description
+             * @default
+             */
+            description: string;
+            /** Durationmin */
+            durationMin: number;
+            /** Buffermin */
+            bufferMin: number;
+            /** Pricecents */
+            priceCents: number;
+            /** Depositcents */
+            depositCents?: number | null;
+            /** Onlinebookable */
+            onlineBookable: boolean;
+            /** Memberids */
+            memberIds: string[];
+            /**
+             * Archived
+             * @default false
+             */
+            archived: boolean;
+        };
+        /** SessionResponse */
+        SessionResponse: {
+            member: components["schemas"]["MemberResponse"];
+            business: components["schemas"]["BusinessResponse"];
+        };
+        /** SignInRequest */
+        SignInRequest: {
+            /** Email */
+            email: string;
+            /** Password */
+            password: string;
+        };
+        /** SignInResponse */
+        SignInResponse: {
+            member: components["schemas"]["MemberResponse"];
+            business: components["schemas"]["BusinessResponse"];
+            /** Token */
+            token: string;
+        };
+        /** SignUpRequest */
+        SignUpRequest: {
+            /** Email */
+            email: string;
+            /** Password */
+            password: string;
+            /** Displayname */
+            displayName: string;
+            business: components["schemas"]["BusinessCreate"];
+        };
+        /** SlotResponse */
+        SlotResponse: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+        };
+        /** StatusUpdate */
+        StatusUpdate: {
+            /** @description The next status, or previousStatus to undo. */
+            status: components["schemas"]["AppointmentStatus"];
+            /** Version */
+            version: number;
+            /** Cancelreason */
+            cancelReason?: string | null;
+            /**
+             * Refundprepayment
+             * @default false
+             */
+            refundPrepayment: boolean;
+            /**
+             * Overrideconflict
+             * @default false
+             */
+            overrideConflict: boolean;
+            /**
+             * Notifyclient
+             * @default true
+             */
+            notifyClient: boolean;
+        };
+        /** WorkHoursRange */
+        WorkHoursRange: {
+            /**
+             * Weekday
+             * @description 0 is Sunday.
+             */
+            weekday: number;
+            /** Startmin */
+            startMin: number;
+            /** Endmin */
+            endMin: number;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    listAppointments: {
+        parameters: {
+            query?: {
+                /** @description Selects appointments that end after this. */
+                rangeStart?: string | null;
+                /** @description Selects appointments that start before this. */
+                rangeEnd?: string | null;
+                clientId?: string | null;
+                memberId?: string | null;
+                isDescending?: boolean;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AppointmentResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getAppointment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AppointmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertAppointment: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppointmentUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AppointmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateAppointmentStatus: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StatusUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AppointmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signUp: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignUpRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignInRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SignInResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SessionResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getAvailability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                member_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AvailabilityResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateAvailability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                member_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AvailabilityUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AvailabilityResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPublicSlots: {
+        parameters: {
+            query: {
+                serviceId: string;
+                memberId?: string | null;
+                startDate: string;
+                endDate: string;
+            };
+            header?: never;
+            path: {
+                slug: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SlotResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createPublicBooking: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                slug: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BookingRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BookingResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listBusinesses: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_BusinessResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateBusiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                business_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BusinessUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BusinessResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listClients: {
+        parameters: {
+            query?: {
+                query?: string;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ClientResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getClient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClientResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertClient: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClientResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    checkHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        [key: string]: string;
+                    };
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listMembers: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_MemberResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listServices: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ServiceResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertService: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                service_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ServiceUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ServiceResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

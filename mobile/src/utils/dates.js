@@ -1,0 +1,50 @@
+import moment from 'moment-timezone';
+
+// An instant is an ISO 8601 string with an offset. A local date is "YYYY-MM-DD" in the business's time zone.
+const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+
+export const MINUTES_PER_DAY = 1440;
+
+export const getCurrentInstant = () => moment().toISOString();
+
+export const getLocalDate = (instant, timeZone) => moment.tz(instant, timeZone).format(LOCAL_DATE_FORMAT);
+
+export const getToday = timeZone => moment.tz(timeZone).format(LOCAL_DATE_FORMAT);
+
+/** Returns the local clock time of `instant` in minutes after 00:00. */
+export const getMinuteOfDay = (instant, timeZone) => {
+  const localTime = moment.tz(instant, timeZone);
+  return localTime.hours() * 60 + localTime.minutes();
+};
+
+/** Returns the instant at which the clock in `timeZone` reads `minuteOfDay` (0 to 1440) on `localDate`. */
+export const resolveLocalTime = (localDate, minuteOfDay, timeZone) => {
+  const clockReading = moment.utc(localDate).add(minuteOfDay, 'minutes').format('YYYY-MM-DDTHH:mm');
+  return moment.tz(clockReading, timeZone).toISOString();
+};
+
+export const addMinutes = (instant, minuteCount) => moment.utc(instant).add(minuteCount, 'minutes').toISOString();
+
+export const addDays = (localDate, dayCount) => moment.utc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+
+export const addMonths = (localDate, monthCount) =>
+  moment.utc(localDate).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
+
+/** Returns the Monday on or before `localDate`. */
+export const getWeekStart = localDate => moment.utc(localDate).startOf('isoWeek').format(LOCAL_DATE_FORMAT);
+
+export const getMonthStart = localDate => moment.utc(localDate).startOf('month').format(LOCAL_DATE_FORMAT);
+
+export const listWeekDates = localDate => {
+  const weekStart = getWeekStart(localDate);
+  return Array.from({length: 7}, (_, dayIndex) => addDays(weekStart, dayIndex));
+};
+
+/** Returns the query arguments for the week of `localDate`. Ranges are whole weeks, so that cache keys are stable. */
+export const getWeekRange = (localDate, timeZone) => {
+  const weekStart = getWeekStart(localDate);
+  return {
+    rangeStart: resolveLocalTime(weekStart, 0, timeZone),
+    rangeEnd: resolveLocalTime(addDays(weekStart, 7), 0, timeZone),
+  };
+};
