@@ -1,8 +1,11 @@
-"""SMS and push senders that log their calls."""
+"""SMS and push senders that log their calls. A body can hold a manage link, so it is not logged."""
 
 from uuid import UUID
 
 import structlog
+
+from app.messaging.senders import PushPayload
+from app.notifications.push_sender import DatabasePushSender
 
 logger = structlog.get_logger()
 
@@ -16,9 +19,7 @@ class FakeSmsSender:
         logger.info("sms_sent", e164_phone=e164_phone)
 
 
-class FakePushSender:
-    def __init__(self, database_url: str) -> None:
-        self.database_url = database_url
-
-    async def send(self, user_id: UUID, title: str, body: str) -> None:
+class FakePushSender(DatabasePushSender):
+    async def send(self, user_id: UUID, title: str, body: str, payload: PushPayload | None = None) -> None:
         logger.info("push_sent", user_id=str(user_id), title=title)
+        await super().send(user_id, title, body, payload)

@@ -19,7 +19,9 @@ async def attempt_delivery(context: ServerContext, message_log: MessageLog, curr
     message_log.attempt_count += 1
     try:
         content = EmailContent.model_validate(message_log.content)
-        await context.adapters.mail_sender.send(build_email_message(content, message_log.recipient, context.settings))
+        await context.adapters.mail_sender.send(
+            build_email_message(message_log.id, content, message_log.recipient, context.settings, current_time)
+        )
     except Exception as error:
         logger.warning("message_delivery_failed", message_id=str(message_log.id), error_type=type(error).__name__)
         if message_log.attempt_count > len(RETRY_DELAYS):

@@ -10,6 +10,14 @@ class EmailLink(BaseModel):
     path: str
 
 
+class EmailAttachment(BaseModel, ser_json_bytes="base64", val_json_bytes="base64"):
+    file_name: str
+    mime_type: str
+    data: bytes
+    # Parameters of the Content-Type header, such as {"method": "CANCEL"}.
+    mime_parameters: dict[str, str] = {}
+
+
 class EmailContent(BaseModel):
     subject: str
     heading: str
@@ -22,3 +30,4 @@ class EmailContent(BaseModel):
     footnote: str = ""
     sender_name: str = "Effleur"
     reply_to: str | None = None
+    attachments: list[EmailAttachment] = []

@@ -52,6 +52,16 @@ def upgrade() -> None:
         prefixes=["UNLOGGED"],
     )
     op.create_table(
+        "support_agents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_agents")),
+        sa.UniqueConstraint("email", name=op.f("uq_support_agents_email")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -116,6 +126,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
     )
     op.create_index(op.f("ix_services_business_id"), "services", ["business_id"], unique=False)
+    op.create_table(
+        "support_agent_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["support_agents.id"], name=op.f("fk_support_agent_sessions_agent_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_agent_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_support_agent_sessions_token_hash")),
+    )
+    op.create_index(op.f("ix_support_agent_sessions_agent_id"), "support_agent_sessions", ["agent_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -231,6 +256,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_slot_holds")),
     )
     op.create_index(op.f("ix_slot_holds_member_id"), "slot_holds", ["member_id"], unique=False)
+    op.create_table(
+        "support_conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("waiting_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_support_conversations_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_support_conversations_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_conversations")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_support_conversations_member_id")),
+    )
+    op.create_index(
+        op.f("ix_support_conversations_business_id"), "support_conversations", ["business_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_support_conversations_closed_at_waiting_since"),
+        "support_conversations",
+        ["closed_at", "waiting_since"],
+        unique=False,
+    )
     op.create_table(
         "time_off",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -363,6 +414,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False)
     op.create_table(
+        "support_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_emailed", sa.Boolean(), nullable=False),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_support_messages_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["support_conversations.id"],
+            name=op.f("fk_support_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_messages")),
+    )
+    op.create_index(op.f("ix_support_messages_business_id"), "support_messages", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_support_messages_conversation_id_created_at_id"),
+        "support_messages",
+        ["conversation_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "message_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=True),
@@ -416,6 +495,55 @@ def upgrade() -> None:
         ["due_at"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "confirmed",
+                "cancelled",
+                "rescheduled",
+                "reminder",
+                "receipt",
+                "intake_request",
+                "waitlist",
+                "support",
+                "account",
+                name="messagekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_notifications_appointment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_notifications_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_appointment_id"), "notifications", ["appointment_id"], unique=False)
+    op.create_index(op.f("ix_notifications_business_id"), "notifications", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_business_id"),
+        "notifications",
+        ["user_id", "business_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"), "notifications", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "payments",

@@ -83,20 +83,6 @@ const injectedRtkApi = api
             query: () => ({ url: `/auth/session` }),
             providesTags: ["account", "businesses", "members"],
         }),
-        getAvailability: build.query({
-            query: (queryArg) => ({
-                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
-            }),
-            providesTags: ["availability"],
-        }),
-        updateAvailability: build.mutation({
-            query: (queryArg) => ({
-                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
-                method: "PUT",
-                body: queryArg.availabilityUpdate,
-            }),
-            invalidatesTags: ["availability"],
-        }),
         listBusinesses: build.query({
             query: () => ({ url: `/businesses` }),
             providesTags: ["businesses"],
@@ -151,6 +137,20 @@ const injectedRtkApi = api
             }),
             providesTags: ["members"],
         }),
+        getAvailability: build.query({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
+            }),
+            providesTags: ["availability"],
+        }),
+        updateAvailability: build.mutation({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
+                method: "PUT",
+                body: queryArg.availabilityUpdate,
+            }),
+            invalidatesTags: ["availability"],
+        }),
         listServices: build.query({
             query: (queryArg) => ({
                 url: `/services`,
@@ -173,4 +173,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
