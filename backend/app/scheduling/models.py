@@ -35,6 +35,8 @@ class TimeOff(BusinessRecord):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     reason: Mapped[str]
+    # Shared by the rows, one for each member, that close the whole practice.
+    closure_id: Mapped[UUID | None]
 
 
 class SlotHold(BusinessRecord):

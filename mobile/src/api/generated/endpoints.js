@@ -9,6 +9,7 @@ export const addTagTypes = [
     "account",
     "businesses",
     "availability",
+    "message_logs",
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -137,6 +138,35 @@ const injectedRtkApi = api
             }),
             providesTags: ["members"],
         }),
+        listReassignmentProposals: build.query({
+            query: (queryArg) => ({
+                url: `/bulk-reassignments/proposals`,
+                params: {
+                    memberId: queryArg.memberId,
+                    startsAt: queryArg.startsAt,
+                    endsAt: queryArg.endsAt,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "availability",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        applyBulkReassignment: build.mutation({
+            query: (queryArg) => ({
+                url: `/bulk-reassignments`,
+                method: "POST",
+                body: queryArg.bulkReassignment,
+            }),
+            invalidatesTags: ["appointments", "message_logs", "payments"],
+        }),
+        listAvailability: build.query({
+            query: () => ({ url: `/availability` }),
+            providesTags: ["availability"],
+        }),
         getAvailability: build.query({
             query: (queryArg) => ({
                 url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
@@ -148,6 +178,55 @@ const injectedRtkApi = api
                 url: `/members/${encodeURIComponent(String(queryArg.memberId))}/availability`,
                 method: "PUT",
                 body: queryArg.availabilityUpdate,
+            }),
+            invalidatesTags: ["availability"],
+        }),
+        listTimeOff: build.query({
+            query: (queryArg) => ({
+                url: `/time-off`,
+                params: {
+                    rangeStart: queryArg.rangeStart,
+                    rangeEnd: queryArg.rangeEnd,
+                    memberId: queryArg.memberId,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["availability"],
+        }),
+        getTimeOff: build.query({
+            query: (queryArg) => ({
+                url: `/time-off/${encodeURIComponent(String(queryArg.timeOffId))}`,
+            }),
+            providesTags: ["availability"],
+        }),
+        upsertTimeOff: build.mutation({
+            query: (queryArg) => ({
+                url: `/time-off/${encodeURIComponent(String(queryArg.timeOffId))}`,
+                method: "PUT",
+                body: queryArg.timeOffUpsert,
+            }),
+            invalidatesTags: ["availability"],
+        }),
+        deleteTimeOff: build.mutation({
+            query: (queryArg) => ({
+                url: `/time-off/${encodeURIComponent(String(queryArg.timeOffId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["availability"],
+        }),
+        upsertClosure: build.mutation({
+            query: (queryArg) => ({
+                url: `/closures/${encodeURIComponent(String(queryArg.closureId))}`,
+                method: "PUT",
+                body: queryArg.timeOffPeriod,
+            }),
+            invalidatesTags: ["availability"],
+        }),
+        deleteClosure: build.mutation({
+            query: (queryArg) => ({
+                url: `/closures/${encodeURIComponent(String(queryArg.closureId))}`,
+                method: "DELETE",
             }),
             invalidatesTags: ["availability"],
         }),
@@ -173,4 +252,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;

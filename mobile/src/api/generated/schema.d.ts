@@ -259,6 +259,66 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/bulk-reassignments/proposals": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Reassignment Proposals
+         * @description Return a proposal for each affected appointment. The proposals do not conflict with each other.
+         */
+        get: operations["listReassignmentProposals"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/bulk-reassignments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Apply Bulk Reassignment
+         * @description Apply all decisions or none, and send each client one email.
+         */
+        post: operations["applyBulkReassignment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/availability": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Availability
+         * @description Return, on one page, the weekly work hours of each visible member who has any.
+         */
+        get: operations["listAvailability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/members/{member_id}/availability": {
         parameters: {
             query?: never;
@@ -275,6 +335,69 @@ export interface paths {
         put: operations["updateAvailability"];
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/time-off": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Time Off
+         * @description Return the time off that ends after rangeStart and starts before rangeEnd.
+         */
+        get: operations["listTimeOff"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/time-off/{time_off_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Time Off */
+        get: operations["getTimeOff"];
+        /**
+         * Upsert Time Off
+         * @description Save the time off even when it overlaps appointments, and return those.
+         */
+        put: operations["upsertTimeOff"];
+        post?: never;
+        /** Delete Time Off */
+        delete: operations["deleteTimeOff"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/closures/{closure_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Upsert Closure
+         * @description Close the practice by giving every member the same time off.
+         */
+        put: operations["upsertClosure"];
+        post?: never;
+        /** Delete Closure */
+        delete: operations["deleteClosure"];
         options?: never;
         head?: never;
         patch?: never;
@@ -543,6 +666,25 @@ export interface components {
             /** Managetoken */
             manageToken: string;
         };
+        /** BulkReassignment */
+        BulkReassignment: {
+            /** Decisions */
+            decisions: components["schemas"]["ReassignmentDecision"][];
+            /**
+             * Notifyclients
+             * @default true
+             */
+            notifyClients: boolean;
+        };
+        /** BulkReassignmentResponse */
+        BulkReassignmentResponse: {
+            /** Reassignedcount */
+            reassignedCount: number;
+            /** Cancelledcount */
+            cancelledCount: number;
+            /** Notifiedclientcount */
+            notifiedClientCount: number;
+        };
         /** BusinessCreate */
         BusinessCreate: {
             /** Name */
@@ -809,6 +951,34 @@ export interface components {
              */
             emailOptIn: boolean;
         };
+        /** ClosureResponse */
+        ClosureResponse: {
+            /**
+             * Affectedappointments
+             * @description Upcoming appointments in the period.
+             */
+            affectedAppointments: components["schemas"]["AppointmentResponse"][];
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Reason
+             * @default
+             */
+            reason: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
         /** ErrorResponse */
         ErrorResponse: {
             /** Code */
@@ -868,6 +1038,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[AvailabilityResponse] */
+        Page_AvailabilityResponse_: {
+            /** Items */
+            items: components["schemas"]["AvailabilityResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[BusinessResponse] */
         Page_BusinessResponse_: {
             /** Items */
@@ -889,6 +1066,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[ReassignmentProposal] */
+        Page_ReassignmentProposal_: {
+            /** Items */
+            items: components["schemas"]["ReassignmentProposal"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[ServiceResponse] */
         Page_ServiceResponse_: {
             /** Items */
@@ -903,6 +1087,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[TimeOffResponse] */
+        Page_TimeOffResponse_: {
+            /** Items */
+            items: components["schemas"]["TimeOffResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /**
          * PayAtBooking
          * @enum {string}
@@ -913,6 +1104,75 @@ export interface components {
          * @enum {string}
          */
         PaymentState: "unpaid" | "deposit_paid" | "paid" | "refunded";
+        /** ReassignmentDecision */
+        ReassignmentDecision: {
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /** Version */
+            version: number;
+            /**
+             * Memberid
+             * @description Null cancels the appointment and refunds what was prepaid.
+             */
+            memberId: string | null;
+        };
+        /** ReassignmentProposal */
+        ReassignmentProposal: {
+            appointment: components["schemas"]["AppointmentResponse"];
+            /**
+             * Proposedmemberid
+             * @description Null proposes a cancellation.
+             */
+            proposedMemberId: string | null;
+            /**
+             * Freememberids
+             * @description The colleagues who offer the service and are free at that time.
+             */
+            freeMemberIds: string[];
+            /** Hasclientemail */
+            hasClientEmail: boolean;
+        };
+        /** SavedTimeOffResponse */
+        SavedTimeOffResponse: {
+            /**
+             * Affectedappointments
+             * @description Upcoming appointments in the period.
+             */
+            affectedAppointments: components["schemas"]["AppointmentResponse"][];
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Reason
+             * @default
+             */
+            reason: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Closureid
+             * @description Set when the whole practice is closed.
+             */
+            closureId: string | null;
+        };
         /** ServiceResponse */
         ServiceResponse: {
             /** Name */
@@ -1037,6 +1297,80 @@ export interface components {
              * @default true
              */
             notifyClient: boolean;
+        };
+        /** TimeOffPeriod */
+        TimeOffPeriod: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Reason
+             * @default
+             */
+            reason: string;
+        };
+        /** TimeOffResponse */
+        TimeOffResponse: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Reason
+             * @default
+             */
+            reason: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Closureid
+             * @description Set when the whole practice is closed.
+             */
+            closureId: string | null;
+        };
+        /** TimeOffUpsert */
+        TimeOffUpsert: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /**
+             * Endsat
+             * Format: date-time
+             */
+            endsAt: string;
+            /**
+             * Reason
+             * @default
+             */
+            reason: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
         };
         /** WorkHoursRange */
         WorkHoursRange: {
@@ -1624,6 +1958,104 @@ export interface operations {
             };
         };
     };
+    listReassignmentProposals: {
+        parameters: {
+            query?: {
+                /** @description Absent means every member. */
+                memberId?: string | null;
+                /** @description Absent means from now. */
+                startsAt?: string | null;
+                /** @description Absent means without end. */
+                endsAt?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ReassignmentProposal_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    applyBulkReassignment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BulkReassignment"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BulkReassignmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listAvailability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_AvailabilityResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     getAvailability: {
         parameters: {
             query?: never;
@@ -1678,6 +2110,200 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["AvailabilityResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listTimeOff: {
+        parameters: {
+            query?: {
+                rangeStart?: string | null;
+                rangeEnd?: string | null;
+                memberId?: string | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_TimeOffResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getTimeOff: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                time_off_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TimeOffResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertTimeOff: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                time_off_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TimeOffUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedTimeOffResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteTimeOff: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                time_off_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertClosure: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                closure_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TimeOffPeriod"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClosureResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteClosure: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                closure_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {

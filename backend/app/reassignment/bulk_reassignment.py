@@ -1,0 +1,75 @@
+"""Applies the decisions for an absence in one transaction. The caller holds the business lock."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.appointments.changes import ChangeOrigin
+from app.appointments.conflict_checks import RequestedSlot, find_slot_conflicts
+from app.appointments.lifecycle import set_appointment_status, update_appointment
+from app.appointments.models import Appointment, AppointmentStatus
+from app.appointments.visibility import get_visible_appointment
+from app.core.errors import InvalidTransitionError, ValidationFailedError, check_version
+from app.members.models import Member
+from app.members.visibility import get_visible_member
+from app.payments.refunds import refund_prepayment
+from app.reassignment.client_messages import queue_client_summaries
+from app.reassignment.schemas import BulkReassignment, BulkReassignmentResponse, ReassignmentDecision
+
+CANCEL_REASON = "Therapist unavailable"
+
+
+async def get_booked_appointment(
+    db_session: AsyncSession, current_member: Member, decision: ReassignmentDecision
+) -> Appointment:
+    appointment = await get_visible_appointment(db_session, current_member, decision.appointment_id)
+    check_version(appointment.version, decision.version)
+    if appointment.status != AppointmentStatus.BOOKED:
+        raise InvalidTransitionError(f"status={appointment.status} does not allow reassignment or cancellation")
+    return appointment
+
+
+async def check_colleague_is_free(
+    db_session: AsyncSession,
+    current_member: Member,
+    appointment: Appointment,
+    member_id: UUID,
+    decision_index: int,
+    current_time: datetime,
+) -> None:
+    colleague = await get_visible_member(db_session, current_member, member_id)
+    slot = RequestedSlot(
+        appointment.id, colleague.id, appointment.starts_at, appointment.duration_min, appointment.buffer_min
+    )
+    if await find_slot_conflicts(db_session, current_member, slot, current_time):
+        error_text = f"{colleague.display_name} isn’t free at this time. Choose again."
+        raise ValidationFailedError({f"decisions.{decision_index}.memberId": error_text})
+
+
+async def apply_decisions(
+    db_session: AsyncSession, current_member: Member, bulk_reassignment: BulkReassignment, current_time: datetime
+) -> BulkReassignmentResponse:
+    """Each decision is checked against the earlier ones. A refusal raises, which rolls back all of them."""
+    origin = ChangeOrigin(current_member.business, current_time, current_member.id, notify_client=False)
+    appointments = []
+    for index, decision in enumerate(bulk_reassignment.decisions):
+        appointment = await get_booked_appointment(db_session, current_member, decision)
+        if member_id := decision.member_id:
+            await check_colleague_is_free(db_session, current_member, appointment, member_id, index, current_time)
+            column_values = {"member_id": member_id, "is_conflict_overridden": False}
+            await update_appointment(db_session, appointment, column_values, origin)
+        else:
+            await refund_prepayment(db_session, appointment, current_time)
+            await set_appointment_status(db_session, appointment, AppointmentStatus.CANCELLED, origin, CANCEL_REASON)
+        appointments.append(appointment)
+
+    email_count = (
+        await queue_client_summaries(db_session, appointments, origin) if bulk_reassignment.notify_clients else 0
+    )
+    cancelled_count = sum(decision.member_id is None for decision in bulk_reassignment.decisions)
+    return BulkReassignmentResponse(
+        reassigned_count=len(appointments) - cancelled_count,
+        cancelled_count=cancelled_count,
+        notified_client_count=email_count,
+    )
