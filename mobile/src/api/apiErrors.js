@@ -12,16 +12,21 @@ const ERROR_TEXT_BY_CODE = {
   invalid_session: 'Your session has ended. Please sign in again.',
   invalid_transition: 'That’s no longer possible, because the status has changed.',
   network_error: 'We can’t reach Effleur. Check your connection and try again.',
+  not_cached: 'This isn’t saved on this device yet. Connect to the internet to see it.',
   not_found: 'We couldn’t find this. It may have been removed.',
   note_signed: 'This note is signed, so it can’t be edited. Add an addendum instead.',
   payload_too_large: 'That’s too large to send.',
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   session_revoked: 'This device was signed out.',
   slot_unavailable: 'That slot is no longer available. Choose another time.',
+  sync_refused: 'An earlier change to this didn’t sync. Review it from the banner on your calendar first.',
   timeout: 'Effleur is taking too long to answer. Check your connection and try again.',
   validation_failed: 'Some details aren’t valid. Check them and try again.',
   version_conflict: 'This was changed on another device. Review the latest version, then save again.',
 };
+
+/** @type {ApiError} */
+export const OFFLINE_ERROR = {status: null, code: 'network_error', message: 'the server is unreachable'};
 
 /** @returns {ApiError} */
 export const convertAxiosError = axiosError => {
