@@ -54,8 +54,10 @@ const startTestServers = async initialTime => {
   const mailProcess = startProcess(path.join(ROOT_DIRECTORY, 'node_modules/.bin/maildev'), mailArgs);
   const serverProcess = startProcess('.venv/bin/python', ['-m', 'dev', '--temporary-database'], {
     cwd: BACKEND_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
+      LOG_LEVEL: 'error',
       PORT: serverPort,
       PUBLIC_URL: serverUrl,
       SMTP_URL: `smtp://${HOST}:${smtpPort}`,

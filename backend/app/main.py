@@ -2,11 +2,15 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from app.core.body_limit import BodyLimitMiddleware
 from app.core.context import Adapters, create_server_context
+from app.core.default_headers import DefaultHeadersMiddleware
 from app.core.error_handlers import register_error_handlers
+from app.core.request_log import RequestLogMiddleware
 from app.core.schemas import ErrorResponse
 from app.routers import ROUTERS
 from app.settings import Settings
@@ -35,6 +39,11 @@ def build_api() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
+    # The middleware that is added last runs first.
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
+    app.add_middleware(DefaultHeadersMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=1)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
@@ -44,4 +53,6 @@ def build_api() -> FastAPI:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app = build_api()
     app.state.context = create_server_context(settings, adapters)
+    if settings.desktop_directory.is_dir():
+        app.frontend("/app", directory=settings.desktop_directory, fallback="index.html")
     return app

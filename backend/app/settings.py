@@ -1,9 +1,11 @@
 """Server settings, read from environment variables of the same names in upper case."""
 
-from typing import Annotated
+from collections.abc import Callable
+from pathlib import Path
+from typing import Annotated, Any
 
 import limits
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, ImportString
 from pydantic_settings import BaseSettings
 
 
@@ -12,7 +14,7 @@ def validate_rate_limit(rate_limit: str) -> str:
     return rate_limit
 
 
-class DatabaseSettings(BaseSettings, hide_input_in_errors=True):
+class DatabaseSettings(BaseSettings, env_ignore_empty=True, hide_input_in_errors=True):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     database_pool_size: int = Field(default=10, ge=1)
 
@@ -24,4 +26,5 @@ class Settings(DatabaseSettings):
     support_email: str
     public_rate_limit: Annotated[str, AfterValidator(validate_rate_limit)] = "30/minute"
     sms_gateway_url: str | None = None
-    payment_gateway: str | None = None
+    payment_gateway: ImportString[Callable[[], Any]] | None = None
+    desktop_directory: Path = Path(__file__).parents[2] / "build" / "desktop"

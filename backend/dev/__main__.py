@@ -7,6 +7,7 @@ from contextlib import ExitStack
 from typing import Annotated
 
 import asyncpg
+import structlog
 import time_machine
 import typer
 import uvicorn
@@ -38,6 +39,7 @@ def run_dev_server(
     # uvicorn raises SIGTERM again after its shutdown; as an exception it still lets the database be dropped.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     settings = DevSettings()
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(settings.log_level))
     with ExitStack() as exit_stack:
         try:
             if temporary_database:

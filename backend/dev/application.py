@@ -1,5 +1,6 @@
 """Builds the application with the fake adapters and the /dev routes."""
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -9,6 +10,15 @@ from app.messaging.smtp_sender import SmtpMailSender
 from app.settings import Settings
 from dev import fake_gateway
 from dev.fake_senders import FakePushSender, FakeSmsSender
+
+
+def configure_console_logging() -> None:
+    structlog.configure(
+        [
+            structlog.processors.add_log_level,
+            structlog.dev.ConsoleRenderer(colors=False, exception_formatter=structlog.dev.plain_traceback),
+        ]
+    )
 
 
 def create_dev_adapters(settings: Settings) -> Adapters:
@@ -21,6 +31,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
+    configure_console_logging()
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(fake_gateway.router)
     # Vite serves the browser build from another port. In production the server itself serves it, at /app.

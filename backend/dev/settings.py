@@ -11,6 +11,7 @@ class DevSettings(Settings):
 
     host: str = "127.0.0.1"
     port: int = 8000
+    log_level: str = "info"
     database_url: str = "postgresql://localhost/effleur_dev"
     public_url: str = ""
     smtp_url: str = "smtp://127.0.0.1:1025"

@@ -1,3 +1,5 @@
+import {downloadFile, filePicker, imagePicker} from './browserFiles';
+import NewTabBrowser from './NewTabBrowser';
 import {createMemoryStorage} from '../src/adapters/memoryStorage';
 
 const wrapWebStorage = webStorage => ({
@@ -6,14 +8,16 @@ const wrapWebStorage = webStorage => ({
   removeItem: async key => webStorage.removeItem(key),
 });
 
+const subscribeToEvents = (eventTarget, eventNames, listener) => {
+  const abortController = new AbortController();
+  eventNames.forEach(eventName => eventTarget.addEventListener(eventName, listener, {signal: abortController.signal}));
+  return () => abortController.abort();
+};
+
 const networkStatus = {
   subscribe(listener) {
-    const abortController = new AbortController();
-    const notifyListener = () => listener(navigator.onLine);
-    window.addEventListener('online', notifyListener, {signal: abortController.signal});
-    window.addEventListener('offline', notifyListener, {signal: abortController.signal});
-    notifyListener();
-    return () => abortController.abort();
+    listener(navigator.onLine);
+    return subscribeToEvents(window, ['online', 'offline'], () => listener(navigator.onLine));
   },
 };
 
@@ -25,14 +29,51 @@ const deviceSettings = {
   getDeviceName: () => 'Web browser',
 };
 
+const shareText = async ({title, text}) => {
+  if (!navigator.share) {
+    window.open(`mailto:?subject=${encodeURIComponent(title)}&body=${encodeURIComponent(text)}`);
+    return;
+  }
+  await navigator.share({title, text}).catch(error => (error.name === 'AbortError' ? null : Promise.reject(error)));
+};
+
+const notificationPresses = new EventTarget();
+
+const notifications = {
+  requestPermission: async () => (await window.Notification?.requestPermission()) === 'granted',
+  async showNotification({id, title, body}) {
+    if (window.Notification?.permission === 'granted') {
+      new Notification(title, {body, tag: id}).addEventListener('click', () => {
+        window.focus();
+        notificationPresses.dispatchEvent(new Event('press'));
+      });
+    }
+  },
+  subscribeToPresses: listener => subscribeToEvents(notificationPresses, ['press'], () => listener()),
+};
+
+const exitGuard = {
+  setIsEnabled(isEnabled) {
+    window.onbeforeunload = isEnabled ? event => event.preventDefault() : null;
+  },
+};
+
 /** @returns {import('../src/adapters/adaptersContext').Adapters} */
 export const createBrowserAdapters = serverUrl => ({
   serverUrl,
+  basePath: import.meta.env.BASE_URL,
   secureStorage: wrapWebStorage(localStorage),
   preferenceStorage: wrapWebStorage(localStorage),
   // A browser has no keychain to protect an encryption key, so client data is never written to its disk.
   offlineStorage: createMemoryStorage(),
   networkStatus,
   deviceSettings,
+  filePicker,
+  imagePicker,
+  sharing: {shareFile: downloadFile, shareText},
+  clipboard: {writeText: text => navigator.clipboard.writeText(text)},
+  InAppBrowser: NewTabBrowser,
+  notifications,
   cardReader: {isSupported: false},
+  exitGuard,
 });

@@ -3,11 +3,12 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {useTheme} from 'react-native-paper';
 
-import {LINKING} from './linking';
+import {createLinking} from './linking';
 import {listRoutes} from './routeRegistry';
 import {MODAL_OPTIONS, STACK_OPTIONS} from './stackOptions';
 import TabNavigator from './TabNavigator';
 import LaunchScreen from '../screens/auth/LaunchScreen';
+import {useAdapters} from '../src/adapters/adaptersContext';
 import {useGetSessionQuery} from '../src/api/generated/endpoints';
 import {useSession} from '../src/hooks/useSession';
 import {createNavigationTheme} from '../src/theme/themes';
@@ -20,6 +21,8 @@ const renderScreens = kind =>
 const AppNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const {basePath} = useAdapters();
+  const linking = useMemo(() => createLinking(basePath), [basePath]);
   const {isRestored, token, memberId, member} = useSession();
   const sessionQuery = useGetSessionQuery(undefined, {skip: !token});
 
@@ -27,7 +30,7 @@ const AppNavigator = () => {
     return <LaunchScreen sessionQuery={sessionQuery} />;
   }
   return (
-    <NavigationContainer theme={navigationTheme} linking={LINKING} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{enabled: false}}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {member ? (
           <Stack.Group navigationKey={memberId}>

@@ -8,9 +8,10 @@ const buildTabConfig = tabRoute => [
   {path: tabRoute.path, initialRouteName: tabRoute.name, screens: {[tabRoute.name]: '', ...mapPaths('detail')}},
 ];
 
-export const LINKING = {
+export const createLinking = basePath => ({
   prefixes: ['effleur://'],
   config: {
+    path: basePath?.replaceAll('/', '') || undefined,
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {screens: Object.fromEntries(listRoutes('tab').map(buildTabConfig))},
@@ -19,4 +20,4 @@ export const LINKING = {
       ...mapPaths('anySession'),
     },
   },
-};
+});

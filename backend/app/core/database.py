@@ -6,10 +6,18 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 import asyncpg
-from sqlalchemy import DateTime, Enum, ForeignKey, Integer, MetaData, Text, Uuid
+from sqlalchemy import DateTime, Enum, ForeignKey, Integer, MetaData, Text, Uuid, exc
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+
+CONNECTION_ERRORS = (
+    OSError,
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.TooManyConnectionsError,
+    exc.TimeoutError,
+)
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -61,9 +69,18 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
         isolation_level="READ COMMITTED",
         pool_size=pool_size,
         max_overflow=0,
+        # Replaces connections that a restart of PostgreSQL has closed, before a request uses them.
+        pool_pre_ping=True,
         # Statement parameters hold health data and tokens, which must not reach exception messages.
         hide_parameters=True,
     )
+
+
+def is_database_unavailable(error: Exception) -> bool:
+    """Return whether error means that a connection was lost, or that none could be obtained."""
+    if isinstance(error, exc.DBAPIError):
+        return error.connection_invalidated or isinstance(error.orig and error.orig.__cause__, CONNECTION_ERRORS)
+    return isinstance(error, CONNECTION_ERRORS)
 
 
 def assign_columns(record: Base, column_values: dict[str, Any]) -> None:

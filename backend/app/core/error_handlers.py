@@ -9,7 +9,13 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
-from app.core.errors import ApiError, SlotUnavailableError, ValidationFailedError, VersionConflictError
+from app.core.errors import (
+    ApiError,
+    PayloadTooLargeError,
+    SlotUnavailableError,
+    ValidationFailedError,
+    VersionConflictError,
+)
 from app.core.field_errors import build_field_errors
 from app.sync.idempotency import ReplayedRequestError
 
@@ -29,6 +35,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == PayloadTooLargeError.status_code:
+            return build_error_response(PayloadTooLargeError(error.detail))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

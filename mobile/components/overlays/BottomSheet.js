@@ -4,11 +4,9 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import SheetHeader from './SheetHeader';
 import {RADIUS, SPACING} from '../../src/theme/scales';
 import {useThemedStyles} from '../../src/theme/useThemedStyles';
-import AppText from '../AppText';
-import IconButton from '../IconButton';
-import Row from '../Row';
 
 const MAX_SHEET_WIDTH = 520;
 const ENTRANCE_OFFSET = 240;
@@ -34,12 +32,7 @@ const SheetPanel = ({title, onClose, footer, isScrollable = true, children}) => 
         {maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight), transform: [{translateY}]},
         !isScrollable && {height: maxHeight},
       ]}>
-      <Row style={styles.header}>
-        <AppText role="heading" variant="titleLarge" style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon="close" label={`Close ${title}`} color="onSurfaceVariant" onPress={onClose} />
-      </Row>
+      <SheetHeader title={title} onClose={onClose} />
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.section}>
           {children}
@@ -83,8 +76,6 @@ const createStyles = colors =>
     modal: {justifyContent: 'flex-end', marginTop: 0, marginBottom: 0},
     container: {alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH, borderRadius: RADIUS.sheet},
     panel: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface},
-    header: {paddingLeft: SPACING.page, paddingRight: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.xs},
-    title: {flex: 1},
     section: {gap: SPACING.lg, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page},
   });
 

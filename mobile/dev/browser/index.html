@@ -3,7 +3,8 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <title>Effleur</title>
+    <link rel="icon" href="data:," />
+    <title>Effleur (development)</title>
   </head>
   <body>
     <div id="root"></div>

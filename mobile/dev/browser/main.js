@@ -1,7 +1,5 @@
 import {createBrowserAdapters} from '../../desktop/browserAdapters';
 import {renderInBrowser} from '../../desktop/renderInBrowser';
-import {addDevAdapters, DEV_SERVER_PORT} from '../devAdapters';
+import {addDevAdapters} from '../devAdapters';
 
-const serverUrl = import.meta.env.VITE_SERVER_URL ?? `http://localhost:${DEV_SERVER_PORT}`;
-
-renderInBrowser(addDevAdapters(createBrowserAdapters(serverUrl)));
+renderInBrowser(addDevAdapters(createBrowserAdapters(import.meta.env.VITE_SERVER_URL)));

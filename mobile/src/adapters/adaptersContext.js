@@ -12,6 +12,7 @@ import {createContext, useContext} from 'react';
  *
  * @typedef {object} Adapters
  * @property {string} serverUrl
+ * @property {string} [basePath] The URL path under which a browser shows the app.
  * @property {KeyValueStorage} secureStorage Holds the session token and encryption keys.
  * @property {KeyValueStorage} preferenceStorage
  * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
@@ -30,6 +31,7 @@ import {createContext, useContext} from 'react';
  * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} notifications.showNotification
  * @property {(listener: () => void) => () => void} notifications.subscribeToPresses
  * @property {ReturnType<typeof import('./cardReader').createCardReader>} cardReader
+ * @property {{setIsEnabled: (isEnabled: boolean) => void}} [exitGuard] Asks before the window closes.
  * @property {import('react').ComponentType<{onSubmit: (credentials: object) => void}>} [SignInAccessory]
  *   Rendered under the sign-in form.
  */

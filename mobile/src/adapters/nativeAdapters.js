@@ -1,9 +1,15 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 
 import {createCardReader} from './cardReader';
+import {clipboard} from './clipboard';
 import {deviceSettings} from './deviceSettings';
+import {filePicker} from './filePicker';
+import {imagePicker} from './imagePicker';
+import InAppBrowser from './InAppBrowser';
 import {networkStatus} from './networkStatus';
+import {createNotifications} from './notifications';
 import {secureStorage} from './secureStorage';
+import {createSharing} from './sharing';
 
 /** @returns {import('./adaptersContext').Adapters} */
 export const createNativeAdapters = serverUrl => ({
@@ -13,5 +19,11 @@ export const createNativeAdapters = serverUrl => ({
   offlineStorage: createAsyncStorage('offline'),
   networkStatus,
   deviceSettings,
+  filePicker,
+  imagePicker,
+  sharing: createSharing(),
+  clipboard,
+  InAppBrowser,
+  notifications: createNotifications(),
   cardReader: createCardReader(),
 });

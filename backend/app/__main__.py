@@ -1,0 +1,71 @@
+"""The production entry point: `python -m app --help`."""
+
+import asyncio
+import signal
+from typing import Annotated
+
+import typer
+import uvicorn
+
+from app.core.context import ServerContext, create_server_context
+from app.core.logs import configure_logging
+from app.core.migrations import upgrade_database
+from app.production import create_production_adapters, load_settings
+from app.settings import DatabaseSettings, Settings
+from app.worker import run_worker
+
+GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 30
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+async def run_worker_until_signal(context: ServerContext) -> None:
+    stop_event = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
+    await run_worker(context, stop_event)
+    await context.engine.dispose()
+
+
+@cli.command("migrate")
+def migrate_database() -> None:
+    """Apply all pending migrations."""
+    upgrade_database(load_settings(DatabaseSettings).database_url)
+
+
+@cli.command("api")
+def serve_api(
+    host: Annotated[str, typer.Option(envvar="HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    process_count: Annotated[int, typer.Option("--processes", envvar="WEB_CONCURRENCY", min=1)] = 1,
+) -> None:
+    """Serve the API, the public pages and the desktop app."""
+    # Invalid settings stop the start here once, instead of in each child process.
+    load_settings(Settings)
+    configure_logging()
+    uvicorn.run(
+        "app.production:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=process_count,
+        log_config=None,
+        # Request paths can contain tokens. RequestLogMiddleware logs the route template instead.
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Deliver messages, reconcile payments and run the other periodic jobs."""
+    settings = load_settings(Settings)
+    configure_logging()
+    asyncio.run(run_worker_until_signal(create_server_context(settings, create_production_adapters(settings))))
+
+
+if __name__ == "__main__":
+    cli()

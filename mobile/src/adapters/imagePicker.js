@@ -1,0 +1,21 @@
+import {launchImageLibrary} from 'react-native-image-picker';
+
+const PICKER_OPTIONS = {
+  mediaType: 'photo',
+  includeBase64: true,
+  maxWidth: 2400,
+  maxHeight: 2400,
+  quality: 0.9,
+  // Makes iOS convert HEIC photos to JPEG.
+  assetRepresentationMode: 'compatible',
+};
+
+export const imagePicker = {
+  async pickImage() {
+    const {didCancel, errorCode, errorMessage, assets} = await launchImageLibrary(PICKER_OPTIONS);
+    if (errorCode) {
+      throw new Error(`launchImageLibrary failed with errorCode=${errorCode} errorMessage=${errorMessage}`);
+    }
+    return didCancel ? null : {base64: assets[0].base64};
+  },
+};
