@@ -12,6 +12,7 @@ from app.core.default_headers import DefaultHeadersMiddleware
 from app.core.error_handlers import register_error_handlers
 from app.core.request_log import RequestLogMiddleware
 from app.core.schemas import ErrorResponse
+from app.pages.routing import register_page_error_handler
 from app.routers import ROUTERS
 from app.settings import Settings
 
@@ -45,6 +46,7 @@ def build_api() -> FastAPI:
     app.add_middleware(DefaultHeadersMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=1)
     register_error_handlers(app)
+    register_page_error_handler(app)
     for router in ROUTERS:
         app.include_router(router)
     return app

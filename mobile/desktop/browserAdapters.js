@@ -67,6 +67,7 @@ export const createBrowserAdapters = serverUrl => ({
   // A browser has no keychain to protect an encryption key, so client data is never written to its disk.
   offlineStorage: createMemoryStorage(),
   networkStatus,
+  createWebSocket: url => new WebSocket(url),
   deviceSettings,
   filePicker,
   imagePicker,

@@ -1,6 +1,7 @@
 import {Text} from 'react-native';
 
 import {TIME_ZONE} from './times';
+import {createIdleWebSocket} from './webSockets';
 import {createFakeCardReader} from '../../dev/fakeCardReader';
 import {createMemoryStorage} from '../../src/adapters/memoryStorage';
 
@@ -27,6 +28,7 @@ export const createTestAdapters = overrides => ({
   preferenceStorage: createMemoryStorage(),
   offlineStorage: createMemoryStorage(),
   networkStatus: createNetworkStatus(),
+  createWebSocket: createIdleWebSocket,
   deviceSettings: {getRegion: () => ({timeZone: TIME_ZONE, countryCode: 'US'}), getDeviceName: () => 'Test phone'},
   filePicker: {pickFile: jest.fn(async () => null)},
   imagePicker: {pickImage: jest.fn(async () => null)},

@@ -17,6 +17,7 @@ import {createContext, useContext} from 'react';
  * @property {KeyValueStorage} preferenceStorage
  * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
  * @property {{subscribe: (listener: (isConnected: boolean) => void) => () => void}} networkStatus
+ * @property {(url: string) => WebSocket} createWebSocket
  * @property {{getRegion: () => {timeZone: string, countryCode?: string}, getDeviceName: () => string}} deviceSettings
  * @property {{pickFile: () => Promise<{name: string, byteCount: number, readBytes: () => Promise<Uint8Array>} | null>}} filePicker
  * @property {{pickImage: () => Promise<{base64: string} | null>}} imagePicker

@@ -18,6 +18,7 @@ export const createNativeAdapters = serverUrl => ({
   preferenceStorage: createAsyncStorage('preferences'),
   offlineStorage: createAsyncStorage('offline'),
   networkStatus,
+  createWebSocket: url => new WebSocket(url),
   deviceSettings,
   filePicker,
   imagePicker,
