@@ -5,7 +5,7 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from app.auth.models import AuthSession
+from app.auth.models import AuthSession, User
 from app.auth.sessions import authenticate_token
 from app.core.dependencies import CurrentTime, DbSession
 from app.core.errors import AccessDeniedError, InvalidSessionError
@@ -23,6 +23,13 @@ async def get_current_session(
 
 
 CurrentSession = Annotated[AuthSession, Depends(get_current_session)]
+
+
+async def get_current_user(current_session: CurrentSession, db_session: DbSession) -> User:
+    return await db_session.get_one(User, current_session.user_id)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
 
 
 async def get_current_member(current_session: CurrentSession) -> Member:

@@ -1,9 +1,11 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import StringConstraints
 
 from app.businesses.schemas import BusinessCreate, BusinessResponse
-from app.core.schemas import ApiSchema, Email, Name
+from app.core.schemas import ApiSchema, Email, Name, ShortText
+from app.members.models import MemberRole
 from app.members.schemas import MemberResponse
 
 Password = Annotated[str, StringConstraints(min_length=1, max_length=200)]
@@ -17,9 +19,40 @@ class SignUpRequest(ApiSchema):
     business: BusinessCreate
 
 
-class SignInRequest(ApiSchema):
+class EmailRequest(ApiSchema):
     email: Email
+
+
+class SignInRequest(EmailRequest):
     password: Password
+
+
+class CodeSignInRequest(EmailRequest):
+    code: ShortText
+
+
+class PasswordResetRequest(CodeSignInRequest):
+    password: NewPassword
+
+
+class InviteRequest(ApiSchema):
+    invite_token: ShortText
+
+
+class InviteAcceptRequest(InviteRequest):
+    password: NewPassword
+    display_name: Name
+
+
+class InvitePreviewResponse(ApiSchema):
+    business_name: str
+    email: str
+    display_name: str
+    role: MemberRole
+
+
+class MembershipSwitchRequest(ApiSchema):
+    member_id: UUID
 
 
 class SessionResponse(ApiSchema):

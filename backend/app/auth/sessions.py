@@ -1,17 +1,18 @@
-"""Creates and validates session tokens."""
+"""Creates, validates, renews and revokes session tokens."""
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from app.auth.models import AuthSession
+from app.auth.models import AuthSession, RevokedToken
 from app.core.errors import InvalidSessionError, SessionRevokedError
 from app.core.tokens import generate_token, hash_token
 from app.members.models import Member, MemberStatus
 
 SESSION_LIFETIME = timedelta(days=90)
+REVOCATION_RETENTION = timedelta(days=365)
 SESSION_QUERY = (
     select(AuthSession)
     .where(AuthSession.token_hash == bindparam("token_hash"))
@@ -19,7 +20,7 @@ SESSION_QUERY = (
 )
 
 
-def create_session(db_session: AsyncSession, member: Member, current_time: datetime) -> str:
+def create_session(db_session: AsyncSession, member: Member, current_time: datetime, user_agent: str = "") -> str:
     """Store a session for member and return its token."""
     token = generate_token()
     db_session.add(
@@ -27,6 +28,7 @@ def create_session(db_session: AsyncSession, member: Member, current_time: datet
             user_id=member.user_id,
             member_id=member.id,
             token_hash=hash_token(token),
+            user_agent=user_agent,
             expires_at=current_time + SESSION_LIFETIME,
         )
     )
@@ -35,11 +37,38 @@ def create_session(db_session: AsyncSession, member: Member, current_time: datet
 
 async def authenticate_token(db_session: AsyncSession, token: str, current_time: datetime) -> AuthSession:
     """Return the valid session for token, with `member` and `member.business` loaded."""
-    auth_session = await db_session.scalar(SESSION_QUERY, {"token_hash": hash_token(token)})
+    token_hash = hash_token(token)
+    auth_session = await db_session.scalar(SESSION_QUERY, {"token_hash": token_hash})
     if auth_session is None:
+        if await db_session.get(RevokedToken, token_hash):
+            raise SessionRevokedError("bearer token is revoked")
         raise InvalidSessionError("bearer token matches no session")
-    if auth_session.revoked_at or auth_session.member.status != MemberStatus.ACTIVE:
-        raise SessionRevokedError(f"session id={auth_session.id} is revoked")
+    if auth_session.member.status != MemberStatus.ACTIVE:
+        raise SessionRevokedError(f"member id={auth_session.member_id} has status={auth_session.member.status}")
     if auth_session.expires_at <= current_time:
         raise InvalidSessionError(f"session id={auth_session.id} expired at {auth_session.expires_at}")
     return auth_session
+
+
+async def extend_session(db_session: AsyncSession, auth_session: AuthSession, current_time: datetime) -> None:
+    """Restart the lifetime of auth_session, and mark its membership as the one used last."""
+    auth_session.member.last_selected_at = current_time
+    await db_session.execute(
+        update(AuthSession)
+        .where(AuthSession.id == auth_session.id)
+        .values(renewed_at=current_time, expires_at=current_time + SESSION_LIFETIME)
+    )
+
+
+async def invalidate_sessions(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """End the matching sessions with `invalid_session`, after which a device keeps its unsynced work."""
+    await db_session.execute(delete(AuthSession).where(*conditions))
+
+
+async def revoke_sessions(db_session: AsyncSession, condition: ColumnElement[bool], current_time: datetime) -> int:
+    """End the matching sessions with `session_revoked`, after which a device erases its data. Return their count."""
+    deletion = delete(AuthSession).where(condition).returning(AuthSession.token_hash)
+    token_hashes = (await db_session.scalars(deletion)).all()
+    expires_at = current_time + REVOCATION_RETENTION
+    db_session.add_all(RevokedToken(token_hash=token_hash, expires_at=expires_at) for token_hash in token_hashes)
+    return len(token_hashes)

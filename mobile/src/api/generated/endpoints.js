@@ -76,13 +76,81 @@ const injectedRtkApi = api
             }),
             invalidatesTags: [],
         }),
-        signOut: build.mutation({
-            query: () => ({ url: `/auth/logout`, method: "POST" }),
+        requestSignInCode: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/magic`,
+                method: "POST",
+                body: queryArg.emailRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        signInWithCode: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/magic/verify`,
+                method: "POST",
+                body: queryArg.codeSignInRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        requestPasswordReset: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/password-reset`,
+                method: "POST",
+                body: queryArg.emailRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        resetPassword: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/password-reset/verify`,
+                method: "POST",
+                body: queryArg.passwordResetRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        previewInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/invite/preview`,
+                method: "POST",
+                body: queryArg.inviteRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        acceptInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/invite/accept`,
+                method: "POST",
+                body: queryArg.inviteAcceptRequest,
+            }),
             invalidatesTags: [],
         }),
         getSession: build.query({
             query: () => ({ url: `/auth/session` }),
             providesTags: ["account", "businesses", "members"],
+        }),
+        renewSession: build.mutation({
+            query: () => ({ url: `/auth/session/renew`, method: "POST" }),
+            invalidatesTags: [],
+        }),
+        switchMembership: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/session/switch`,
+                method: "POST",
+                body: queryArg.membershipSwitchRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        acceptInviteWithSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/auth/invite/join`,
+                method: "POST",
+                body: queryArg.inviteRequest,
+            }),
+            invalidatesTags: [],
+        }),
+        signOut: build.mutation({
+            query: () => ({ url: `/auth/logout`, method: "POST" }),
+            invalidatesTags: [],
         }),
         listBusinesses: build.query({
             query: () => ({ url: `/businesses` }),
@@ -137,6 +205,28 @@ const injectedRtkApi = api
                 },
             }),
             providesTags: ["members"],
+        }),
+        upsertMember: build.mutation({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+                method: "PUT",
+                body: queryArg.memberUpsert,
+            }),
+            invalidatesTags: ["members"],
+        }),
+        resendInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/invite`,
+                method: "POST",
+            }),
+            invalidatesTags: ["members"],
+        }),
+        revokeInvite: build.mutation({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/invite`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["members", "services"],
         }),
         listReassignmentProposals: build.query({
             query: (queryArg) => ({
@@ -252,4 +342,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useSignOutMutation, useGetSessionQuery, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;

@@ -1,0 +1,37 @@
+"""Ends a member's access. Their appointments, clients and notes stay with the business."""
+
+from datetime import datetime
+
+from sqlalchemy import delete, func, update
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.auth.models import AuthSession
+from app.auth.sessions import revoke_sessions
+from app.calendar_feeds.models import CalendarFeed
+from app.members.invites import clear_invite
+from app.members.models import Member, MemberStatus
+from app.services.models import Service
+
+
+async def deactivate_member(db_session: AsyncSession, member: Member, current_time: datetime) -> None:
+    """End the member's invite, sessions and calendar feed. Reactivation restores none of them."""
+    member.status = MemberStatus.DEACTIVATED
+    clear_invite(member)
+    await revoke_sessions(db_session, AuthSession.member_id == member.id, current_time)
+    await db_session.execute(delete(CalendarFeed).where(CalendarFeed.member_id == member.id))
+
+
+async def remove_invited_member(db_session: AsyncSession, member: Member, current_time: datetime) -> None:
+    """Delete member, or deactivate them when records such as appointments refer to them."""
+    try:
+        async with db_session.begin_nested():
+            await db_session.execute(delete(Member).where(Member.id == member.id))
+    except IntegrityError:
+        await deactivate_member(db_session, member, current_time)
+    else:
+        await db_session.execute(
+            update(Service)
+            .where(Service.business_id == member.business_id)
+            .values(member_ids=func.array_remove(Service.member_ids, member.id))
+        )
