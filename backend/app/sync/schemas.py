@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from app.core.resources import Resource
+from app.core.schemas import ApiSchema, ShortText
+
+
+class SocketCredentials(ApiSchema):
+    token: ShortText
+
+
+class ChangeEvent(ApiSchema):
+    """An event without resources is a heartbeat."""
+
+    resources: list[Resource]
+
+
+class RevisionsResponse(ApiSchema):
+    """A revision is an opaque value that changes when the records that it covers do."""
+
+    client_list: str
+    upcoming_clients: dict[UUID, str] = Field(description="By client id. Covers their appointments and SOAP notes.")

@@ -1,0 +1,56 @@
+"""Send "<business id>:<resource name>" on the channel resource_changes when a row that the app shows is written.
+
+PostgreSQL delivers notifications at commit, and delivers equal ones from one transaction once.
+"""
+
+from alembic import op
+
+revision = "0004"
+down_revision = "0003"
+
+# By trigger function: the query that selects the businesses that show changed_row.
+BUSINESS_ID_QUERIES = {
+    "notify_business_change": "SELECT changed_row.id",
+    "notify_business_row_change": "SELECT changed_row.business_id",
+    "notify_member_row_change": "SELECT business_id FROM members WHERE id = changed_row.member_id",
+    "notify_user_change": "SELECT business_id FROM members WHERE user_id = changed_row.id",
+    "notify_user_row_change": "SELECT business_id FROM members WHERE user_id = changed_row.user_id",
+}
+
+# Table name, trigger function, resource name.
+TRIGGERS = [
+    ("appointments", "notify_business_row_change", "appointments"),
+    ("auth_sessions", "notify_user_row_change", "account"),
+    ("availability_rules", "notify_business_row_change", "availability"),
+    ("businesses", "notify_business_change", "businesses"),
+    ("clients", "notify_business_row_change", "clients"),
+    ("members", "notify_business_row_change", "members"),
+    ("message_logs", "notify_business_row_change", "message_logs"),
+    ("payments", "notify_business_row_change", "payments"),
+    ("services", "notify_business_row_change", "services"),
+    ("slot_holds", "notify_business_row_change", "appointments"),
+    ("soap_notes", "notify_business_row_change", "soap_notes"),
+    ("time_off", "notify_business_row_change", "availability"),
+    ("users", "notify_user_change", "account"),
+]
+
+
+def upgrade() -> None:
+    for function_name, business_id_query in BUSINESS_ID_QUERIES.items():
+        op.execute(f"""
+            CREATE FUNCTION {function_name}() RETURNS trigger LANGUAGE plpgsql AS $$
+            DECLARE
+                changed_row record := coalesce(NEW, OLD);
+            BEGIN
+                PERFORM pg_notify('resource_changes', affected.business_id || ':' || TG_ARGV[0])
+                FROM ({business_id_query}) AS affected (business_id)
+                WHERE affected.business_id IS NOT NULL;
+                RETURN NULL;
+            END
+            $$
+        """)
+    for table_name, function_name, resource_name in TRIGGERS:
+        op.execute(f"""
+            CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE ON {table_name}
+            FOR EACH ROW EXECUTE FUNCTION {function_name}('{resource_name}')
+        """)
