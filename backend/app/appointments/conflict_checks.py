@@ -1,8 +1,8 @@
-"""Checks a time that staff chose, and describes its conflicts."""
+"""Checks the times that staff chose, and describes their conflicts."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -11,13 +11,27 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
 from app.appointments.schemas import ConflictResponse
+from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.errors import AccessDeniedError, SlotUnavailableError, ValidationFailedError
+from app.core.resources import Resource
 from app.core.time_zones import get_local_date
 from app.members.models import Member
 from app.scheduling.conflicts import Conflict, find_conflicts
 from app.scheduling.models import TimeOff
 from app.scheduling.schedule_queries import load_schedules
+from app.scheduling.schedules import BusyKind, BusyPeriod
+
+SLOT_COLUMNS = ("member_id", "starts_at", "duration_min", "buffer_min")
+# The tags of a read that reports conflicts or free times.
+SCHEDULE_RESOURCES = (
+    Resource.APPOINTMENTS,
+    Resource.AVAILABILITY,
+    Resource.BUSINESSES,
+    Resource.CLIENTS,
+    Resource.MEMBERS,
+    Resource.SERVICES,
+)
 
 
 @dataclass(frozen=True)
@@ -39,6 +53,18 @@ class ScheduleConflictError(SlotUnavailableError):
         return super().build_body() | {"conflicts": conflicts}
 
 
+def build_changed_slot(appointment: Appointment, changes: dict[str, Any]) -> RequestedSlot:
+    """Return the slot that appointment occupies once the column values in changes are applied."""
+    slot_values = {name: changes.get(name, getattr(appointment, name)) for name in SLOT_COLUMNS}
+    return RequestedSlot(appointment.id, **slot_values)
+
+
+def build_busy_period(slot: RequestedSlot) -> BusyPeriod:
+    ends_at = slot.starts_at + timedelta(minutes=slot.duration_min)
+    blocked_until = ends_at + timedelta(minutes=slot.buffer_min)
+    return BusyPeriod(BusyKind.APPOINTMENT, slot.appointment_id, slot.starts_at, ends_at, blocked_until)
+
+
 def build_conflict_response(conflict: Conflict, labels_by_record_id: dict[UUID, str]) -> ConflictResponse:
     period = conflict.busy_period
     if period is None:
@@ -52,8 +78,8 @@ def build_conflict_response(conflict: Conflict, labels_by_record_id: dict[UUID, 
     )
 
 
-async def describe_conflicts(db_session: AsyncSession, conflicts: Sequence[Conflict]) -> list[ConflictResponse]:
-    """Add client names and time off reasons. conflicts come from the schedule of a member whom the caller may see."""
+async def load_conflict_labels(db_session: AsyncSession, conflicts: Iterable[Conflict]) -> dict[UUID, str]:
+    """Return client names and time off reasons. conflicts belong to members whom the caller may see."""
     record_ids = [conflict.busy_period.record_id for conflict in conflicts if conflict.busy_period]
     label_rows = await db_session.execute(
         union_all(
@@ -63,21 +89,59 @@ async def describe_conflicts(db_session: AsyncSession, conflicts: Sequence[Confl
             select(TimeOff.id, TimeOff.reason).where(TimeOff.id.in_(record_ids)),
         )
     )
-    labels_by_record_id = {row[0]: row[1] for row in label_rows}
+    return {row[0]: row[1] for row in label_rows}
+
+
+async def describe_conflicts(db_session: AsyncSession, conflicts: Sequence[Conflict]) -> list[ConflictResponse]:
+    labels_by_record_id = await load_conflict_labels(db_session, conflicts)
     return [build_conflict_response(conflict, labels_by_record_id) for conflict in conflicts]
+
+
+async def find_conflicts_by_slot(
+    db_session: AsyncSession, business: Business, slots: Sequence[RequestedSlot], current_time: datetime
+) -> list[list[Conflict]]:
+    """Return the conflicts of each element of slots, with the stored schedule and with the elements before it."""
+    local_dates = [get_local_date(slot.starts_at, business.zone_info) for slot in slots]
+    member_ids = {slot.member_id for slot in slots}
+    excluded_ids = [slot.appointment_id for slot in slots]
+    schedules = await load_schedules(
+        db_session, business, member_ids, min(local_dates), max(local_dates), current_time, excluded_ids
+    )
+    if len(schedules) < len(member_ids):
+        raise ValidationFailedError({"memberId": "This staff member isn’t active. Book with someone else."})
+
+    schedules_by_member_id = {schedule.member_id: schedule for schedule in schedules}
+    conflicts_by_slot = []
+    for slot in slots:
+        schedule = schedules_by_member_id[slot.member_id]
+        conflicts_by_slot.append(find_conflicts(schedule, slot.starts_at, slot.duration_min, slot.buffer_min))
+        schedule.busy_periods.append(build_busy_period(slot))
+    return conflicts_by_slot
 
 
 async def find_slot_conflicts(
     db_session: AsyncSession, current_member: Member, slot: RequestedSlot, current_time: datetime
 ) -> list[Conflict]:
-    business = current_member.business
-    local_date = get_local_date(slot.starts_at, business.zone_info)
-    schedules = await load_schedules(
-        db_session, business, [slot.member_id], local_date, local_date, current_time, [slot.appointment_id]
-    )
-    if not schedules:
-        raise ValidationFailedError({"memberId": "Choose an active staff member."})
-    return find_conflicts(schedules[0], slot.starts_at, slot.duration_min, slot.buffer_min)
+    [conflicts] = await find_conflicts_by_slot(db_session, current_member.business, [slot], current_time)
+    return conflicts
+
+
+async def authorize_slots(
+    db_session: AsyncSession,
+    current_member: Member,
+    slots: Sequence[RequestedSlot],
+    current_time: datetime,
+    *,
+    override_conflict: bool,
+) -> list[bool]:
+    """Raise unless all slots are free or their conflicts are overridden. Return is_conflict_overridden for each."""
+    conflicts_by_slot = await find_conflicts_by_slot(db_session, current_member.business, slots, current_time)
+    conflicts = [conflict for slot_conflicts in conflicts_by_slot for conflict in slot_conflicts]
+    if conflicts and not override_conflict:
+        raise ScheduleConflictError(await describe_conflicts(db_session, conflicts))
+    if conflicts and not current_member.has_full_access:
+        raise AccessDeniedError(f"role={current_member.role} cannot set overrideConflict")
+    return [bool(slot_conflicts) for slot_conflicts in conflicts_by_slot]
 
 
 async def authorize_slot(
@@ -88,12 +152,8 @@ async def authorize_slot(
     *,
     override_conflict: bool,
 ) -> bool:
-    """Raise unless slot is free or its conflicts are overridden. Return the value for is_conflict_overridden."""
-    conflicts = await find_slot_conflicts(db_session, current_member, slot, current_time)
-    if not conflicts:
-        return False
-    if not override_conflict:
-        raise ScheduleConflictError(await describe_conflicts(db_session, conflicts))
-    if not current_member.has_full_access:
-        raise AccessDeniedError(f"role={current_member.role} cannot set overrideConflict")
-    return True
+    """Like authorize_slots, for one slot."""
+    [is_conflict_overridden] = await authorize_slots(
+        db_session, current_member, [slot], current_time, override_conflict=override_conflict
+    )
+    return is_conflict_overridden

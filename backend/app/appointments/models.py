@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.database import BusinessRecord
 from app.core.tokens import generate_token
+from app.series.models import AppointmentSeries
 from app.services.models import MAX_BUFFER_MIN, MAX_DURATION_MIN, MIN_DURATION_MIN
 
 
@@ -65,6 +66,10 @@ class Appointment(BusinessRecord):
     is_conflict_overridden: Mapped[bool] = mapped_column(default=False)
     source: Mapped[AppointmentSource]
     note: Mapped[str] = mapped_column(default="")
+
+    series_id: Mapped[UUID | None] = mapped_column(ForeignKey(AppointmentSeries.id), index=True)
+    # The number of intervals between the start of the series and this visit's regular date.
+    series_index: Mapped[int] = mapped_column(server_default="0", default=0)
 
     status: Mapped[AppointmentStatus] = mapped_column(default=AppointmentStatus.BOOKED)
     previous_status: Mapped[AppointmentStatus | None]

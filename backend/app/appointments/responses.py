@@ -13,6 +13,7 @@ from app.appointments.status_rules import is_within_undo_window, list_allowed_ac
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
 from app.members.models import Member, MemberStatus
+from app.series.models import AppointmentSeries
 from app.services.models import Service
 
 STORED_COLUMNS = [
@@ -34,6 +35,7 @@ def select_appointment_rows(current_member: Member, current_time: datetime) -> S
         .join(Client, Client.id == Appointment.client_id)
         .join(Service, Service.id == Appointment.service_id)
         .join(Member, Member.id == Appointment.member_id)
+        .outerjoin(AppointmentSeries, AppointmentSeries.id == Appointment.series_id)
         .with_only_columns(
             *STORED_COLUMNS,
             Appointment.status_changed_at,
@@ -41,6 +43,7 @@ def select_appointment_rows(current_member: Member, current_time: datetime) -> S
             Client.full_name.label("client_name"),
             Service.name.label("service_name"),
             Member.display_name.label("member_name"),
+            AppointmentSeries.interval_weeks.label("series_interval_weeks"),
             or_(Client.medical_alerts != "", Client.reported_alerts != "").label("has_medical_alerts"),
             needs_reassignment.label("needs_reassignment"),
         )

@@ -21,13 +21,12 @@ class AppointmentAction(StrEnum):
     COLLECT_PAYMENT = auto()
 
 
-class AppointmentUpsert(ApiSchema):
+class AppointmentFields(ApiSchema):
     client_id: UUID
     service_id: UUID
     member_id: UUID
     starts_at: Instant
     source: AppointmentSource
-    version: Version = Field(description="0 creates the appointment.")
     note: MediumText | None = Field(default=None, description="Null keeps the stored note.")
     duration_min: DurationMin | None = Field(default=None, description="Null keeps it, or takes a new service's.")
     price_cents: AmountCents | None = Field(default=None, description="Null keeps it, or takes a new service's.")
@@ -35,13 +34,20 @@ class AppointmentUpsert(ApiSchema):
     notify_client: bool = True
 
 
-class StatusUpdate(ApiSchema):
-    status: AppointmentStatus = Field(description="The next status, or previousStatus to undo.")
+class AppointmentUpsert(AppointmentFields):
+    version: Version = Field(description="0 creates the appointment.")
+
+
+class StatusOptions(ApiSchema):
     version: Version
     cancel_reason: OptionalShortText = None
     refund_prepayment: bool = False
-    override_conflict: bool = False
     notify_client: bool = True
+
+
+class StatusUpdate(StatusOptions):
+    status: AppointmentStatus = Field(description="The next status, or previousStatus to undo.")
+    override_conflict: bool = False
 
 
 class ConflictResponse(ApiSchema):
@@ -64,6 +70,8 @@ class AppointmentResponse(ApiSchema):
     buffer_min: int
     source: AppointmentSource
     note: str
+    series_id: UUID | None
+    series_interval_weeks: int | None
     status: AppointmentStatus
     previous_status: AppointmentStatus | None
     cancel_reason: str | None

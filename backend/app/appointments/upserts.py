@@ -8,29 +8,34 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.changes import ChangeOrigin
-from app.appointments.conflict_checks import RequestedSlot, authorize_slot
+from app.appointments.conflict_checks import SLOT_COLUMNS, RequestedSlot, authorize_slot, build_changed_slot
 from app.appointments.lifecycle import create_appointment, get_service_columns, update_appointment
 from app.appointments.models import Appointment
-from app.appointments.schemas import AppointmentUpsert
+from app.appointments.schemas import AppointmentFields, AppointmentUpsert
+from app.appointments.status_rules import check_status_allows_changes
 from app.appointments.visibility import select_visible_appointments
 from app.clients.visibility import get_visible_client
-from app.core.errors import InvalidTransitionError, ValidationFailedError, check_version
+from app.core.errors import ValidationFailedError, check_version
 from app.core.tokens import generate_token
 from app.core.visibility import find_visible_record
 from app.members.models import Member
 from app.members.visibility import get_visible_member
-from app.payments.balances import OPEN_STATUSES
 from app.payments.models import Payment, PaymentStatus
 from app.services.models import Service
 from app.services.visibility import get_visible_service
 from app.soap_notes.models import SoapNote
 
-SLOT_COLUMNS = ("member_id", "starts_at", "duration_min", "buffer_min")
-COLUMNS_EDITABLE_AFTER_VISIT = {"note", "source", "price_cents"}
+REQUEST_COLUMNS = {"client_id", "service_id", "member_id", "starts_at", "source", "note", "duration_min", "price_cents"}
+# A change of one of these columns is checked for conflicts again. Other edits keep a stored override.
+SCHEDULING_COLUMNS = {"service_id", *SLOT_COLUMNS}
 
 
-def get_request_columns(upsert: AppointmentUpsert) -> dict[str, Any]:
-    return upsert.model_dump(exclude={"version", "override_conflict", "notify_client"}, exclude_none=True)
+def get_request_columns(fields: AppointmentFields) -> dict[str, Any]:
+    return fields.model_dump(include=REQUEST_COLUMNS, exclude_none=True)
+
+
+def select_changed_columns(appointment: Appointment, column_values: dict[str, Any]) -> dict[str, Any]:
+    return {name: value for name, value in column_values.items() if value != getattr(appointment, name)}
 
 
 async def check_client_is_bookable(db_session: AsyncSession, current_member: Member, client_id: UUID) -> None:
@@ -53,10 +58,20 @@ async def check_client_is_replaceable(db_session: AsyncSession, appointment: App
         raise ValidationFailedError({"clientId": "The client can’t change once there is a SOAP note or a payment."})
 
 
-def check_status_allows_changes(appointment: Appointment, changes: dict[str, Any]) -> None:
-    locked_columns = changes.keys() - COLUMNS_EDITABLE_AFTER_VISIT
-    if locked_columns and appointment.status not in OPEN_STATUSES:
-        raise InvalidTransitionError(f"status={appointment.status} does not allow a change of {sorted(locked_columns)}")
+def check_price_covers_discount(appointment: Appointment, changes: dict[str, Any]) -> None:
+    if changes.get("price_cents", appointment.price_cents) < appointment.discount_cents:
+        raise ValidationFailedError({"priceCents": "The price can’t be less than the discount already given."})
+
+
+async def resolve_changes(
+    db_session: AsyncSession, current_member: Member, appointment: Appointment, upsert: AppointmentUpsert
+) -> dict[str, Any]:
+    """Return the column values that upsert changes, including those that a new service brings."""
+    column_values = get_request_columns(upsert)
+    if upsert.service_id != appointment.service_id:
+        service = await get_active_service(db_session, current_member, upsert.service_id)
+        column_values = get_service_columns(service) | column_values
+    return select_changed_columns(appointment, column_values)
 
 
 async def create_staff_appointment(
@@ -83,15 +98,9 @@ async def edit_staff_appointment(
     upsert: AppointmentUpsert,
     origin: ChangeOrigin,
 ) -> None:
-    column_values = get_request_columns(upsert)
-    if upsert.service_id != appointment.service_id:
-        service = await get_active_service(db_session, current_member, upsert.service_id)
-        column_values = get_service_columns(service) | column_values
-    changes = {name: value for name, value in column_values.items() if value != getattr(appointment, name)}
-    check_status_allows_changes(appointment, changes)
-
-    if changes.get("price_cents", appointment.price_cents) < appointment.discount_cents:
-        raise ValidationFailedError({"priceCents": "The price can’t be less than the discount already given."})
+    changes = await resolve_changes(db_session, current_member, appointment, upsert)
+    check_status_allows_changes(appointment.status, changes.keys())
+    check_price_covers_discount(appointment, changes)
     if "client_id" in changes:
         await check_client_is_bookable(db_session, current_member, upsert.client_id)
         await check_client_is_replaceable(db_session, appointment)
@@ -100,10 +109,10 @@ async def edit_staff_appointment(
             "booking_id": None,
             "booking_phone": None,
             "booking_sms_opt_in": None,
+            "series_id": None,
         }
-    if changes.keys() & {"service_id", *SLOT_COLUMNS}:
-        slot_values = {name: changes.get(name, getattr(appointment, name)) for name in SLOT_COLUMNS}
-        slot = RequestedSlot(appointment.id, **slot_values)
+    if changes.keys() & SCHEDULING_COLUMNS:
+        slot = build_changed_slot(appointment, changes)
         changes["is_conflict_overridden"] = await authorize_slot(
             db_session, current_member, slot, origin.current_time, override_conflict=upsert.override_conflict
         )

@@ -78,6 +78,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_table(
+        "appointment_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("interval_weeks", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("interval_weeks BETWEEN 1 AND 8", name=op.f("ck_appointment_series_interval")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_appointment_series_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment_series")),
+    )
+    op.create_index(op.f("ix_appointment_series_business_id"), "appointment_series", ["business_id"], unique=False)
+    op.create_table(
         "email_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -371,6 +384,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("series_index", sa.Integer(), server_default="0", nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -440,6 +455,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["client_id"], ["clients.id"], name=op.f("fk_appointments_client_id")),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_appointments_member_id")),
+        sa.ForeignKeyConstraint(["series_id"], ["appointment_series.id"], name=op.f("fk_appointments_series_id")),
         sa.ForeignKeyConstraint(["service_id"], ["services.id"], name=op.f("fk_appointments_service_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
         sa.UniqueConstraint("booking_id", name=op.f("uq_appointments_booking_id")),
@@ -454,6 +470,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_appointments_member_id_starts_at"), "appointments", ["member_id", "starts_at"], unique=False
     )
+    op.create_index(op.f("ix_appointments_series_id"), "appointments", ["series_id"], unique=False)
     op.create_index(op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False)
     op.create_table(
         "support_messages",

@@ -6,9 +6,9 @@ export const addTagTypes = [
     "members",
     "services",
     "payments",
-    "account",
-    "businesses",
     "availability",
+    "businesses",
+    "account",
     "message_logs",
 ];
 const injectedRtkApi = api
@@ -59,6 +59,48 @@ const injectedRtkApi = api
                 },
             }),
             invalidatesTags: ["appointments", "payments"],
+        }),
+        checkSlot: build.query({
+            query: (queryArg) => ({
+                url: `/slots/check`,
+                params: {
+                    serviceId: queryArg.serviceId,
+                    durationMin: queryArg.durationMin,
+                    appointmentId: queryArg.appointmentId,
+                    memberId: queryArg.memberId,
+                    startsAt: queryArg.startsAt,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "availability",
+                "businesses",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        listOpenings: build.query({
+            query: (queryArg) => ({
+                url: `/slots/openings`,
+                params: {
+                    serviceId: queryArg.serviceId,
+                    durationMin: queryArg.durationMin,
+                    appointmentId: queryArg.appointmentId,
+                    startDate: queryArg.startDate,
+                    dayCount: queryArg.dayCount,
+                    memberId: queryArg.memberId,
+                    dayPart: queryArg.dayPart,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "availability",
+                "businesses",
+                "clients",
+                "members",
+                "services",
+            ],
         }),
         signUp: build.mutation({
             query: (queryArg) => ({
@@ -342,4 +384,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;

@@ -51,6 +51,46 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/slots/check": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Slot
+         * @description Return the conflicts that saving this time would meet, with the nearest free times.
+         */
+        get: operations["checkSlot"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/slots/openings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Openings
+         * @description Return the free starts by date and member, for the first seven dates in the range that have any.
+         */
+        get: operations["listOpenings"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/auth/signup": {
         parameters: {
             query?: never;
@@ -708,6 +748,10 @@ export interface components {
             source: components["schemas"]["AppointmentSource"];
             /** Note */
             note: string;
+            /** Seriesid */
+            seriesId: string | null;
+            /** Seriesintervalweeks */
+            seriesIntervalWeeks: number | null;
             status: components["schemas"]["AppointmentStatus"];
             previousStatus: components["schemas"]["AppointmentStatus"] | null;
             /** Cancelreason */
@@ -782,11 +826,6 @@ export interface components {
             startsAt: string;
             source: components["schemas"]["AppointmentSource"];
             /**
-             * Version
-             * @description 0 creates the appointment.
-             */
-            version: number;
-            /**
              * Note
              * @description Null keeps the stored note.
              */
@@ -811,6 +850,11 @@ export interface components {
              * @default true
              */
             notifyClient: boolean;
+            /**
+             * Version
+             * @description 0 creates the appointment.
+             */
+            version: number;
         };
         /** AvailabilityResponse */
         AvailabilityResponse: {
@@ -1201,6 +1245,61 @@ export interface components {
             /** Code */
             code: string;
         };
+        /** ColleagueOpeningResponse */
+        ColleagueOpeningResponse: {
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Membername */
+            memberName: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+        };
+        /**
+         * ConflictKind
+         * @enum {string}
+         */
+        ConflictKind: "appointment" | "buffer" | "hold" | "time_off" | "outside_hours";
+        /** ConflictResponse */
+        ConflictResponse: {
+            kind: components["schemas"]["ConflictKind"];
+            /** Startsat */
+            startsAt?: string | null;
+            /** Endsat */
+            endsAt?: string | null;
+            /** Blockeduntil */
+            blockedUntil?: string | null;
+            /**
+             * Label
+             * @description The appointment's client name, or the reason for time off.
+             */
+            label?: string | null;
+        };
+        /** DayOpeningsResponse */
+        DayOpeningsResponse: {
+            /**
+             * Localdate
+             * Format: date
+             */
+            localDate: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Starts */
+            starts: string[];
+        };
+        /**
+         * DayPart
+         * @enum {string}
+         */
+        DayPart: "morning" | "afternoon" | "evening";
         /** EmailRequest */
         EmailRequest: {
             /** Email */
@@ -1393,6 +1492,13 @@ export interface components {
         Page_ClientResponse_: {
             /** Items */
             items: components["schemas"]["ClientResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[DayOpeningsResponse] */
+        Page_DayOpeningsResponse_: {
+            /** Items */
+            items: components["schemas"]["DayOpeningsResponse"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -1612,6 +1718,17 @@ export interface components {
             displayName: string;
             business: components["schemas"]["BusinessCreate"];
         };
+        /**
+         * SlotCheckResponse
+         * @description The two alternatives are null when conflicts is empty.
+         */
+        SlotCheckResponse: {
+            /** Conflicts */
+            conflicts: components["schemas"]["ConflictResponse"][];
+            /** Nearestfreestart */
+            nearestFreeStart?: string | null;
+            colleagueOpening?: components["schemas"]["ColleagueOpeningResponse"] | null;
+        };
         /** SlotResponse */
         SlotResponse: {
             /**
@@ -1622,8 +1739,6 @@ export interface components {
         };
         /** StatusUpdate */
         StatusUpdate: {
-            /** @description The next status, or previousStatus to undo. */
-            status: components["schemas"]["AppointmentStatus"];
             /** Version */
             version: number;
             /** Cancelreason */
@@ -1634,15 +1749,17 @@ export interface components {
              */
             refundPrepayment: boolean;
             /**
-             * Overrideconflict
-             * @default false
-             */
-            overrideConflict: boolean;
-            /**
              * Notifyclient
              * @default true
              */
             notifyClient: boolean;
+            /** @description The next status, or previousStatus to undo. */
+            status: components["schemas"]["AppointmentStatus"];
+            /**
+             * Overrideconflict
+             * @default false
+             */
+            overrideConflict: boolean;
         };
         /** TimeOffPeriod */
         TimeOffPeriod: {
@@ -1870,6 +1987,83 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AppointmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    checkSlot: {
+        parameters: {
+            query: {
+                serviceId: string;
+                /** @description Defaults to what a save would store. */
+                durationMin?: number | null;
+                /** @description The appointment being saved, which is not busy. */
+                appointmentId?: string | null;
+                memberId: string;
+                startsAt: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SlotCheckResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listOpenings: {
+        parameters: {
+            query: {
+                serviceId: string;
+                /** @description Defaults to what a save would store. */
+                durationMin?: number | null;
+                /** @description The appointment being saved, which is not busy. */
+                appointmentId?: string | null;
+                startDate: string;
+                dayCount?: number;
+                /** @description Defaults to all members who offer the service. */
+                memberId?: string | null;
+                dayPart?: components["schemas"]["DayPart"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DayOpeningsResponse_"];
                 };
             };
             /** @description Client Error */
