@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import model_validator
 
 from app.core.field_errors import create_field_error
-from app.core.schemas import ApiSchema, Email, Instant, LocalDate, Name, OptionalShortText, ShortText
+from app.core.schemas import ApiSchema, Email, Instant, LocalDate, MediumText, Name, OptionalShortText, ShortText
 
 MAX_SLOT_RANGE_DAYS = 93
 
@@ -40,9 +40,11 @@ class BookingRequest(ApiSchema):
     phone: OptionalShortText = None
     sms_opt_in: bool = False
     source: BookingSource = "online"
-    card_token: OptionalShortText = None
+    card_token: MediumText | None = None
 
 
 class BookingResponse(ApiSchema):
-    appointment_id: UUID
-    manage_token: str
+    """Both fields are null while the payment is pending."""
+
+    appointment_id: UUID | None
+    manage_token: str | None

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus, PaymentState
@@ -12,30 +12,37 @@ from app.payments.models import Payment, PaymentKind, PaymentStatus
 OPEN_STATUSES = (AppointmentStatus.BOOKED, AppointmentStatus.CHECKED_IN)
 
 
+def sum_amounts(payments: Sequence[Payment]) -> int:
+    return sum(payment.amount_cents for payment in payments)
+
+
 def sum_without_tips(payments: Sequence[Payment]) -> int:
     return sum(payment.amount_cents - payment.tip_cents for payment in payments)
 
 
-def derive_payment_state(charged_cents: int, refunded_cents: int, balance_cents: int) -> PaymentState:
-    if charged_cents == 0:
-        return PaymentState.UNPAID
-    if refunded_cents == charged_cents:
+def derive_payment_state(charges: Sequence[Payment], refunds: Sequence[Payment], balance_cents: int) -> PaymentState:
+    if charges and sum_amounts(refunds) == sum_amounts(charges):
         return PaymentState.REFUNDED
+    if sum_without_tips(charges) == 0:
+        return PaymentState.UNPAID
     return PaymentState.DEPOSIT_PAID if balance_cents > 0 else PaymentState.PAID
 
 
 def assign_balance(appointment: Appointment, succeeded_payments: Sequence[Payment]) -> None:
+    charges = [payment for payment in succeeded_payments if payment.kind != PaymentKind.REFUND]
     refunds = [payment for payment in succeeded_payments if payment.kind == PaymentKind.REFUND]
-    refunded_cents = sum_without_tips(refunds)
-    charged_cents = sum_without_tips(succeeded_payments) - refunded_cents
+    charged_cents = sum_without_tips(charges)
     subtotal_cents = appointment.price_cents - appointment.discount_cents
 
     appointment.tax_cents = apply_rate(subtotal_cents, appointment.tax_rate_ppm)
-    appointment.paid_cents = charged_cents - refunded_cents
+    appointment.paid_cents = charged_cents - sum_without_tips(refunds)
     # A refund reopens the balance only while the appointment is still open.
     credited_cents = appointment.paid_cents if appointment.status in OPEN_STATUSES else charged_cents
-    appointment.balance_cents = subtotal_cents + appointment.tax_cents - credited_cents
-    appointment.payment_state = derive_payment_state(charged_cents, refunded_cents, appointment.balance_cents)
+    total_cents = subtotal_cents + appointment.tax_cents
+    # Only money that the business still holds can make the balance negative.
+    overpaid_cents = max(appointment.paid_cents - total_cents, 0)
+    appointment.balance_cents = max(total_cents - credited_cents, -overpaid_cents)
+    appointment.payment_state = derive_payment_state(charges, refunds, appointment.balance_cents)
 
 
 async def refresh_balance(db_session: AsyncSession, appointment: Appointment) -> None:
@@ -44,3 +51,15 @@ async def refresh_balance(db_session: AsyncSession, appointment: Appointment) ->
         select(Payment).where(Payment.appointment_id == appointment.id, Payment.status == PaymentStatus.SUCCEEDED)
     )
     assign_balance(appointment, succeeded_payments.all())
+
+
+async def sum_reserved_cents(db_session: AsyncSession, appointment: Appointment) -> int:
+    """Return the part of the balance that pending charges reserve."""
+    reserved_cents = await db_session.scalar(
+        select(func.sum(Payment.amount_cents - Payment.tip_cents)).where(
+            Payment.appointment_id == appointment.id,
+            Payment.status == PaymentStatus.PENDING,
+            Payment.kind != PaymentKind.REFUND,
+        )
+    )
+    return reserved_cents or 0

@@ -1,36 +1,103 @@
-"""Creates refunds. A card refund is committed as pending, and sent to the gateway afterwards."""
+"""Creates refunds. A card refund is committed as pending, and sent to the gateway afterwards.
+
+The caller holds the business lock.
+"""
 
 from datetime import datetime
+from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
-from app.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus
+from app.core.context import ServerContext
+from app.core.errors import ValidationFailedError, VersionConflictError
+from app.core.formatting import format_amount
+from app.core.visibility import find_visible_record
+from app.members.models import Member
+from app.payments.gateway_calls import get_gateway_account
+from app.payments.ledger import add_payment
+from app.payments.models import Payment, PaymentKind, PaymentStatus
+from app.payments.schemas import RefundCreate
+from app.payments.visibility import select_visible_payments
 
-MANUAL_METHODS = (PaymentMethod.CASH, PaymentMethod.EXTERNAL)
+
+async def calculate_refundable_cents(db_session: AsyncSession, payment: Payment) -> int:
+    """Return what remains of payment after its succeeded and pending refunds."""
+    if payment.kind == PaymentKind.REFUND or payment.status != PaymentStatus.SUCCEEDED:
+        return 0
+    refunded_cents = await db_session.scalar(
+        select(func.sum(Payment.amount_cents)).where(
+            Payment.original_payment_id == payment.id, Payment.status != PaymentStatus.FAILED
+        )
+    )
+    return payment.amount_cents - (refunded_cents or 0)
+
+
+async def calculate_refunded_tip(db_session: AsyncSession, charge: Payment, amount_cents: int) -> int:
+    """Return the part of a new refund of amount_cents that returns the tip. The tip is returned last."""
+    refunded_without_tips = await db_session.scalar(
+        select(func.sum(Payment.amount_cents - Payment.tip_cents)).where(
+            Payment.original_payment_id == charge.id, Payment.status != PaymentStatus.FAILED
+        )
+    )
+    remaining_without_tip = charge.amount_cents - charge.tip_cents - (refunded_without_tips or 0)
+    return max(amount_cents - remaining_without_tip, 0)
+
+
+async def add_refund(
+    db_session: AsyncSession, charge: Payment, amount_cents: int, refund_create: RefundCreate, current_time: datetime
+) -> Payment:
+    refund = Payment(
+        id=refund_create.id,
+        business_id=charge.business_id,
+        appointment_id=charge.appointment_id,
+        client_id=charge.client_id,
+        original_payment_id=charge.id,
+        amount_cents=amount_cents,
+        tip_cents=await calculate_refunded_tip(db_session, charge, amount_cents),
+        kind=PaymentKind.REFUND,
+        method=charge.method,
+        card_last_digits=charge.card_last_digits,
+        refund_reason=refund_create.reason,
+        created_at=current_time,
+    )
+    return await add_payment(db_session, refund)
+
+
+async def refund_remainder(db_session: AsyncSession, payment: Payment, reason: str, current_time: datetime) -> None:
+    if refundable_cents := await calculate_refundable_cents(db_session, payment):
+        await add_refund(db_session, payment, refundable_cents, RefundCreate(id=uuid4(), reason=reason), current_time)
 
 
 async def refund_prepayment(db_session: AsyncSession, appointment: Appointment, current_time: datetime) -> None:
-    """Refund what remains of each succeeded payment. The caller holds the business lock and refreshes the balance."""
-    query = select(Payment).where(Payment.appointment_id == appointment.id, Payment.status != PaymentStatus.FAILED)
-    payments = (await db_session.scalars(query)).all()
-    for charge in payments:
-        refunds = [payment for payment in payments if payment.original_payment_id == charge.id]
-        remaining_cents = charge.amount_cents - sum(refund.amount_cents for refund in refunds)
-        if charge.kind == PaymentKind.REFUND or charge.status != PaymentStatus.SUCCEEDED or remaining_cents == 0:
-            continue
-        db_session.add(
-            Payment(
-                business_id=charge.business_id,
-                appointment_id=charge.appointment_id,
-                client_id=charge.client_id,
-                original_payment_id=charge.id,
-                amount_cents=remaining_cents,
-                tip_cents=charge.tip_cents - sum(refund.tip_cents for refund in refunds),
-                kind=PaymentKind.REFUND,
-                method=charge.method,
-                status=PaymentStatus.SUCCEEDED if charge.method in MANUAL_METHODS else PaymentStatus.PENDING,
-                created_at=current_time,
-            )
-        )
+    """Refund what remains of each succeeded payment for appointment. The worker sends the card refunds."""
+    payments = await db_session.scalars(select(Payment).where(Payment.appointment_id == appointment.id))
+    for payment in payments.all():
+        await refund_remainder(db_session, payment, "Prepayment returned", current_time)
+
+
+async def save_refund(
+    context: ServerContext,
+    db_session: AsyncSession,
+    current_member: Member,
+    charge: Payment,
+    refund_create: RefundCreate,
+    current_time: datetime,
+) -> Payment:
+    """Store a member's refund of charge. A repeated refund_create.id returns the stored refund."""
+    if refund := await find_visible_record(db_session, select_visible_payments, current_member, refund_create.id):
+        if refund.original_payment_id != charge.id or refund_create.amount_cents not in (None, refund.amount_cents):
+            raise VersionConflictError(f"id={refund.id} already identifies a different payment")
+        return refund
+
+    refundable_cents = await calculate_refundable_cents(db_session, charge)
+    amount_cents = refund_create.amount_cents or refundable_cents
+    if refundable_cents == 0:
+        raise ValidationFailedError({"amountCents": "There’s nothing left to refund on this payment."})
+    if amount_cents > refundable_cents:
+        limit_text = format_amount(refundable_cents, current_member.business.currency)
+        raise ValidationFailedError({"amountCents": f"You can refund up to {limit_text}."})
+    if charge.method.uses_gateway:
+        get_gateway_account(context, current_member.business)
+    return await add_refund(db_session, charge, amount_cents, refund_create, current_time)

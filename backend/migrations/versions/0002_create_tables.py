@@ -613,6 +613,7 @@ def upgrade() -> None:
         sa.Column("original_payment_id", sa.Uuid(), nullable=True),
         sa.Column("amount_cents", sa.Integer(), nullable=False),
         sa.Column("tip_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_cents", sa.Integer(), nullable=False),
         sa.Column(
             "kind",
             sa.Enum("deposit", "full", "balance", "refund", name="paymentkind", native_enum=False, length=32),
@@ -638,7 +639,13 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("card_last_digits", sa.Text(), nullable=True),
+        sa.Column("refund_reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("(kind = 'refund') = (original_payment_id IS NOT NULL)", name=op.f("ck_payments_refund")),
+        sa.CheckConstraint(
+            "amount_cents > 0 AND tip_cents BETWEEN 0 AND amount_cents", name=op.f("ck_payments_amount")
+        ),
         sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_payments_appointment_id")),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_payments_business_id"), ondelete="CASCADE"
@@ -648,9 +655,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
     )
     op.create_index(op.f("ix_payments_appointment_id"), "payments", ["appointment_id"], unique=False)
-    op.create_index(op.f("ix_payments_business_id_created_at"), "payments", ["business_id", "created_at"], unique=False)
+    op.create_index(
+        op.f("ix_payments_business_id_created_at_id"), "payments", ["business_id", "created_at", "id"], unique=False
+    )
     op.create_index(op.f("ix_payments_client_id"), "payments", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_payments_created_at"),
+        "payments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
     op.create_index(op.f("ix_payments_original_payment_id"), "payments", ["original_payment_id"], unique=False)
+    op.create_table(
+        "receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_receipts_appointment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_receipts_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_receipts")),
+        sa.UniqueConstraint("appointment_id", name=op.f("uq_receipts_appointment_id")),
+        sa.UniqueConstraint("business_id", "number", name=op.f("uq_receipts_business_id_number")),
+    )
     op.create_table(
         "soap_notes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -688,3 +721,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_soap_notes_business_id"), "soap_notes", ["business_id"], unique=False)
     op.create_index(op.f("ix_soap_notes_client_id"), "soap_notes", ["client_id"], unique=False)
     op.create_index(op.f("ix_soap_notes_member_id"), "soap_notes", ["member_id"], unique=False)
+    op.create_table(
+        "held_bookings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("request", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("duration_min", sa.Integer(), nullable=False),
+        sa.Column("buffer_min", sa.Integer(), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("tax_rate_ppm", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_held_bookings_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_held_bookings_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_held_bookings_payment_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_held_bookings")),
+        sa.UniqueConstraint("payment_id", name=op.f("uq_held_bookings_payment_id")),
+    )

@@ -270,6 +270,81 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["members", "services"],
         }),
+        getPaymentAccount: build.query({
+            query: () => ({ url: `/payments/account` }),
+            providesTags: ["businesses"],
+        }),
+        connectPaymentAccount: build.mutation({
+            query: () => ({ url: `/payments/account`, method: "POST" }),
+            invalidatesTags: ["businesses"],
+        }),
+        listReaders: build.query({
+            query: () => ({ url: `/payments/readers` }),
+            providesTags: ["businesses"],
+        }),
+        getCheckout: build.query({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/checkout`,
+            }),
+            providesTags: ["appointments", "payments"],
+        }),
+        updateDiscount: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/discount`,
+                method: "PUT",
+                body: queryArg.discountUpdate,
+            }),
+            invalidatesTags: ["appointments", "payments"],
+        }),
+        listPayments: build.query({
+            query: (queryArg) => ({
+                url: `/payments`,
+                params: {
+                    appointmentId: queryArg.appointmentId,
+                    clientId: queryArg.clientId,
+                    startDate: queryArg.startDate,
+                    endDate: queryArg.endDate,
+                    includeDeclined: queryArg.includeDeclined,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: [
+                "payments",
+                "appointments",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        createPayment: build.mutation({
+            query: (queryArg) => ({
+                url: `/payments`,
+                method: "POST",
+                body: queryArg.paymentCreate,
+            }),
+            invalidatesTags: ["payments", "appointments"],
+        }),
+        getPayment: build.query({
+            query: (queryArg) => ({
+                url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}`,
+            }),
+            providesTags: [
+                "payments",
+                "appointments",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        refundPayment: build.mutation({
+            query: (queryArg) => ({
+                url: `/payments/${encodeURIComponent(String(queryArg.paymentId))}/refund`,
+                method: "POST",
+                body: queryArg.refundCreate,
+            }),
+            invalidatesTags: ["payments", "appointments"],
+        }),
         listReassignmentProposals: build.query({
             query: (queryArg) => ({
                 url: `/bulk-reassignments/proposals`,
@@ -384,4 +459,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;

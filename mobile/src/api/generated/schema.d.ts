@@ -359,7 +359,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Create Public Booking */
+        /**
+         * Create Public Booking
+         * @description Status 202 means that the payment is pending: repeat the request with the same id.
+         */
         post: operations["createPublicBooking"];
         delete?: never;
         options?: never;
@@ -509,6 +512,136 @@ export interface paths {
         post: operations["resendInvite"];
         /** Revoke Invite */
         delete: operations["revokeInvite"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payments/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Payment Account */
+        get: operations["getPaymentAccount"];
+        put?: never;
+        /**
+         * Connect Payment Account
+         * @description When the response has onboardingUrl, the owner completes that page and the request is repeated.
+         */
+        post: operations["connectPaymentAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payments/readers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Readers */
+        get: operations["listReaders"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/checkout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Checkout */
+        get: operations["getCheckout"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/discount": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Discount */
+        put: operations["updateDiscount"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Payments
+         * @description Return charges and refunds, newest first.
+         */
+        get: operations["listPayments"];
+        put?: never;
+        /**
+         * Create Payment
+         * @description A decline has status `failed`. After a gateway timeout the status is `pending`: repeat the request.
+         */
+        post: operations["createPayment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payments/{payment_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Payment */
+        get: operations["getPayment"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/payments/{payment_id}/refund": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Refund Payment */
+        post: operations["refundPayment"];
+        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -915,15 +1048,15 @@ export interface components {
             /** Cardtoken */
             cardToken?: string | null;
         };
-        /** BookingResponse */
+        /**
+         * BookingResponse
+         * @description Both fields are null while the payment is pending.
+         */
         BookingResponse: {
-            /**
-             * Appointmentid
-             * Format: uuid
-             */
-            appointmentId: string;
+            /** Appointmentid */
+            appointmentId: string | null;
             /** Managetoken */
-            manageToken: string;
+            manageToken: string | null;
         };
         /** BulkReassignment */
         BulkReassignment: {
@@ -1122,6 +1255,29 @@ export interface components {
              */
             taxRatePpm: number;
         };
+        /** CheckoutResponse */
+        CheckoutResponse: {
+            /** Pricecents */
+            priceCents: number;
+            /** Discountcents */
+            discountCents: number;
+            /** Taxcents */
+            taxCents: number;
+            /** Taxrateppm */
+            taxRatePpm: number;
+            /**
+             * Duecents
+             * @description The balance that no pending charge reserves.
+             */
+            dueCents: number;
+            /** Tipoptions */
+            tipOptions: components["schemas"]["TipOption"][];
+            /**
+             * Payments
+             * @description The appointment's payments, oldest first.
+             */
+            payments: components["schemas"]["PaymentResponse"][];
+        };
         /** ClientResponse */
         ClientResponse: {
             /**
@@ -1300,6 +1456,19 @@ export interface components {
          * @enum {string}
          */
         DayPart: "morning" | "afternoon" | "evening";
+        /** DiscountUpdate */
+        DiscountUpdate: {
+            /**
+             * Discountcents
+             * @default 0
+             */
+            discountCents: number;
+            /**
+             * Percent
+             * @description Of the price. Replaces discountCents.
+             */
+            percent?: number | null;
+        };
         /** EmailRequest */
         EmailRequest: {
             /** Email */
@@ -1509,6 +1678,20 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[PaymentResponse] */
+        Page_PaymentResponse_: {
+            /** Items */
+            items: components["schemas"]["PaymentResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[ReaderResponse] */
+        Page_ReaderResponse_: {
+            /** Items */
+            items: components["schemas"]["ReaderResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[ReassignmentProposal] */
         Page_ReassignmentProposal_: {
             /** Items */
@@ -1551,11 +1734,179 @@ export interface components {
          * @enum {string}
          */
         PayAtBooking: "none" | "deposit" | "full";
+        /** PaymentAccountResponse */
+        PaymentAccountResponse: {
+            /** Hasgateway */
+            hasGateway: boolean;
+            /** Paymentaccountid */
+            paymentAccountId: string | null;
+            /**
+             * Tokenizationurl
+             * @description Null until cards can be charged. May be relative to the server.
+             */
+            tokenizationUrl: string | null;
+            /**
+             * Onboardingurl
+             * @description Where the owner completes the connection.
+             */
+            onboardingUrl?: string | null;
+        };
+        /** PaymentCreate */
+        PaymentCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Repeating a request with the same id never collects twice.
+             */
+            id: string;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Amountcents
+             * @description Includes tipCents.
+             */
+            amountCents: number;
+            /**
+             * Tipcents
+             * @default 0
+             */
+            tipCents: number;
+            method: components["schemas"]["PaymentMethod"];
+            /** Cardtoken */
+            cardToken?: string | null;
+        };
+        /** PaymentDetailResponse */
+        PaymentDetailResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Appointmentid */
+            appointmentId: string | null;
+            /** Clientid */
+            clientId: string | null;
+            /** Originalpaymentid */
+            originalPaymentId: string | null;
+            /**
+             * Amountcents
+             * @description Positive for a refund too. Includes tipCents and taxCents.
+             */
+            amountCents: number;
+            /** Tipcents */
+            tipCents: number;
+            /** Taxcents */
+            taxCents: number;
+            kind: components["schemas"]["PaymentKind"];
+            method: components["schemas"]["PaymentMethod"];
+            status: components["schemas"]["PaymentStatus"];
+            /** Providerref */
+            providerRef: string | null;
+            /** Cardlastdigits */
+            cardLastDigits: string | null;
+            /** Refundreason */
+            refundReason: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Clientname */
+            clientName: string | null;
+            /** Servicename */
+            serviceName: string | null;
+            /** Membername */
+            memberName: string | null;
+            /** Appointmentstartsat */
+            appointmentStartsAt: string | null;
+            /** Receiptnumber */
+            receiptNumber: number | null;
+            /** Refundablecents */
+            refundableCents: number;
+            /** Refunds */
+            refunds: components["schemas"]["PaymentResponse"][];
+        };
+        /**
+         * PaymentKind
+         * @enum {string}
+         */
+        PaymentKind: "deposit" | "full" | "balance" | "refund";
+        /**
+         * PaymentMethod
+         * @enum {string}
+         */
+        PaymentMethod: "online_card" | "in_person_card" | "reader" | "cash" | "external";
+        /** PaymentResponse */
+        PaymentResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Appointmentid */
+            appointmentId: string | null;
+            /** Clientid */
+            clientId: string | null;
+            /** Originalpaymentid */
+            originalPaymentId: string | null;
+            /**
+             * Amountcents
+             * @description Positive for a refund too. Includes tipCents and taxCents.
+             */
+            amountCents: number;
+            /** Tipcents */
+            tipCents: number;
+            /** Taxcents */
+            taxCents: number;
+            kind: components["schemas"]["PaymentKind"];
+            method: components["schemas"]["PaymentMethod"];
+            status: components["schemas"]["PaymentStatus"];
+            /** Providerref */
+            providerRef: string | null;
+            /** Cardlastdigits */
+            cardLastDigits: string | null;
+            /** Refundreason */
+            refundReason: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Clientname */
+            clientName: string | null;
+            /** Servicename */
+            serviceName: string | null;
+            /** Membername */
+            memberName: string | null;
+            /** Appointmentstartsat */
+            appointmentStartsAt: string | null;
+            /** Receiptnumber */
+            receiptNumber: number | null;
+        };
         /**
          * PaymentState
          * @enum {string}
          */
         PaymentState: "unpaid" | "deposit_paid" | "paid" | "refunded";
+        /**
+         * PaymentStatus
+         * @enum {string}
+         */
+        PaymentStatus: "pending" | "succeeded" | "failed";
+        /** ReaderResponse */
+        ReaderResponse: {
+            /** Id */
+            id: string;
+            /** Name */
+            name: string;
+            /** Serviceuuid */
+            serviceUuid: string;
+            /** Characteristicuuid */
+            characteristicUuid: string;
+        };
         /** ReassignmentDecision */
         ReassignmentDecision: {
             /**
@@ -1586,6 +1937,22 @@ export interface components {
             freeMemberIds: string[];
             /** Hasclientemail */
             hasClientEmail: boolean;
+        };
+        /** RefundCreate */
+        RefundCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description Repeating a request with the same id never refunds twice.
+             */
+            id: string;
+            /**
+             * Amountcents
+             * @description Null refunds all that remains.
+             */
+            amountCents?: number | null;
+            /** Reason */
+            reason?: string | null;
         };
         /** SavedTimeOffResponse */
         SavedTimeOffResponse: {
@@ -1834,6 +2201,13 @@ export interface components {
              * Format: uuid
              */
             memberId: string;
+        };
+        /** TipOption */
+        TipOption: {
+            /** Percent */
+            percent: number;
+            /** Tipcents */
+            tipCents: number;
         };
         /** WorkHoursRange */
         WorkHoursRange: {
@@ -2550,6 +2924,15 @@ export interface operations {
                     "application/json": components["schemas"]["BookingResponse"];
                 };
             };
+            /** @description Accepted */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BookingResponse"];
+                };
+            };
             /** @description Client Error */
             "4XX": {
                 headers: {
@@ -2872,6 +3255,298 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPaymentAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentAccountResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    connectPaymentAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentAccountResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listReaders: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ReaderResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getCheckout: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckoutResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateDiscount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["DiscountUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckoutResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPayments: {
+        parameters: {
+            query?: {
+                appointmentId?: string | null;
+                clientId?: string | null;
+                /** @description Local and inclusive. */
+                startDate?: string | null;
+                /** @description Local and inclusive. */
+                endDate?: string | null;
+                /** @description False omits failed charges, but not failed refunds. */
+                includeDeclined?: boolean;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_PaymentResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createPayment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PaymentCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPayment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                payment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentDetailResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    refundPayment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                payment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefundCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentResponse"];
+                };
             };
             /** @description Client Error */
             "4XX": {
