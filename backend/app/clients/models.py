@@ -8,11 +8,18 @@ from sqlalchemy.orm import Mapped, mapped_column
 from app.core.database import BusinessRecord, assign_columns
 from app.core.text import fold_text
 
+# Folding can lengthen a name, and a B-tree entry, which holds it twice, is limited to 2,704 bytes.
+MAX_INDEXED_NAME_LENGTH = 250
+
 
 class Client(BusinessRecord):
     __tablename__ = "clients"
     __table_args__ = (
-        Index(None, "business_id", "sort_name", "id"),
+        # The included columns let a search for a common or short term read this index alone, in list order.
+        Index(
+            None, "business_id", "sort_name", "id", postgresql_include=["search_text", "deleted_at", "owner_member_id"]
+        ),
+        Index(None, "business_id", "deleted_at"),
         Index(None, "business_id", "email"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
@@ -46,7 +53,7 @@ class Client(BusinessRecord):
 
 def build_search_columns(full_name: str, email: str | None, phone: str | None) -> dict[str, str]:
     """Return sort_name and search_text. Bulk statements bypass ORM events, so they call this directly."""
-    sort_name = fold_text(full_name)
+    sort_name = fold_text(full_name)[:MAX_INDEXED_NAME_LENGTH]
     return {"sort_name": sort_name, "search_text": " ".join(filter(None, [sort_name, email, phone]))}
 
 

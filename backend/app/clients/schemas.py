@@ -18,9 +18,23 @@ class ClientUpsert(ApiSchema):
     medical_alerts: MediumText = ""
     sms_opt_in: bool = False
     email_opt_in: bool = True
+    owner_member_id: UUID | None = Field(default=None, description="Only full access can change it.")
+
+
+class ClientDeletion(ApiSchema):
+    cancel_future_appointments: bool = False
+    refund_prepayment: bool = False
+    notify_client: bool = True
+
+
+class ClientCounts(ApiSchema):
+    active_count: int
+    deleted_count: int = Field(description="0 for a partial member, who cannot list deleted clients.")
 
 
 class ClientResponse(ApiSchema):
+    """The visit statistics cover only the appointments that the requesting member may see."""
+
     id: UUID
     business_id: UUID
     first_name: str
@@ -38,3 +52,11 @@ class ClientResponse(ApiSchema):
     version: int
     created_at: datetime
     deleted_at: datetime | None
+    visit_count: int
+    no_show_count: int
+    paid_cents: int
+    due_cents: int = Field(description="The unpaid balance of completed appointments.")
+    last_visit_at: datetime | None
+    next_visit_at: datetime | None
+    last_service_id: UUID | None = Field(description="Of the latest appointment that is not cancelled.")
+    last_member_id: UUID | None = Field(description="Of the latest appointment that is not cancelled.")

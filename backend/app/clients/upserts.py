@@ -6,15 +6,29 @@ from app.clients.models import Client
 from app.clients.schemas import ClientUpsert
 from app.clients.visibility import select_visible_clients
 from app.core.database import assign_columns
-from app.core.errors import check_version
+from app.core.errors import AccessDeniedError, check_version
 from app.core.text import validate_phone
 from app.core.visibility import find_visible_record
 from app.members.models import Member
+from app.members.visibility import get_visible_member
 
 
 def build_new_client(current_member: Member, client_id: UUID) -> Client:
     owner_member_id = None if current_member.has_full_access else current_member.id
     return Client(id=client_id, business_id=current_member.business_id, owner_member_id=owner_member_id, version=0)
+
+
+async def assign_owner(
+    db_session: AsyncSession, current_member: Member, client: Client, owner_member_id: UUID | None
+) -> None:
+    keeps_default_owner = client.version == 0 and owner_member_id is None
+    if keeps_default_owner or owner_member_id == client.owner_member_id:
+        return
+    if owner_member_id:
+        await get_visible_member(db_session, current_member, owner_member_id)
+    if not current_member.has_full_access:
+        raise AccessDeniedError(f"role={current_member.role} cannot change ownerMemberId")
+    client.owner_member_id = owner_member_id
 
 
 async def save_client(
@@ -26,6 +40,7 @@ async def save_client(
     check_version(client.version, client_upsert.version)
 
     column_values = client_upsert.model_dump(exclude_unset=True) | {"version": client.version + 1}
+    await assign_owner(db_session, current_member, client, column_values.pop("owner_member_id", client.owner_member_id))
     if column_values.get("phone", client.phone) != client.phone:
         column_values["phone"] = validate_phone(client_upsert.phone, current_member.business.country_code)
     assign_columns(client, column_values)

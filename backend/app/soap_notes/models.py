@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from app.core.database import BusinessRecord
 
+SECTION_NAMES = ("subjective", "objective", "assessment", "plan")
+
 
 class Pressure(StrEnum):
     LIGHT = auto()
@@ -25,7 +27,7 @@ class SoapNote(BusinessRecord):
     """One author's note on one appointment. member_id is the author."""
 
     __tablename__ = "soap_notes"
-    __table_args__ = (UniqueConstraint("appointment_id", "member_id"), Index(None, "business_id"))
+    __table_args__ = (UniqueConstraint("appointment_id", "member_id"), Index(None, "business_id", "status"))
 
     appointment_id: Mapped[UUID] = mapped_column(ForeignKey("appointments.id"))
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"), index=True)

@@ -262,9 +262,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_member_id"], ["members.id"], name=op.f("fk_clients_owner_member_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clients")),
     )
+    op.create_index(op.f("ix_clients_business_id_deleted_at"), "clients", ["business_id", "deleted_at"], unique=False)
     op.create_index(op.f("ix_clients_business_id_email"), "clients", ["business_id", "email"], unique=False)
     op.create_index(
-        op.f("ix_clients_business_id_sort_name_id"), "clients", ["business_id", "sort_name", "id"], unique=False
+        op.f("ix_clients_business_id_sort_name_id"),
+        "clients",
+        ["business_id", "sort_name", "id"],
+        unique=False,
+        postgresql_include=["search_text", "deleted_at", "owner_member_id"],
     )
     op.create_index(op.f("ix_clients_owner_member_id"), "clients", ["owner_member_id"], unique=False)
     op.create_index(
@@ -718,7 +723,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_soap_notes")),
         sa.UniqueConstraint("appointment_id", "member_id", name=op.f("uq_soap_notes_appointment_id_member_id")),
     )
-    op.create_index(op.f("ix_soap_notes_business_id"), "soap_notes", ["business_id"], unique=False)
+    op.create_index(op.f("ix_soap_notes_business_id_status"), "soap_notes", ["business_id", "status"], unique=False)
     op.create_index(op.f("ix_soap_notes_client_id"), "soap_notes", ["client_id"], unique=False)
     op.create_index(op.f("ix_soap_notes_member_id"), "soap_notes", ["member_id"], unique=False)
     op.create_table(

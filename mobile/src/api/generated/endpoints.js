@@ -10,6 +10,7 @@ export const addTagTypes = [
     "businesses",
     "account",
     "message_logs",
+    "soap_notes",
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -211,17 +212,26 @@ const injectedRtkApi = api
                 url: `/clients`,
                 params: {
                     query: queryArg.query,
+                    isDeleted: queryArg.isDeleted,
                     cursor: queryArg.cursor,
                     limit: queryArg.limit,
                 },
             }),
+            providesTags: ["clients", "appointments", "payments"],
+        }),
+        getClientCounts: build.query({
+            query: () => ({ url: `/clients/counts` }),
             providesTags: ["clients", "appointments"],
+        }),
+        exportClients: build.query({
+            query: () => ({ url: `/clients/export` }),
+            providesTags: ["clients"],
         }),
         getClient: build.query({
             query: (queryArg) => ({
                 url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
             }),
-            providesTags: ["clients", "appointments"],
+            providesTags: ["clients", "appointments", "payments"],
         }),
         upsertClient: build.mutation({
             query: (queryArg) => ({
@@ -231,6 +241,25 @@ const injectedRtkApi = api
                 headers: {
                     "Idempotency-Key": queryArg["Idempotency-Key"],
                 },
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        deleteClient: build.mutation({
+            query: (queryArg) => ({
+                url: `/clients/${encodeURIComponent(String(queryArg.clientId))}`,
+                method: "DELETE",
+                params: {
+                    cancelFutureAppointments: queryArg.cancelFutureAppointments,
+                    refundPrepayment: queryArg.refundPrepayment,
+                    notifyClient: queryArg.notifyClient,
+                },
+            }),
+            invalidatesTags: ["clients", "appointments", "payments"],
+        }),
+        restoreClient: build.mutation({
+            query: (queryArg) => ({
+                url: `/clients/${encodeURIComponent(String(queryArg.clientId))}/restore`,
+                method: "POST",
             }),
             invalidatesTags: ["clients"],
         }),
@@ -455,8 +484,110 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["services"],
         }),
+        listSoapNotes: build.query({
+            query: (queryArg) => ({
+                url: `/soap-notes`,
+                params: {
+                    clientId: queryArg.clientId,
+                    memberId: queryArg.memberId,
+                    status: queryArg.status,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: [
+                "soap_notes",
+                "appointments",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        listUnwrittenSessions: build.query({
+            query: (queryArg) => ({
+                url: `/soap-notes/unwritten`,
+                params: {
+                    memberId: queryArg.memberId,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: [
+                "soap_notes",
+                "appointments",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        getSoapNoteCounts: build.query({
+            query: (queryArg) => ({
+                url: `/soap-notes/counts`,
+                params: {
+                    memberId: queryArg.memberId,
+                },
+            }),
+            providesTags: ["soap_notes", "appointments"],
+        }),
+        exportSoapNotes: build.query({
+            query: (queryArg) => ({
+                url: `/soap-notes/export`,
+                params: {
+                    clientId: queryArg.clientId,
+                    startDate: queryArg.startDate,
+                    endDate: queryArg.endDate,
+                },
+            }),
+            providesTags: ["soap_notes"],
+        }),
+        getSoapNote: build.query({
+            query: (queryArg) => ({
+                url: `/soap-notes/${encodeURIComponent(String(queryArg.noteId))}`,
+            }),
+            providesTags: [
+                "soap_notes",
+                "appointments",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        upsertSoapNote: build.mutation({
+            query: (queryArg) => ({
+                url: `/soap-notes/${encodeURIComponent(String(queryArg.noteId))}`,
+                method: "PUT",
+                body: queryArg.soapNoteUpsert,
+                headers: {
+                    "Idempotency-Key": queryArg["Idempotency-Key"],
+                },
+            }),
+            invalidatesTags: ["soap_notes"],
+        }),
+        deleteSoapNote: build.mutation({
+            query: (queryArg) => ({
+                url: `/soap-notes/${encodeURIComponent(String(queryArg.noteId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["soap_notes"],
+        }),
+        signSoapNote: build.mutation({
+            query: (queryArg) => ({
+                url: `/soap-notes/${encodeURIComponent(String(queryArg.noteId))}/sign`,
+                method: "POST",
+                body: queryArg.signatureRequest,
+            }),
+            invalidatesTags: ["soap_notes"],
+        }),
+        addSoapNoteAddendum: build.mutation({
+            query: (queryArg) => ({
+                url: `/soap-notes/${encodeURIComponent(String(queryArg.noteId))}/addenda`,
+                method: "POST",
+                body: queryArg.addendumRequest,
+            }),
+            invalidatesTags: ["soap_notes"],
+        }),
     }),
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientQuery, useUpsertClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, } = injectedRtkApi;

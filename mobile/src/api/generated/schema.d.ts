@@ -424,6 +424,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/clients/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Client Counts */
+        get: operations["getClientCounts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Clients */
+        get: operations["exportClients"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/clients/{client_id}": {
         parameters: {
             query?: never;
@@ -436,6 +470,27 @@ export interface paths {
         /** Upsert Client */
         put: operations["upsertClient"];
         post?: never;
+        /**
+         * Delete Client
+         * @description Hide the client from lists. Their appointments, notes and payments remain.
+         */
+        delete: operations["deleteClient"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/clients/{client_id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Restore Client */
+        post: operations["restoreClient"];
         delete?: never;
         options?: never;
         head?: never;
@@ -828,10 +883,173 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/soap-notes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Soap Notes
+         * @description Return notes, latest session first.
+         */
+        get: operations["listSoapNotes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/unwritten": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Unwritten Sessions
+         * @description Return the completed appointments of the last 90 days that have no note, latest first.
+         */
+        get: operations["listUnwrittenSessions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Soap Note Counts */
+        get: operations["getSoapNoteCounts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Soap Notes */
+        get: operations["exportSoapNotes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/{note_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Soap Note */
+        get: operations["getSoapNote"];
+        /** Upsert Soap Note */
+        put: operations["upsertSoapNote"];
+        post?: never;
+        /**
+         * Delete Soap Note
+         * @description Delete a draft. A signed note cannot be deleted.
+         */
+        delete: operations["deleteSoapNote"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/{note_id}/sign": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Sign Soap Note */
+        post: operations["signSoapNote"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/soap-notes/{note_id}/addenda": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add Soap Note Addendum */
+        post: operations["addSoapNoteAddendum"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** Addendum */
+        Addendum: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Text */
+            text: string;
+            /**
+             * At
+             * Format: date-time
+             */
+            at: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Membername */
+            memberName: string;
+        };
+        /** AddendumRequest */
+        AddendumRequest: {
+            /**
+             * Id
+             * Format: uuid
+             * @description A repeated id appends nothing.
+             */
+            id?: string;
+            /** Text */
+            text: string;
+        };
         /**
          * AppointmentAction
          * @enum {string}
@@ -1278,7 +1496,20 @@ export interface components {
              */
             payments: components["schemas"]["PaymentResponse"][];
         };
-        /** ClientResponse */
+        /** ClientCounts */
+        ClientCounts: {
+            /** Activecount */
+            activeCount: number;
+            /**
+             * Deletedcount
+             * @description 0 for a partial member, who cannot list deleted clients.
+             */
+            deletedCount: number;
+        };
+        /**
+         * ClientResponse
+         * @description The visit statistics cover only the appointments that the requesting member may see.
+         */
         ClientResponse: {
             /**
              * Id
@@ -1323,6 +1554,31 @@ export interface components {
             createdAt: string;
             /** Deletedat */
             deletedAt: string | null;
+            /** Visitcount */
+            visitCount: number;
+            /** Noshowcount */
+            noShowCount: number;
+            /** Paidcents */
+            paidCents: number;
+            /**
+             * Duecents
+             * @description The unpaid balance of completed appointments.
+             */
+            dueCents: number;
+            /** Lastvisitat */
+            lastVisitAt: string | null;
+            /** Nextvisitat */
+            nextVisitAt: string | null;
+            /**
+             * Lastserviceid
+             * @description Of the latest appointment that is not cancelled.
+             */
+            lastServiceId: string | null;
+            /**
+             * Lastmemberid
+             * @description Of the latest appointment that is not cancelled.
+             */
+            lastMemberId: string | null;
         };
         /**
          * ClientUpsert
@@ -1365,6 +1621,11 @@ export interface components {
              * @default true
              */
             emailOptIn: boolean;
+            /**
+             * Ownermemberid
+             * @description Only full access can change it.
+             */
+            ownerMemberId?: string | null;
         };
         /** ClosureResponse */
         ClosureResponse: {
@@ -1706,10 +1967,24 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[SessionSummary] */
+        Page_SessionSummary_: {
+            /** Items */
+            items: components["schemas"]["SessionSummary"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[SlotResponse] */
         Page_SlotResponse_: {
             /** Items */
             items: components["schemas"]["SlotResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[SoapNoteResponse] */
+        Page_SoapNoteResponse_: {
+            /** Items */
+            items: components["schemas"]["SoapNoteResponse"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -1896,6 +2171,11 @@ export interface components {
          * @enum {string}
          */
         PaymentStatus: "pending" | "succeeded" | "failed";
+        /**
+         * Pressure
+         * @enum {string}
+         */
+        Pressure: "light" | "medium" | "firm" | "deep";
         /** ReaderResponse */
         ReaderResponse: {
             /** Id */
@@ -2061,6 +2341,43 @@ export interface components {
             member: components["schemas"]["MemberResponse"];
             business: components["schemas"]["BusinessResponse"];
         };
+        /**
+         * SessionSummary
+         * @description What a list shows of an appointment, or of the note on it.
+         */
+        SessionSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Clientname */
+            clientName: string;
+            /** Servicename */
+            serviceName: string;
+            /** Membername */
+            memberName: string;
+        };
         /** SignInRequest */
         SignInRequest: {
             /** Email */
@@ -2085,6 +2402,11 @@ export interface components {
             displayName: string;
             business: components["schemas"]["BusinessCreate"];
         };
+        /** SignatureRequest */
+        SignatureRequest: {
+            /** Version */
+            version: number;
+        };
         /**
          * SlotCheckResponse
          * @description The two alternatives are null when conflicts is empty.
@@ -2103,6 +2425,159 @@ export interface components {
              * Format: date-time
              */
             startsAt: string;
+        };
+        /** SoapNoteContent */
+        SoapNoteContent: {
+            /**
+             * Subjective
+             * @default
+             */
+            subjective: string;
+            /**
+             * Objective
+             * @default
+             */
+            objective: string;
+            /**
+             * Assessment
+             * @default
+             */
+            assessment: string;
+            /**
+             * Plan
+             * @default
+             */
+            plan: string;
+            /**
+             * Bodyareas
+             * @default []
+             * @example [
+             *       "neck",
+             *       "left_shoulder"
+             *     ]
+             */
+            bodyAreas: string[];
+            pressure?: components["schemas"]["Pressure"] | null;
+        };
+        /** SoapNoteCounts */
+        SoapNoteCounts: {
+            /** Unwrittencount */
+            unwrittenCount: number;
+            /** Draftcount */
+            draftCount: number;
+        };
+        /**
+         * SoapNoteResponse
+         * @description memberId and memberName are the author's.
+         */
+        SoapNoteResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Clientname */
+            clientName: string;
+            /** Servicename */
+            serviceName: string;
+            /** Membername */
+            memberName: string;
+            /** Subjective */
+            subjective: string;
+            /** Objective */
+            objective: string;
+            /** Assessment */
+            assessment: string;
+            /** Plan */
+            plan: string;
+            /** Bodyareas */
+            bodyAreas: string[];
+            pressure: components["schemas"]["Pressure"] | null;
+            status: components["schemas"]["SoapNoteStatus"];
+            /** Signedat */
+            signedAt: string | null;
+            /** Addenda */
+            addenda: components["schemas"]["Addendum"][];
+            /** Version */
+            version: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+        };
+        /**
+         * SoapNoteStatus
+         * @enum {string}
+         */
+        SoapNoteStatus: "draft" | "signed";
+        /**
+         * SoapNoteUpsert
+         * @description On update, an omitted optional field keeps its stored value.
+         */
+        SoapNoteUpsert: {
+            /**
+             * Subjective
+             * @default
+             */
+            subjective: string;
+            /**
+             * Objective
+             * @default
+             */
+            objective: string;
+            /**
+             * Assessment
+             * @default
+             */
+            assessment: string;
+            /**
+             * Plan
+             * @default
+             */
+            plan: string;
+            /**
+             * Bodyareas
+             * @default []
+             * @example [
+             *       "neck",
+             *       "left_shoulder"
+             *     ]
+             */
+            bodyAreas: string[];
+            pressure?: components["schemas"]["Pressure"] | null;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Version
+             * @description 0 creates the note.
+             */
+            version: number;
+            /** @description The content before this edit. When set, version is ignored and concurrent edits are merged. */
+            baseContent?: components["schemas"]["SoapNoteContent"] | null;
         };
         /** StatusUpdate */
         StatusUpdate: {
@@ -3012,6 +3487,7 @@ export interface operations {
         parameters: {
             query?: {
                 query?: string;
+                isDeleted?: boolean;
                 cursor?: string | null;
                 limit?: number;
             };
@@ -3037,6 +3513,64 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getClientCounts: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClientCounts"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportClients: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": components["schemas"]["ErrorResponse"];
                 };
             };
         };
@@ -3088,6 +3622,70 @@ export interface operations {
                 "application/json": components["schemas"]["ClientUpsert"];
             };
         };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClientResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteClient: {
+        parameters: {
+            query?: {
+                cancelFutureAppointments?: boolean;
+                refundPrepayment?: boolean;
+                notifyClient?: boolean;
+            };
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    restoreClient: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                client_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
         responses: {
             /** @description Successful Response */
             200: {
@@ -3971,6 +4569,306 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ServiceResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listSoapNotes: {
+        parameters: {
+            query?: {
+                clientId?: string | null;
+                memberId?: string | null;
+                status?: components["schemas"]["SoapNoteStatus"] | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SoapNoteResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listUnwrittenSessions: {
+        parameters: {
+            query?: {
+                memberId?: string | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SessionSummary_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSoapNoteCounts: {
+        parameters: {
+            query?: {
+                memberId?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SoapNoteCounts"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportSoapNotes: {
+        parameters: {
+            query: {
+                clientId: string;
+                startDate?: string | null;
+                /** @description Inclusive. */
+                endDate?: string | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSoapNote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SoapNoteResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertSoapNote: {
+        parameters: {
+            query?: never;
+            header?: {
+                "Idempotency-Key"?: string | null;
+            };
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SoapNoteUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SoapNoteResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteSoapNote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signSoapNote: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SignatureRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SoapNoteResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    addSoapNoteAddendum: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                note_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AddendumRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SoapNoteResponse"];
                 };
             };
             /** @description Client Error */

@@ -1,0 +1,42 @@
+import ClientListItem from './ClientListItem';
+import EmptyState from '../../components/EmptyState';
+import GroupedList from '../../components/GroupedList';
+import QueryContent from '../../components/QueryContent';
+import SkeletonList from '../../components/SkeletonList';
+
+/** Returns the first letter without its accent, or "#" for a character that has no case. */
+const getInitialLetter = client => {
+  const [initial] = client.fullName.normalize('NFD');
+  return initial.toUpperCase() === initial.toLowerCase() ? '#' : initial.toUpperCase();
+};
+
+const renderClient = client => <ClientListItem client={client} />;
+
+/** The result of useClientSearchQuery. `emptyState` is shown when there are no clients and no search. */
+const ClientList = ({clientsQuery, isSearching, header, emptyState}) => (
+  <QueryContent queries={[clientsQuery]} skeleton={<SkeletonList rowCount={8} isPadded />}>
+    {clients => {
+      if (clients.length > 0) {
+        return (
+          <GroupedList
+            items={clients}
+            getGroupTitle={isSearching ? undefined : getInitialLetter}
+            renderRow={renderClient}
+            header={!isSearching && header}
+            keyboardDismissMode="on-drag"
+            onRefresh={clientsQuery.refetch}
+            onEndReached={clientsQuery.loadNextPage}
+            onEndReachedThreshold={2}
+          />
+        );
+      }
+      return isSearching ? (
+        <EmptyState icon="magnify" title="No matches" text="Try another part of their name, phone or email." />
+      ) : (
+        emptyState
+      );
+    }}
+  </QueryContent>
+);
+
+export default ClientList;

@@ -1,0 +1,11 @@
+const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|md|phd)\.?$/i;
+
+/** Reads "Elena de la Cruz" and "de la Cruz, Elena" alike. */
+export const splitFullName = fullName => {
+  const [, familyName, givenName] = fullName.trim().match(/^([^,]+),\s*(.+)$/) ?? [];
+  if (givenName && !NAME_SUFFIX_PATTERN.test(givenName)) {
+    return {firstName: givenName, lastName: familyName.trim()};
+  }
+  const [firstName, ...remainingWords] = fullName.trim().split(/\s+/);
+  return {firstName, lastName: remainingWords.join(' ')};
+};
