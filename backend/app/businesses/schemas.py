@@ -38,6 +38,9 @@ def validate_slug(slug: str) -> str:
     return slug
 
 
+Slug = Annotated[Name, AfterValidator(validate_slug)]
+
+
 class BusinessCreate(ApiSchema):
     name: Name
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
@@ -52,7 +55,7 @@ class BusinessUpdate(ApiSchema):
     time_zone: Annotated[str, AfterValidator(validate_time_zone)] = ""
     currency: Annotated[str, AfterValidator(validate_currency)] = ""
     country_code: Annotated[str, AfterValidator(validate_country_code)] = ""
-    slug: Annotated[Name, AfterValidator(validate_slug)] = ""
+    slug: Slug = ""
     description: MediumText = ""
     street_address: ShortText = ""
     city: ShortText = ""
@@ -106,3 +109,19 @@ class BusinessResponse(ApiSchema):
     def currency_precision(self) -> int:
         """The number of decimal digits in the currency's minor unit."""
         return get_currency_precision(self.currency)
+
+
+class BookingPageResponse(ApiSchema):
+    url: str
+    facebook_url: str
+    website_url: str
+    embed_snippet: str
+    preview_path: str
+    qr_code_path: str
+    monthly_booking_count: int = Field(description="Visible online bookings made this month and not cancelled.")
+    has_bookable_service: bool
+    has_work_hours: bool = Field(description="Whether a provider of a bookable service has work hours.")
+
+
+class PhotoUpload(ApiSchema):
+    base64: str = Field(description="A JPEG, PNG or WebP file.")

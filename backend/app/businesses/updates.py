@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.businesses.models import Business, PayAtBooking
 from app.businesses.schemas import BusinessUpdate
+from app.businesses.slugs import change_slug
 from app.core.database import assign_columns
 from app.core.errors import ValidationFailedError
 from app.core.text import validate_phone
@@ -26,8 +27,8 @@ async def apply_business_update(db_session: AsyncSession, business: Business, bu
     }
     if "currency" in changes:
         await check_currency_is_editable(db_session, business)
-    if "slug" in changes and await db_session.scalar(select(exists().where(Business.slug == changes["slug"]))):
-        raise ValidationFailedError({"slug": "Another practice already uses this address."})
+    if "slug" in changes:
+        await change_slug(db_session, business, changes.pop("slug"))
     if "phone" in changes:
         changes["phone"] = validate_phone(changes["phone"], changes.get("country_code", business.country_code))
     if changes.get("pay_at_booking", PayAtBooking.NONE) != PayAtBooking.NONE and not business.payment_account_id:

@@ -39,6 +39,8 @@ def upgrade() -> None:
         ),
         sa.Column("payment_account_id", sa.Text(), nullable=True),
         sa.Column("tax_rate_ppm", sa.Integer(), nullable=False),
+        sa.Column("preview_token", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
         sa.UniqueConstraint("slug", name=op.f("uq_businesses_slug")),
@@ -90,6 +92,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointment_series")),
     )
     op.create_index(op.f("ix_appointment_series_business_id"), "appointment_series", ["business_id"], unique=False)
+    op.create_table(
+        "business_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg_bytes", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_business_photos_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business_photos")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_business_photos_business_id")),
+    )
     op.create_table(
         "email_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -166,6 +180,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_services")),
     )
     op.create_index(op.f("ix_services_business_id"), "services", ["business_id"], unique=False)
+    op.create_table(
+        "slug_redirects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_slug_redirects_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_slug_redirects")),
+        sa.UniqueConstraint("slug", name=op.f("uq_slug_redirects_slug")),
+    )
+    op.create_index(op.f("ix_slug_redirects_business_id"), "slug_redirects", ["business_id"], unique=False)
     op.create_table(
         "support_agent_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -195,6 +195,28 @@ const injectedRtkApi = api
             query: () => ({ url: `/auth/logout`, method: "POST" }),
             invalidatesTags: [],
         }),
+        getBookingPage: build.query({
+            query: () => ({ url: `/booking-page` }),
+            providesTags: [
+                "businesses",
+                "appointments",
+                "availability",
+                "members",
+                "services",
+            ],
+        }),
+        updateBookingPagePhoto: build.mutation({
+            query: (queryArg) => ({
+                url: `/booking-page/photo`,
+                method: "PUT",
+                body: queryArg.photoUpload,
+            }),
+            invalidatesTags: ["businesses"],
+        }),
+        deleteBookingPagePhoto: build.mutation({
+            query: () => ({ url: `/booking-page/photo`, method: "DELETE" }),
+            invalidatesTags: ["businesses"],
+        }),
         listBusinesses: build.query({
             query: () => ({ url: `/businesses` }),
             providesTags: ["businesses"],
@@ -590,4 +612,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, } = injectedRtkApi;

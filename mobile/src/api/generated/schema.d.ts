@@ -370,6 +370,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/booking-page": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Booking Page */
+        get: operations["getBookingPage"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/booking-page/photo": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Booking Page Photo */
+        put: operations["updateBookingPagePhoto"];
+        post?: never;
+        /** Delete Booking Page Photo */
+        delete: operations["deleteBookingPagePhoto"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/businesses": {
         parameters: {
             query?: never;
@@ -1221,6 +1256,33 @@ export interface components {
         AvailabilityUpdate: {
             /** Rules */
             rules: components["schemas"]["WorkHoursRange"][];
+        };
+        /** BookingPageResponse */
+        BookingPageResponse: {
+            /** Url */
+            url: string;
+            /** Facebookurl */
+            facebookUrl: string;
+            /** Websiteurl */
+            websiteUrl: string;
+            /** Embedsnippet */
+            embedSnippet: string;
+            /** Previewpath */
+            previewPath: string;
+            /** Qrcodepath */
+            qrCodePath: string;
+            /**
+             * Monthlybookingcount
+             * @description Visible online bookings made this month and not cancelled.
+             */
+            monthlyBookingCount: number;
+            /** Hasbookableservice */
+            hasBookableService: boolean;
+            /**
+             * Hasworkhours
+             * @description Whether a provider of a bookable service has work hours.
+             */
+            hasWorkHours: boolean;
         };
         /** BookingRequest */
         BookingRequest: {
@@ -2171,6 +2233,14 @@ export interface components {
          * @enum {string}
          */
         PaymentStatus: "pending" | "succeeded" | "failed";
+        /** PhotoUpload */
+        PhotoUpload: {
+            /**
+             * Base64
+             * @description A JPEG, PNG or WebP file.
+             */
+            base64: string;
+        };
         /**
          * Pressure
          * @enum {string}
@@ -3407,6 +3477,95 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["BookingResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getBookingPage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BookingPageResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateBookingPagePhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PhotoUpload"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BusinessResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteBookingPagePhoto: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {

@@ -1,0 +1,36 @@
+import {MINUTES_PER_DAY} from '../../src/utils/dates';
+import {formatCount, joinDetails} from '../../src/utils/text';
+
+const LEAD_TIMES_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880, 10080];
+const WINDOWS_DAYS = [7, 14, 30, 60, 90, 180, 365, 730];
+const CUTOFFS_HOURS = [0, 2, 4, 12, 24, 48, 72, 168];
+
+/** "30 minutes", "48 hours" or "7 days" */
+const formatMinutes = minuteCount => {
+  if (minuteCount % 60 !== 0) {
+    return formatCount(minuteCount, 'minute');
+  }
+  const dayCount = minuteCount / MINUTES_PER_DAY;
+  return Number.isInteger(dayCount) && dayCount > 2 ? `${dayCount} days` : formatCount(minuteCount / 60, 'hour');
+};
+
+const formatLeadTime = leadTimeMin => (leadTimeMin === 0 ? 'No notice' : formatMinutes(leadTimeMin));
+
+const formatWindow = windowDays => `Up to ${formatCount(windowDays, 'day')} ahead`;
+
+const formatCutoff = hours => (hours === 0 ? 'Until the visit starts' : `Until ${formatMinutes(hours * 60)} before`);
+
+/** The API accepts values between the presets, so `storedValue` is always offered too. */
+const buildOptions = (presets, storedValue, formatLabel) =>
+  [...new Set([...presets, storedValue])]
+    .sort((left, right) => left - right)
+    .map(value => ({value, label: formatLabel(value)}));
+
+export const buildRuleOptions = business => ({
+  leadTimeMin: buildOptions(LEAD_TIMES_MIN, business.leadTimeMin, formatLeadTime),
+  windowDays: buildOptions(WINDOWS_DAYS, business.windowDays, formatWindow),
+  cancelCutoffHours: buildOptions(CUTOFFS_HOURS, business.cancelCutoffHours, formatCutoff),
+});
+
+export const summarizeRules = ({windowDays, cancelCutoffHours}) =>
+  joinDetails(formatWindow(windowDays), `Changes ${formatCutoff(cancelCutoffHours).toLowerCase()}`);
