@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import Divider from './Divider';
 import SectionHeading from './SectionHeading';
+import {useOpenRecordIds} from '../src/hooks/useOpenRecordIds';
 import {usePullToRefresh} from '../src/hooks/usePullToRefresh';
 import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
@@ -31,10 +32,14 @@ const GroupedList = ({items, getGroupTitle = getEmptyTitle, renderRow, header, o
   const refreshProps = usePullToRefresh(onRefresh);
   const entries = useMemo(() => buildEntries(items, getGroupTitle), [items, getGroupTitle]);
 
+  const openRecordIds = useOpenRecordIds();
+  // The note editor is addressed by the note's appointment.
+  const isOpen = item => openRecordIds.includes(item.id) || openRecordIds.includes(item.appointmentId);
+
   const renderEntry = ({item: {item, groupTitle, isFirst, isLast}}) => (
     <View style={[styles.column, isFirst && styles.groupStart]}>
       {isFirst && groupTitle ? <SectionHeading title={groupTitle} /> : null}
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, isOpen(item) && styles.openRow]}>
         {!isFirst && <Divider />}
         {renderRow(item)}
       </View>
@@ -67,6 +72,7 @@ const createStyles = colors =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
+    openRow: {backgroundColor: colors.primaryContainer},
     firstRow: {borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
     lastRow: {borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card},
   });

@@ -3,24 +3,31 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo} from 'react';
 import {useTheme} from 'react-native-paper';
 
+import DialogFrame from './DialogFrame';
 import {createLinking} from './linking';
 import {listRoutes} from './routeRegistry';
-import {MODAL_OPTIONS, STACK_OPTIONS} from './stackOptions';
+import {createModalOptions, STACK_OPTIONS} from './stackOptions';
 import TabNavigator from './TabNavigator';
 import LaunchScreen from '../screens/auth/LaunchScreen';
 import {useAdapters} from '../src/adapters/adaptersContext';
 import {useGetSessionQuery} from '../src/api/generated/endpoints';
+import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 import {useSession} from '../src/hooks/useSession';
 import {createNavigationTheme} from '../src/theme/themes';
 
 const Stack = createStackNavigator();
 
+const renderDialogFrame = ({children}) => <DialogFrame>{children}</DialogFrame>;
+
 const renderScreens = kind =>
-  listRoutes(kind).map(({name, component}) => <Stack.Screen key={name} name={name} component={component} />);
+  listRoutes(kind).map(({name, component}) => (
+    <Stack.Screen key={name} name={name} component={component} layout={renderDialogFrame} />
+  ));
 
 const AppNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const modalOptions = createModalOptions(useIsWideLayout(), theme.colors);
   const {basePath} = useAdapters();
   const linking = useMemo(() => createLinking(basePath), [basePath]);
   const {isRestored, token, memberId, member} = useSession();
@@ -35,7 +42,7 @@ const AppNavigator = () => {
         {member ? (
           <Stack.Group navigationKey={memberId}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Group screenOptions={MODAL_OPTIONS}>{renderScreens('modal')}</Stack.Group>
+            <Stack.Group screenOptions={modalOptions}>{renderScreens('modal')}</Stack.Group>
           </Stack.Group>
         ) : (
           renderScreens('signedOut')

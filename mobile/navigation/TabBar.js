@@ -4,17 +4,30 @@ import {StyleSheet, View} from 'react-native';
 import {getTabName, listRoutes} from './routeRegistry';
 import AppIcon from '../components/AppIcon';
 import AppText from '../components/AppText';
+import BrandMark from '../components/BrandMark';
 import Touchable from '../components/Touchable';
-import {SIZE, SPACING} from '../src/theme/scales';
+import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
+import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
-const TabButton = ({tabRoute, isSelected, onPress}) => {
+const RAIL_WIDTH = 88;
+
+const TabButton = ({tabRoute, isInRail, isSelected, onPress}) => {
   const styles = useThemedStyles(createStyles);
   const {name, icon, Badge} = tabRoute;
   const color = isSelected ? 'primary' : 'onSurfaceMuted';
 
   return (
-    <Touchable role="tab" aria-label={name} aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.tab,
+        isInRail ? styles.railTab : styles.bottomTab,
+        isInRail && isSelected && styles.selectedRailTab,
+      ]}>
       <View>
         <AppIcon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
         {Badge && <Badge />}
@@ -26,21 +39,30 @@ const TabButton = ({tabRoute, isSelected, onPress}) => {
   );
 };
 
-/** Hidden on detail screens, whose primary action takes the bottom edge. */
+/** A side rail on a wide window. Otherwise a bottom bar, which gives way to a detail screen's primary action. */
 const TabBar = ({state, navigation, insets}) => {
   const styles = useThemedStyles(createStyles);
+  const isWide = useIsWideLayout();
   const tabRoutes = listRoutes('tab');
   const focusedScreenName = getFocusedRouteNameFromRoute(state.routes[state.index]);
 
-  if (focusedScreenName && focusedScreenName !== tabRoutes[state.index].name) {
+  if (!isWide && focusedScreenName && focusedScreenName !== tabRoutes[state.index].name) {
     return null;
   }
   return (
-    <View role="tablist" style={[styles.tabBar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      style={isWide ? [styles.rail, {paddingTop: insets.top}] : [styles.bottomBar, {paddingBottom: insets.bottom}]}>
+      {isWide && (
+        <View style={styles.railMark}>
+          <BrandMark size={40} />
+        </View>
+      )}
       {tabRoutes.map((tabRoute, index) => (
         <TabButton
           key={tabRoute.name}
           tabRoute={tabRoute}
+          isInRail={isWide}
           isSelected={index === state.index}
           onPress={() => navigation.navigate(getTabName(tabRoute))}
         />
@@ -51,13 +73,25 @@ const TabBar = ({state, navigation, insets}) => {
 
 const createStyles = colors =>
   StyleSheet.create({
-    tabBar: {
+    rail: {
+      width: RAIL_WIDTH,
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.sm,
+      borderRightWidth: 1,
+      borderRightColor: colors.outlineVariant,
+      backgroundColor: colors.surface,
+    },
+    railMark: {alignItems: 'center', paddingVertical: SPACING.page},
+    bottomBar: {
       flexDirection: 'row',
       borderTopWidth: 1,
       borderTopColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    tab: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs, minHeight: SIZE.row},
+    tab: {alignItems: 'center', justifyContent: 'center', gap: SPACING.xxs, minHeight: SIZE.row},
+    bottomTab: {flex: 1},
+    railTab: {paddingVertical: SPACING.md, borderRadius: RADIUS.button},
+    selectedRailTab: {backgroundColor: colors.primaryContainer},
   });
 
 export default TabBar;

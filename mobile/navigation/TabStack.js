@@ -1,13 +1,30 @@
 import {createStackNavigator} from '@react-navigation/stack';
 
 import {listRoutes} from './routeRegistry';
+import SplitView from './SplitView';
 import {STACK_OPTIONS} from './stackOptions';
+import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 
 const Stack = createStackNavigator();
 
+/** In a split view the first screen stays usable, and a detail screen that it opens replaces the open ones. */
+const extendRouter = stackRouter => ({
+  getStateForAction(state, action, options) {
+    const [firstRoute] = state.routes;
+    const isFromFirstRoute = action.type === 'NAVIGATE' && action.source === firstRoute.key;
+    const baseState = isFromFirstRoute ? {...state, index: 0, routes: [firstRoute]} : state;
+    return stackRouter.getStateForAction(baseState, action, options);
+  },
+});
+
+const renderSplitView = ({state, descriptors}) => <SplitView routes={state.routes} descriptors={descriptors} />;
+
 /** A tab's first screen, and every detail screen. */
 const TabStack = ({tabRoute}) => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS}>
+  <Stack.Navigator
+    screenOptions={STACK_OPTIONS}
+    UNSTABLE_router={extendRouter}
+    layout={useIsWideLayout() ? renderSplitView : undefined}>
     {[tabRoute, ...listRoutes('detail')].map(({name, component}) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}

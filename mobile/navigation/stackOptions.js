@@ -3,8 +3,15 @@ import {TransitionPresets} from '@react-navigation/stack';
 // Screens render their own ScreenHeader.
 export const STACK_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
 
-export const MODAL_OPTIONS = {
-  ...TransitionPresets.ModalSlideFromBottomIOS,
-  presentation: 'modal',
+const FULL_SCREEN_MODAL_OPTIONS = {...TransitionPresets.ModalSlideFromBottomIOS, presentation: 'modal'};
+
+export const createModalOptions = (isWide, colors) => ({
   gestureEnabled: false,
-};
+  ...(isWide
+    ? {
+        presentation: 'transparentModal',
+        cardOverlayEnabled: false,
+        cardStyle: {flex: 1, backgroundColor: colors.backdrop},
+      }
+    : FULL_SCREEN_MODAL_OPTIONS),
+});

@@ -10,11 +10,24 @@ import ScreenLayout from '../ScreenLayout';
 import DiscardGuard from './DiscardGuard';
 import SubmitButton from './SubmitButton';
 
+const renderDefaultSubmitButton = buttonProps => <SubmitButton {...buttonProps} />;
+
 /**
  * A modal screen for a react-hook-form `form`. After `onSubmit(values)` resolves, it calls `onSaved(result)`, which by
  * default closes the screen. Saving needs a connection unless `canSaveOffline` is set.
  */
-const FormScreen = ({title, actions, form, submitLabel, submitTone, onSubmit, onSaved, canSaveOffline, children}) => {
+const FormScreen = ({
+  title,
+  actions,
+  form,
+  submitLabel,
+  submitTone,
+  onSubmit,
+  onSaved,
+  canSaveOffline,
+  renderSubmitButton = renderDefaultSubmitButton,
+  children,
+}) => {
   const navigation = useNavigation();
   const isBlockedOffline = !useIsOnline() && !canSaveOffline;
   const {isDirty} = useFormState({control: form.control});
@@ -37,14 +50,14 @@ const FormScreen = ({title, actions, form, submitLabel, submitTone, onSubmit, on
       footer={
         <>
           {isBlockedOffline && <Banner icon="cloud-off-outline" title="You’re offline." text="Connect to save this." />}
-          <SubmitButton
-            control={form.control}
-            label={submitLabel}
-            tone={submitTone}
-            isBusy={isSubmitting || completedSave !== null}
-            isDisabled={isBlockedOffline}
-            onPress={submitForm}
-          />
+          {renderSubmitButton({
+            control: form.control,
+            label: submitLabel,
+            tone: submitTone,
+            isBusy: isSubmitting || completedSave !== null,
+            isDisabled: isBlockedOffline,
+            onPress: submitForm,
+          })}
         </>
       }>
       {children}
