@@ -15,6 +15,7 @@ from app.core.schemas import ErrorResponse
 from app.pages.routing import register_page_error_handler
 from app.routers import ROUTERS
 from app.settings import Settings
+from app.sync.change_listener import run_change_listener
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -24,7 +25,8 @@ def get_operation_id(route: APIRoute) -> str:
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with run_change_listener(app.state.context.settings.database_url) as app.state.change_broker:
+        yield
     await app.state.context.engine.dispose()
 
 

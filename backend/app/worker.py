@@ -8,11 +8,17 @@ import structlog
 
 from app.core.context import ServerContext
 from app.messaging.delivery import deliver_due_messages
+from app.payments.reconciliation import reconcile_payments
+from app.rate_limits.purge import purge_rate_limit_counters
+from app.sync.purge import purge_idempotency_records
 
 Job = Callable[[ServerContext], Awaitable[None]]
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, float] = {
     deliver_due_messages: 0.5,
+    reconcile_payments: 3,
+    purge_idempotency_records: 3600,
+    purge_rate_limit_counters: 3600,
 }
 
 logger = structlog.get_logger()
