@@ -18,15 +18,15 @@ def queue_email(
     *,
     business_id: UUID | None = None,
     appointment_id: UUID | None = None,
-) -> None:
-    db_session.add(
-        MessageLog(
-            business_id=business_id,
-            appointment_id=appointment_id,
-            channel=MessageChannel.EMAIL,
-            kind=kind,
-            recipient=recipient,
-            content=content.model_dump(mode="json"),
-            due_at=current_time,
-        )
+) -> MessageLog:
+    message_log = MessageLog(
+        business_id=business_id,
+        appointment_id=appointment_id,
+        channel=MessageChannel.EMAIL,
+        kind=kind,
+        recipient=recipient,
+        content=content.model_dump(mode="json"),
+        due_at=current_time,
     )
+    db_session.add(message_log)
+    return message_log

@@ -158,6 +158,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
     op.create_table(
+        "reminder_settings",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("is_email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_sms_enabled", sa.Boolean(), nullable=False),
+        sa.Column("email_offsets_min", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("sms_offsets_min", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("templates", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_reminder_settings_business_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("business_id", name=op.f("pk_reminder_settings")),
+    )
+    op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -561,6 +574,19 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column(
+            "content_format",
+            sa.Enum(
+                "email",
+                "client_notice",
+                "member_notice",
+                "reminder",
+                name="contentformat",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "status",
@@ -572,18 +598,22 @@ def upgrade() -> None:
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(["appointment_id"], ["appointments.id"], name=op.f("fk_message_logs_appointment_id")),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_message_logs_appointment_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_message_logs_business_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_message_logs")),
     )
     op.create_index(op.f("ix_message_logs_appointment_id"), "message_logs", ["appointment_id"], unique=False)
-    op.create_index(op.f("ix_message_logs_business_id"), "message_logs", ["business_id"], unique=False)
     op.create_index(
-        op.f("ix_message_logs_due_at"),
+        op.f("ix_message_logs_business_id_due_at_id"), "message_logs", ["business_id", "due_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_message_logs_channel_due_at"),
         "message_logs",
-        ["due_at"],
+        ["channel", "due_at"],
         unique=False,
         postgresql_where=sa.text("status = 'queued'"),
     )

@@ -10,7 +10,10 @@ export const addTagTypes = [
     "businesses",
     "account",
     "message_logs",
+    "reminder_settings",
+    "notifications",
     "soap_notes",
+    "support",
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -321,6 +324,54 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["members", "services"],
         }),
+        listMessageLogs: build.query({
+            query: (queryArg) => ({
+                url: `/message-logs`,
+                params: {
+                    appointmentId: queryArg.appointmentId,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["message_logs", "appointments", "clients"],
+        }),
+        resendMessage: build.mutation({
+            query: (queryArg) => ({
+                url: `/message-logs/${encodeURIComponent(String(queryArg.messageId))}/resend`,
+                method: "POST",
+            }),
+            invalidatesTags: ["message_logs"],
+        }),
+        getReminderSettings: build.query({
+            query: () => ({ url: `/reminder-settings` }),
+            providesTags: ["reminder_settings", "businesses", "members"],
+        }),
+        updateReminderSettings: build.mutation({
+            query: (queryArg) => ({
+                url: `/reminder-settings`,
+                method: "PUT",
+                body: queryArg.reminderSettingsUpdate,
+            }),
+            invalidatesTags: ["reminder_settings", "message_logs"],
+        }),
+        listNotifications: build.query({
+            query: (queryArg) => ({
+                url: `/notifications`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["notifications"],
+        }),
+        markNotificationsRead: build.mutation({
+            query: (queryArg) => ({
+                url: `/notifications/read`,
+                method: "POST",
+                body: queryArg.readReceipt,
+            }),
+            invalidatesTags: ["notifications"],
+        }),
         getPaymentAccount: build.query({
             query: () => ({ url: `/payments/account` }),
             providesTags: ["businesses"],
@@ -608,8 +659,46 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["soap_notes"],
         }),
+        getSupportStatus: build.query({
+            query: () => ({ url: `/support/status` }),
+            providesTags: ["support"],
+        }),
+        listSupportMessages: build.query({
+            query: (queryArg) => ({
+                url: `/support/messages`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["support"],
+        }),
+        sendSupportMessage: build.mutation({
+            query: (queryArg) => ({
+                url: `/support/messages`,
+                method: "POST",
+                body: queryArg.supportMessageCreate,
+            }),
+            invalidatesTags: ["support"],
+        }),
+        markSupportMessagesRead: build.mutation({
+            query: (queryArg) => ({
+                url: `/support/messages/read`,
+                method: "POST",
+                body: queryArg.readReceipt,
+            }),
+            invalidatesTags: ["support"],
+        }),
+        sendSupportEmail: build.mutation({
+            query: (queryArg) => ({
+                url: `/support/emails`,
+                method: "POST",
+                body: queryArg.supportMessageCreate,
+            }),
+            invalidatesTags: ["support"],
+        }),
     }),
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, } = injectedRtkApi;
+export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;

@@ -607,6 +607,101 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/message-logs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Message Logs
+         * @description Return the messages about appointments, in the order in which they are due.
+         */
+        get: operations["listMessageLogs"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/message-logs/{message_id}/resend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Resend Message */
+        post: operations["resendMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reminder-settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Reminder Settings */
+        get: operations["getReminderSettings"];
+        /**
+         * Update Reminder Settings
+         * @description An omitted optional field keeps its stored value.
+         */
+        put: operations["updateReminderSettings"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Notifications
+         * @description Return the member's notifications, newest first.
+         */
+        get: operations["listNotifications"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/notifications/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Notifications Read */
+        post: operations["markNotificationsRead"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/payments/account": {
         parameters: {
             query?: never;
@@ -1042,6 +1137,81 @@ export interface paths {
         put?: never;
         /** Add Soap Note Addendum */
         post: operations["addSoapNoteAddendum"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/support/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Support Status */
+        get: operations["getSupportStatus"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/support/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Support Messages
+         * @description Return the member's conversation, newest first.
+         */
+        get: operations["listSupportMessages"];
+        put?: never;
+        /** Send Support Message */
+        post: operations["sendSupportMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/support/messages/read": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark Support Messages Read */
+        post: operations["markSupportMessagesRead"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/support/emails": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Send Support Email
+         * @description The fallback form, which goes to the support mailbox and not to the chat.
+         */
+        post: operations["sendSupportEmail"];
         delete?: never;
         options?: never;
         head?: never;
@@ -1959,6 +2129,94 @@ export interface components {
              */
             memberId: string;
         };
+        /**
+         * MessageChannel
+         * @enum {string}
+         */
+        MessageChannel: "email" | "sms" | "push";
+        /**
+         * MessageKind
+         * @enum {string}
+         */
+        MessageKind: "confirmed" | "cancelled" | "rescheduled" | "reminder" | "receipt" | "intake_request" | "waitlist" | "support" | "account";
+        /** MessageLogResponse */
+        MessageLogResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            channel: components["schemas"]["MessageChannel"];
+            kind: components["schemas"]["MessageKind"];
+            /** Recipient */
+            recipient: string;
+            /** Isforstaff */
+            isForStaff: boolean;
+            status: components["schemas"]["MessageStatus"];
+            /** Attemptcount */
+            attemptCount: number;
+            /**
+             * Dueat
+             * Format: date-time
+             */
+            dueAt: string;
+            /** Sentat */
+            sentAt: string | null;
+            /** Providerref */
+            providerRef: string | null;
+            /** Canresend */
+            canResend: boolean;
+        };
+        /**
+         * MessageStatus
+         * @enum {string}
+         */
+        MessageStatus: "queued" | "sent" | "failed";
+        /** MessageTemplates */
+        MessageTemplates: {
+            /**
+             * Confirmation
+             * @default Thank you for booking with {practice}. We look forward to seeing you.
+             */
+            confirmation: string;
+            /**
+             * Emailreminder
+             * @default This is a reminder of your appointment with {therapist} on {date} at {time}. Please arrive a few minutes early, so you have time to settle in.
+             */
+            emailReminder: string;
+            /**
+             * Smsreminder
+             * @default Reminder from {practice}: see you {date} at {time}. {manage_link}
+             */
+            smsReminder: string;
+        };
+        /** NotificationResponse */
+        NotificationResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Appointmentid */
+            appointmentId: string | null;
+            kind: components["schemas"]["MessageKind"] | null;
+            /** Title */
+            title: string;
+            /** Body */
+            body: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Readat */
+            readAt: string | null;
+        };
         /** Page[AppointmentResponse] */
         Page_AppointmentResponse_: {
             /** Items */
@@ -1998,6 +2256,20 @@ export interface components {
         Page_MemberResponse_: {
             /** Items */
             items: components["schemas"]["MemberResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[MessageLogResponse] */
+        Page_MessageLogResponse_: {
+            /** Items */
+            items: components["schemas"]["MessageLogResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[NotificationResponse] */
+        Page_NotificationResponse_: {
+            /** Items */
+            items: components["schemas"]["NotificationResponse"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -2047,6 +2319,13 @@ export interface components {
         Page_SoapNoteResponse_: {
             /** Items */
             items: components["schemas"]["SoapNoteResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[SupportMessageResponse] */
+        Page_SupportMessageResponse_: {
+            /** Items */
+            items: components["schemas"]["SupportMessageResponse"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -2246,6 +2525,15 @@ export interface components {
          * @enum {string}
          */
         Pressure: "light" | "medium" | "firm" | "deep";
+        /** ReadReceipt */
+        ReadReceipt: {
+            /**
+             * Readuntil
+             * Format: date-time
+             * @description The createdAt of the newest item that the member has seen.
+             */
+            readUntil: string;
+        };
         /** ReaderResponse */
         ReaderResponse: {
             /** Id */
@@ -2303,6 +2591,78 @@ export interface components {
             amountCents?: number | null;
             /** Reason */
             reason?: string | null;
+        };
+        /** ReminderSettingsResponse */
+        ReminderSettingsResponse: {
+            /**
+             * Isemailenabled
+             * @default true
+             */
+            isEmailEnabled: boolean;
+            /**
+             * Issmsenabled
+             * @default true
+             */
+            isSmsEnabled: boolean;
+            /** Emailoffsetsmin */
+            emailOffsetsMin: number[];
+            /** Smsoffsetsmin */
+            smsOffsetsMin: number[];
+            /**
+             * @default {
+             *       "confirmation": "Thank you for booking with {practice}. We look forward to seeing you.",
+             *       "emailReminder": "This is a reminder of your appointment with {therapist} on {date} at {time}. Please arrive a few minutes early, so you have time to settle in.",
+             *       "smsReminder": "Reminder from {practice}: see you {date} at {time}. {manage_link}"
+             *     }
+             */
+            templates: components["schemas"]["MessageTemplates"];
+            /**
+             * Businessid
+             * Format: uuid
+             */
+            businessId: string;
+            /**
+             * Issmsavailable
+             * @description False when the server has no SMS gateway.
+             */
+            isSmsAvailable: boolean;
+            /**
+             * Maxoffsetcount
+             * @default 5
+             */
+            maxOffsetCount: number;
+            /**
+             * Placeholderexamples
+             * @description Each placeholder's name, with a value for previews.
+             */
+            placeholderExamples: {
+                [key: string]: string;
+            };
+        };
+        /** ReminderSettingsUpdate */
+        ReminderSettingsUpdate: {
+            /**
+             * Isemailenabled
+             * @default true
+             */
+            isEmailEnabled: boolean;
+            /**
+             * Issmsenabled
+             * @default true
+             */
+            isSmsEnabled: boolean;
+            /** Emailoffsetsmin */
+            emailOffsetsMin: number[];
+            /** Smsoffsetsmin */
+            smsOffsetsMin: number[];
+            /**
+             * @default {
+             *       "confirmation": "Thank you for booking with {practice}. We look forward to seeing you.",
+             *       "emailReminder": "This is a reminder of your appointment with {therapist} on {date} at {time}. Please arrive a few minutes early, so you have time to settle in.",
+             *       "smsReminder": "Reminder from {practice}: see you {date} at {time}. {manage_link}"
+             *     }
+             */
+            templates: components["schemas"]["MessageTemplates"];
         };
         /** SavedTimeOffResponse */
         SavedTimeOffResponse: {
@@ -2672,6 +3032,50 @@ export interface components {
              * @default false
              */
             overrideConflict: boolean;
+        };
+        /** SupportMessageCreate */
+        SupportMessageCreate: {
+            /**
+             * Id
+             * Format: uuid
+             * @description A retry repeats the id, and sends nothing twice.
+             */
+            id?: string;
+            /** Text */
+            text: string;
+        };
+        /** SupportMessageResponse */
+        SupportMessageResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Agentname
+             * @description Null for the member's own messages.
+             */
+            agentName: string | null;
+            /** Text */
+            text: string;
+            /** Isemailed */
+            isEmailed: boolean;
+            /** Isunread */
+            isUnread: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** SupportStatusResponse */
+        SupportStatusResponse: {
+            /** Isagentonline */
+            isAgentOnline: boolean;
+            /** Unreadcount */
+            unreadCount: number;
+            /** Supportemail */
+            supportEmail: string;
         };
         /** TimeOffPeriod */
         TimeOffPeriod: {
@@ -4024,6 +4428,195 @@ export interface operations {
             };
         };
     };
+    listMessageLogs: {
+        parameters: {
+            query?: {
+                appointmentId?: string | null;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_MessageLogResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    resendMessage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                message_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MessageLogResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getReminderSettings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReminderSettingsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateReminderSettings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReminderSettingsUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReminderSettingsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listNotifications: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_NotificationResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    markNotificationsRead: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadReceipt"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     getPaymentAccount: {
         parameters: {
             query?: never;
@@ -5029,6 +5622,162 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["SoapNoteResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getSupportStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupportStatusResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listSupportMessages: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_SupportMessageResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sendSupportMessage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SupportMessageCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SupportMessageResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    markSupportMessagesRead: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReadReceipt"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    sendSupportEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SupportMessageCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {
