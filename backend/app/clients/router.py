@@ -7,6 +7,8 @@ from app.auth.dependencies import CurrentMember, FullAccessMember
 from app.businesses.locking import lock_business
 from app.clients.deletion import set_deletion_time, soft_delete_client
 from app.clients.exports import build_client_csv
+from app.clients.import_schemas import ClientImport, ImportReport
+from app.clients.imports import run_import
 from app.clients.responses import load_client_response
 from app.clients.schemas import ClientCounts, ClientDeletion, ClientResponse, ClientUpsert
 from app.clients.search import count_clients, search_clients
@@ -44,6 +46,14 @@ async def get_client_counts(db_session: DbSession, current_member: CurrentMember
 @router.get("/export", response_class=CsvResponse)
 async def export_clients(db_session: DbSession, current_member: CurrentMember) -> CsvResponse:
     return CsvResponse(await build_client_csv(db_session, current_member))
+
+
+@router.post("/import")
+async def import_clients(
+    client_import: ClientImport, db_session: DbSession, current_member: FullAccessMember
+) -> ImportReport:
+    """Import all usable rows or none. Repeating a request creates no further clients."""
+    return await run_import(db_session, current_member, client_import)
 
 
 @router.get("/{client_id}", tags=[*STATISTIC_RESOURCES])

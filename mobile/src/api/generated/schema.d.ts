@@ -493,6 +493,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/clients/import": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Import Clients
+         * @description Import all usable rows or none. Repeating a request creates no further clients.
+         */
+        post: operations["importClients"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/clients/{client_id}": {
         parameters: {
             query?: never;
@@ -1738,6 +1758,17 @@ export interface components {
              */
             deletedCount: number;
         };
+        /** ClientImport */
+        ClientImport: {
+            /** Rows */
+            rows: components["schemas"]["ImportRow"][];
+            duplicateStrategy: components["schemas"]["DuplicateStrategy"];
+            /**
+             * Isdryrun
+             * @default false
+             */
+            isDryRun: boolean;
+        };
         /**
          * ClientResponse
          * @description The visit statistics cover only the appointments that the requesting member may see.
@@ -1962,6 +1993,25 @@ export interface components {
              */
             percent?: number | null;
         };
+        /** DuplicateRow */
+        DuplicateRow: {
+            /** Rowindex */
+            rowIndex: number;
+            /** Existingname */
+            existingName: string;
+            /**
+             * Matchedfield
+             * @enum {string}
+             */
+            matchedField: "email" | "phone";
+            /** Hasdifferentname */
+            hasDifferentName: boolean;
+        };
+        /**
+         * DuplicateStrategy
+         * @enum {string}
+         */
+        DuplicateStrategy: "skip" | "merge";
         /** EmailRequest */
         EmailRequest: {
             /** Email */
@@ -1977,6 +2027,71 @@ export interface components {
             fieldErrors?: {
                 [key: string]: string;
             } | null;
+        };
+        /** ImportReport */
+        ImportReport: {
+            /**
+             * Createdcount
+             * @default 0
+             */
+            createdCount: number;
+            /**
+             * Mergedcount
+             * @default 0
+             */
+            mergedCount: number;
+            /**
+             * Skippedcount
+             * @default 0
+             */
+            skippedCount: number;
+            /** Failedrows */
+            failedRows?: components["schemas"]["RowProblem"][];
+            /**
+             * Warningrows
+             * @description Imported without an unusable value.
+             */
+            warningRows?: components["schemas"]["RowProblem"][];
+            /** Duplicaterows */
+            duplicateRows?: components["schemas"]["DuplicateRow"][];
+        };
+        /** ImportRow */
+        ImportRow: {
+            /**
+             * Firstname
+             * @default
+             */
+            firstName: string;
+            /**
+             * Lastname
+             * @default
+             */
+            lastName: string;
+            /**
+             * Email
+             * @default
+             */
+            email: string;
+            /**
+             * Phone
+             * @default
+             */
+            phone: string;
+            /**
+             * Notes
+             * @default
+             */
+            notes: string;
+            /**
+             * Medicalalerts
+             * @default
+             */
+            medicalAlerts: string;
+            /**
+             * Isdistinctclient
+             * @description For a duplicate with another first name: true creates it, false applies duplicateStrategy, and null skips it.
+             */
+            isDistinctClient?: boolean | null;
         };
         /** InviteAcceptRequest */
         InviteAcceptRequest: {
@@ -2663,6 +2778,13 @@ export interface components {
              *     }
              */
             templates: components["schemas"]["MessageTemplates"];
+        };
+        /** RowProblem */
+        RowProblem: {
+            /** Rowindex */
+            rowIndex: number;
+            /** Reason */
+            reason: string;
         };
         /** SavedTimeOffResponse */
         SavedTimeOffResponse: {
@@ -4134,6 +4256,39 @@ export interface operations {
                 };
                 content: {
                     "text/csv": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    importClients: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ClientImport"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ImportReport"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
                 };
             };
         };
