@@ -14,8 +14,9 @@ from app.core.errors import InvalidTransitionError, ValidationFailedError, check
 from app.members.models import Member
 from app.members.visibility import get_visible_member
 from app.payments.refunds import refund_prepayment
-from app.reassignment.client_messages import queue_client_summaries
+from app.reassignment.client_messages import format_start, queue_client_summaries
 from app.reassignment.schemas import BulkReassignment, BulkReassignmentResponse, ReassignmentDecision
+from app.settings import Settings
 
 CANCEL_REASON = "Therapist unavailable"
 
@@ -35,7 +36,6 @@ async def check_colleague_is_free(
     current_member: Member,
     appointment: Appointment,
     member_id: UUID,
-    decision_index: int,
     current_time: datetime,
 ) -> None:
     colleague = await get_visible_member(db_session, current_member, member_id)
@@ -43,33 +43,42 @@ async def check_colleague_is_free(
         appointment.id, colleague.id, appointment.starts_at, appointment.duration_min, appointment.buffer_min
     )
     if await find_slot_conflicts(db_session, current_member, slot, current_time):
-        error_text = f"{colleague.display_name} isn’t free at this time. Choose again."
-        raise ValidationFailedError({f"decisions.{decision_index}.memberId": error_text})
+        start_text = format_start(appointment, current_member.business)
+        error_text = f"{colleague.display_name} isn’t free on {start_text}. Nothing was changed."
+        raise ValidationFailedError({"decisions": error_text})
+
+
+async def apply_decision(
+    db_session: AsyncSession, current_member: Member, decision: ReassignmentDecision, origin: ChangeOrigin
+) -> Appointment:
+    appointment = await get_booked_appointment(db_session, current_member, decision)
+    if decision.member_id:
+        await check_colleague_is_free(db_session, current_member, appointment, decision.member_id, origin.current_time)
+        column_values = {"member_id": decision.member_id, "is_conflict_overridden": False}
+        await update_appointment(db_session, appointment, column_values, origin)
+    else:
+        await refund_prepayment(db_session, appointment, origin.current_time)
+        await set_appointment_status(db_session, appointment, AppointmentStatus.CANCELLED, origin, CANCEL_REASON)
+    return appointment
 
 
 async def apply_decisions(
-    db_session: AsyncSession, current_member: Member, bulk_reassignment: BulkReassignment, current_time: datetime
+    db_session: AsyncSession,
+    current_member: Member,
+    bulk_reassignment: BulkReassignment,
+    settings: Settings,
+    current_time: datetime,
 ) -> BulkReassignmentResponse:
     """Each decision is checked against the earlier ones. A refusal raises, which rolls back all of them."""
     origin = ChangeOrigin(current_member.business, current_time, current_member.id, notify_client=False)
-    appointments = []
-    for index, decision in enumerate(bulk_reassignment.decisions):
-        appointment = await get_booked_appointment(db_session, current_member, decision)
-        if member_id := decision.member_id:
-            await check_colleague_is_free(db_session, current_member, appointment, member_id, index, current_time)
-            column_values = {"member_id": member_id, "is_conflict_overridden": False}
-            await update_appointment(db_session, appointment, column_values, origin)
-        else:
-            await refund_prepayment(db_session, appointment, current_time)
-            await set_appointment_status(db_session, appointment, AppointmentStatus.CANCELLED, origin, CANCEL_REASON)
-        appointments.append(appointment)
-
-    email_count = (
-        await queue_client_summaries(db_session, appointments, origin) if bulk_reassignment.notify_clients else 0
-    )
-    cancelled_count = sum(decision.member_id is None for decision in bulk_reassignment.decisions)
+    decisions = bulk_reassignment.decisions
+    appointments = [await apply_decision(db_session, current_member, decision, origin) for decision in decisions]
+    email_count = 0
+    if bulk_reassignment.notify_clients:
+        email_count = await queue_client_summaries(db_session, appointments, origin, settings)
+    cancelled_count = sum(decision.member_id is None for decision in decisions)
     return BulkReassignmentResponse(
-        reassigned_count=len(appointments) - cancelled_count,
+        reassigned_count=len(decisions) - cancelled_count,
         cancelled_count=cancelled_count,
         notified_client_count=email_count,
     )

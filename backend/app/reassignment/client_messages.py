@@ -13,11 +13,15 @@ from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.formatting import format_amount, format_short_date_time
 from app.members.models import Member
-from app.messaging.email_content import EmailContent, EmailLink
+from app.messaging.appointment_content import AppointmentNotice
+from app.messaging.calendar_attachments import build_calendar_attachment
+from app.messaging.email_content import EmailAttachment, EmailContent, EmailLink
 from app.messaging.models import MessageKind
+from app.messaging.notice_details import load_notice_details
 from app.messaging.outbox import queue_email
 from app.payments.models import Payment, PaymentKind
 from app.services.models import Service
+from app.settings import Settings
 
 
 def is_cancelled(appointment: Appointment) -> bool:
@@ -76,8 +80,17 @@ async def build_summary(
     )
 
 
+async def build_calendar_cancellation(
+    db_session: AsyncSession, appointment: Appointment, recipient: str, settings: Settings
+) -> EmailAttachment:
+    details = await load_notice_details(
+        db_session, MessageKind.CANCELLED, AppointmentNotice.model_validate(appointment)
+    )
+    return build_calendar_attachment(details, f"{details.service.name} at {details.business.name}", recipient, settings)
+
+
 async def queue_client_summaries(
-    db_session: AsyncSession, appointments: Sequence[Appointment], origin: ChangeOrigin
+    db_session: AsyncSession, appointments: Sequence[Appointment], origin: ChangeOrigin, settings: Settings
 ) -> int:
     """Return the number of emails queued. A client who is deleted or has no email gets none."""
     appointments_by_client_id: defaultdict[UUID, list[Appointment]] = defaultdict(list)
@@ -89,11 +102,16 @@ async def queue_client_summaries(
         client = await db_session.get_one(Client, client_id)
         if client.email is None or client.deleted_at:
             continue
+        content = await build_summary(db_session, client, client_appointments, origin)
+        content.attachments = [
+            await build_calendar_cancellation(db_session, appointment, client.email, settings)
+            for appointment in filter(is_cancelled, client_appointments)
+        ]
         queue_email(
             db_session,
             MessageKind.CANCELLED if all(map(is_cancelled, client_appointments)) else MessageKind.RESCHEDULED,
             client.email,
-            await build_summary(db_session, client, client_appointments, origin),
+            content,
             origin.current_time,
             business_id=origin.business.id,
             appointment_id=client_appointments[0].id,

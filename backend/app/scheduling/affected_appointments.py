@@ -13,7 +13,7 @@ from app.appointments.schemas import AppointmentResponse
 from app.core.schemas import ApiSchema, Instant
 from app.members.models import Member
 
-MAX_AFFECTED_APPOINTMENTS = 500
+MAX_AFFECTED_APPOINTMENTS = 200
 
 
 class Absence(ApiSchema):

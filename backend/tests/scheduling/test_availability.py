@@ -23,3 +23,18 @@ async def test_partial_member_cannot_change_a_colleagues_hours(owner, partial_me
     response = await partial_member.put(build_path(owner), {"rules": SPLIT_SHIFT})
 
     assert read_error(response) == (403, "access_denied")
+
+
+async def test_list_groups_the_hours_by_member(owner, full_member):
+    await owner.put(build_path(owner), {"rules": SPLIT_SHIFT})
+
+    items = await owner.list_items("/availability")
+
+    rule_counts = {item["memberId"]: len(item["rules"]) for item in items}
+    assert rule_counts == {owner.member["id"]: 2, full_member.member["id"]: 7}
+
+
+async def test_partial_member_lists_only_their_own_hours(partial_member):
+    items = await partial_member.list_items("/availability")
+
+    assert [item["memberId"] for item in items] == [partial_member.member["id"]]

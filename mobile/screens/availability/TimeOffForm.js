@@ -1,0 +1,97 @@
+import {useNavigation} from '@react-navigation/native';
+import {useForm, useWatch} from 'react-hook-form';
+
+import PeriodFields from './PeriodFields';
+import RemoveTimeOffButton from './RemoveTimeOffButton';
+import {convertValuesToPeriod} from './timeOffFormValues';
+import Banner from '../../components/Banner';
+import ChoiceChip from '../../components/ChoiceChip';
+import FormScreen from '../../components/forms/FormScreen';
+import FormSelectField from '../../components/forms/FormSelectField';
+import FormTextField from '../../components/forms/FormTextField';
+import Row from '../../components/Row';
+import {useUpsertClosureMutation, useUpsertTimeOffMutation} from '../../src/api/generated/endpoints';
+import {useRecordId} from '../../src/hooks/useRecordId';
+import {useSession} from '../../src/hooks/useSession';
+import {useSnackbar} from '../../src/hooks/useSnackbar';
+
+const TIME_OFF_TEXTS = {
+  title: 'Time off',
+  submitLabel: 'Save time off',
+  savedText: 'Time off saved',
+  reasons: ['Lunch', 'Vacation', 'Sick', 'Course'],
+};
+const CLOSURE_TEXTS = {
+  title: 'Close the practice',
+  submitLabel: 'Close for everyone',
+  savedText: 'The practice is closed for that time',
+  reasons: ['Holiday', 'Training', 'Weather'],
+};
+
+/** Saves time off for one of `members`, or for all when `isClosure`. `timeOff` is the record being edited, if any. */
+const TimeOffForm = ({timeOff, isClosure, defaultValues, members}) => {
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const {timeZone} = useSession().business;
+  const recordId = useRecordId(timeOff?.closureId ?? timeOff?.id);
+  const [upsertTimeOff] = useUpsertTimeOffMutation();
+  const [upsertClosure] = useUpsertClosureMutation();
+  const form = useForm({defaultValues});
+  const {control} = form;
+  const currentReason = useWatch({control, name: 'reason'});
+  const {title, submitLabel, savedText, reasons} = isClosure ? CLOSURE_TEXTS : TIME_OFF_TEXTS;
+  const memberOptions = members
+    .filter(member => member.status !== 'deactivated' || member.id === defaultValues.memberId)
+    .map(member => ({value: member.id, label: member.displayName}));
+
+  const saveTimeOff = ({memberId, reason, ...periodValues}) => {
+    const period = {reason, ...convertValuesToPeriod(periodValues, timeZone)};
+    const request = isClosure
+      ? upsertClosure({closureId: recordId, timeOffPeriod: period})
+      : upsertTimeOff({timeOffId: recordId, timeOffUpsert: {memberId, ...period}});
+    return request.unwrap();
+  };
+
+  const handleSaved = ({affectedAppointments, memberId, startsAt, endsAt}) => {
+    if (affectedAppointments.length > 0) {
+      navigation.replace('Reassignment', {memberId, startsAt, endsAt});
+    } else {
+      showSnackbar(savedText);
+      navigation.goBack();
+    }
+  };
+
+  return (
+    <FormScreen title={title} form={form} submitLabel={submitLabel} onSubmit={saveTimeOff} onSaved={handleSaved}>
+      {!isClosure && memberOptions.length > 1 && (
+        <FormSelectField control={control} name="memberId" label="Who" options={memberOptions} />
+      )}
+      <PeriodFields form={form} />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Reason"
+        placeholder="Optional"
+        hint="Clients never see this."
+      />
+      <Row isWrapping role="radiogroup" aria-label="Common reasons">
+        {reasons.map(reason => (
+          <ChoiceChip
+            key={reason}
+            label={reason}
+            isSelected={reason === currentReason}
+            onPress={() => form.setValue('reason', reason, {shouldDirty: true})}
+          />
+        ))}
+      </Row>
+      <Banner
+        tone="info"
+        icon="information-outline"
+        text="Online booking stops for this time. If it has appointments, you’ll see them next."
+      />
+      {timeOff && <RemoveTimeOffButton timeOff={timeOff} form={form} />}
+    </FormScreen>
+  );
+};
+
+export default TimeOffForm;

@@ -1,0 +1,110 @@
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {useCalendarActions} from './calendarActionsContext';
+import GridText from './GridText';
+import {isCancelled} from './schedules/daySchedules';
+import {describeAppointment, formatShortClockTime, listMarkers} from './schedules/labels';
+import AppIcon from '../../components/AppIcon';
+import Touchable from '../../components/Touchable';
+import {useSession} from '../../src/hooks/useSession';
+import {getContainerColor} from '../../src/theme/colors';
+import {RADIUS, SPACING} from '../../src/theme/scales';
+import {APPOINTMENT_STATUSES} from '../../src/utils/appointmentStatuses';
+import {getFirstName} from '../../src/utils/text';
+
+const renderIcons = (icons, size) =>
+  icons.map(({icon, tone}) => <AppIcon key={icon} name={icon} size={size} color={tone} />);
+
+const FullContent = ({appointment, startText, status, lineCount}) => {
+  const name = (
+    <GridText
+      variant="bodySmall"
+      isBold
+      style={[lineCount === 1 && styles.fill, isCancelled(appointment) && styles.struck]}>
+      {appointment.clientName}
+    </GridText>
+  );
+  const time = (
+    <GridText variant="labelSmall" color={status.tone} isBold isTabular style={styles.fill}>
+      {startText}
+    </GridText>
+  );
+  return (
+    <>
+      <View style={styles.line}>
+        {lineCount === 1 ? name : time}
+        {renderIcons([...listMarkers(appointment), status], 13)}
+      </View>
+      {lineCount > 1 && name}
+      {lineCount > 2 && (
+        <GridText variant="labelSmall" color="onSurfaceVariant" style={styles.regular}>
+          {appointment.serviceName}
+        </GridText>
+      )}
+    </>
+  );
+};
+
+const CompactContent = ({appointment, startText, status, lineCount}) => (
+  <>
+    <GridText variant="labelSmall" isBold style={[styles.condensed, isCancelled(appointment) && styles.struck]}>
+      {getFirstName(appointment.clientName)}
+    </GridText>
+    {lineCount > 1 && (
+      <GridText variant="labelSmall" color={status.tone} style={[styles.condensed, styles.regular]}>
+        {startText}
+      </GridText>
+    )}
+    {lineCount > 2 && <View style={styles.line}>{renderIcons([status, ...listMarkers(appointment)], 11)}</View>}
+  </>
+);
+
+/** An appointment in the day and week views, with up to `lineCount` lines. `isCompact` suits a narrow column. */
+const AppointmentTile = ({appointment, isCompact, lineCount = 3, ...touchableProps}) => {
+  const {colors} = useTheme();
+  const {timeZone} = useSession().business;
+  const {openAppointment} = useCalendarActions();
+  const status = APPOINTMENT_STATUSES[appointment.status];
+  const Content = isCompact ? CompactContent : FullContent;
+
+  return (
+    <Touchable
+      aria-label={describeAppointment(appointment, timeZone)}
+      onPress={() => openAppointment(appointment)}
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        {borderColor: colors[status.tone], backgroundColor: getContainerColor(colors, status.tone)},
+      ]}
+      {...touchableProps}>
+      <Content
+        appointment={appointment}
+        startText={formatShortClockTime(appointment.startsAt, timeZone)}
+        status={status}
+        lineCount={lineCount}
+      />
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    overflow: 'hidden',
+    paddingTop: SPACING.xxs + 1,
+    paddingLeft: SPACING.xs + 1,
+    paddingRight: SPACING.xs,
+    borderLeftWidth: 3,
+    borderRadius: RADIUS.small,
+  },
+  compactTile: {paddingTop: SPACING.xxs, paddingLeft: SPACING.xxs, paddingRight: 0, borderRadius: RADIUS.small - 2},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 1},
+  fill: {flex: 1},
+  regular: {fontWeight: '400'},
+  condensed: {letterSpacing: -0.2},
+  struck: {textDecorationLine: 'line-through'},
+});
+
+export default memo(AppointmentTile);

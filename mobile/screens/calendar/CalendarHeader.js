@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+
+import GridText from './GridText';
+import SwipeArea from './SwipeArea';
+import AppIcon from '../../components/AppIcon';
+import DatePickerSheet from '../../components/dates/DatePickerSheet';
+import WeekStrip from '../../components/dates/WeekStrip';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import ScreenHeader from '../../components/ScreenHeader';
+import SegmentedControl from '../../components/SegmentedControl';
+import Touchable from '../../components/Touchable';
+import {useDisclosure} from '../../src/hooks/useDisclosure';
+import {SIZE, SPACING} from '../../src/theme/scales';
+import {formatCalendarDate} from '../../src/utils/dateFormats';
+import {addDays} from '../../src/utils/dates';
+import ActivityButton from '../messaging/ActivityButton';
+
+const VIEW_OPTIONS = [
+  {value: 'day', label: 'Day'},
+  {value: 'week', label: 'Week'},
+  {value: 'list', label: 'List'},
+];
+
+const formatMonth = (localDate, today) =>
+  formatCalendarDate(localDate, localDate.slice(0, 4) === today.slice(0, 4) ? 'MMMM' : 'MMM YYYY');
+
+/** `staffFilter` is absent for a member who sees only one calendar. */
+const CalendarHeader = ({localDate, today, onChangeDate, view, onChangeView, staffFilter}) => {
+  const navigation = useNavigation();
+  const datePicker = useDisclosure();
+  const monthText = formatMonth(localDate, today);
+  const changeWeek = direction => onChangeDate(addDays(localDate, direction * 7));
+
+  const title = (
+    <Touchable aria-label={`${monthText}, choose a date`} onPress={datePicker.open} style={styles.title}>
+      <GridText variant="headlineMedium" adjustsFontSizeToFit style={styles.month}>
+        {monthText}
+      </GridText>
+      <AppIcon name="chevron-down" size={22} color="onSurfaceMuted" />
+    </Touchable>
+  );
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton icon="chevron-left" label="Previous week" color="onSurfaceMuted" onPress={() => changeWeek(-1)} />
+      <IconButton icon="chevron-right" label="Next week" color="onSurfaceMuted" onPress={() => changeWeek(1)} />
+      <IconButton icon="calendar-search-outline" label="Find a time" onPress={() => navigation.navigate('FindTime')} />
+      <ActivityButton />
+    </View>
+  );
+
+  return (
+    <ScreenHeader variant="tab" title={title} actions={actions}>
+      <Row style={styles.controls}>
+        {staffFilter}
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={onChangeView}
+          style={!staffFilter && styles.wideControl}
+        />
+      </Row>
+      {view !== 'week' && (
+        <SwipeArea testID="week-strip-swipe" onSwipe={changeWeek} style={styles.strip}>
+          <WeekStrip value={localDate} onChange={onChangeDate} />
+        </SwipeArea>
+      )}
+      <DatePickerSheet
+        title="Go to date"
+        isOpen={datePicker.isOpen}
+        onClose={datePicker.close}
+        value={localDate}
+        onChange={onChangeDate}
+      />
+    </ScreenHeader>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs, minHeight: SIZE.touchTarget},
+  month: {flexShrink: 1},
+  actions: {flexDirection: 'row'},
+  controls: {justifyContent: 'space-between', marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
+  wideControl: {flex: 1, maxWidth: 420},
+  strip: {marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs},
+});
+
+export default CalendarHeader;

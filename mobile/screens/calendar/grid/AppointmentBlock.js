@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+import {getSpanFrame} from './columnLayout';
+import {DRAG_AWARE_PRESS_PROPS} from './useGridDrag';
+import {RADIUS} from '../../../src/theme/scales';
+import AppointmentTile from '../AppointmentTile';
+import {isCancelled} from '../schedules/daySchedules';
+
+const MIN_FULL_WIDTH = 80;
+const LINE_HEIGHTS = {full: 17, compact: 14};
+const BLOCK_INSET = 1.5;
+
+/** Positions an appointment in its lane, with the outline of its buffer below. */
+const AppointmentBlock = ({block, layout: {columnWidth, minuteHeight, fontScale}}) => {
+  const {colors} = useTheme();
+  const {appointment, laneIndex, laneCount} = block;
+  const laneWidth = (columnWidth - BLOCK_INSET * 2) / laneCount;
+  const lane = {left: BLOCK_INSET + laneIndex * laneWidth, width: laneWidth - 1};
+  const {top, height} = getSpanFrame(block, minuteHeight);
+  const isCompact = laneWidth < MIN_FULL_WIDTH;
+  const lineHeight = LINE_HEIGHTS[isCompact ? 'compact' : 'full'] * fontScale;
+  const bufferFrame = {top: top + height, height: appointment.bufferMin * minuteHeight - 1};
+
+  return (
+    <>
+      {appointment.bufferMin > 0 && !isCancelled(appointment) && (
+        <View style={[styles.buffer, lane, bufferFrame, {borderColor: colors.outline}]} />
+      )}
+      <View style={[styles.block, lane, {top, height}]}>
+        <AppointmentTile
+          appointment={appointment}
+          isCompact={isCompact}
+          lineCount={Math.max(1, Math.floor(height / lineHeight))}
+          {...DRAG_AWARE_PRESS_PROPS}
+        />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {position: 'absolute', paddingVertical: 1},
+  buffer: {
+    position: 'absolute',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.small - 2,
+    opacity: 0.4,
+    pointerEvents: 'none',
+  },
+});
+
+export default AppointmentBlock;
