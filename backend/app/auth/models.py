@@ -28,6 +28,7 @@ class AuthSession(Record):
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"), index=True)
     token_hash: Mapped[str] = mapped_column(unique=True)
     user_agent: Mapped[str] = mapped_column(default="")
+    device_name: Mapped[str] = mapped_column(default="")
     renewed_at: Mapped[datetime | None]
     expires_at: Mapped[datetime]
 

@@ -51,6 +51,10 @@ class InvitePreviewResponse(ApiSchema):
     role: MemberRole
 
 
+class SessionRenewal(ApiSchema):
+    device_name: ShortText = ""
+
+
 class MembershipSwitchRequest(ApiSchema):
     member_id: UUID
 

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.auth.dependencies import CurrentMember, CurrentSession, CurrentUser
 from app.auth.invite_acceptance import activate_membership
 from app.auth.models import AuthSession
-from app.auth.schemas import InviteRequest, MembershipSwitchRequest, SessionResponse, SignInResponse
+from app.auth.schemas import InviteRequest, MembershipSwitchRequest, SessionRenewal, SessionResponse, SignInResponse
 from app.auth.sessions import extend_session, invalidate_sessions
 from app.auth.sign_in import select_active_memberships, start_session
 from app.core.dependencies import CurrentTime, DbSession
@@ -34,9 +34,11 @@ async def get_session(current_member: CurrentMember) -> SessionResponse:
 
 
 @router.post("/session/renew", status_code=204)
-async def renew_session(db_session: DbSession, current_session: CurrentSession, current_time: CurrentTime) -> None:
+async def renew_session(
+    renewal: SessionRenewal, db_session: DbSession, current_session: CurrentSession, current_time: CurrentTime
+) -> None:
     """Keep the session valid for another 90 days. The app calls this when it comes to the foreground."""
-    await extend_session(db_session, current_session, current_time)
+    await extend_session(db_session, current_session, renewal.device_name, current_time)
 
 
 @router.post("/session/switch")

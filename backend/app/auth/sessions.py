@@ -50,13 +50,15 @@ async def authenticate_token(db_session: AsyncSession, token: str, current_time:
     return auth_session
 
 
-async def extend_session(db_session: AsyncSession, auth_session: AuthSession, current_time: datetime) -> None:
+async def extend_session(
+    db_session: AsyncSession, auth_session: AuthSession, device_name: str, current_time: datetime
+) -> None:
     """Restart the lifetime of auth_session, and mark its membership as the one used last."""
     auth_session.member.last_selected_at = current_time
     await db_session.execute(
         update(AuthSession)
         .where(AuthSession.id == auth_session.id)
-        .values(renewed_at=current_time, expires_at=current_time + SESSION_LIFETIME)
+        .values(device_name=device_name, renewed_at=current_time, expires_at=current_time + SESSION_LIFETIME)
     )
 
 

@@ -1,8 +1,11 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.appointments.models import Appointment, AppointmentStatus
+from app.appointments.visibility import select_visible_appointments
 from app.auth.dependencies import CurrentMember, FullAccessMember
 from app.businesses.locking import lock_business
 from app.core.dependencies import CurrentTime, DbSession
@@ -12,7 +15,7 @@ from app.core.resources import Resource
 from app.members.deactivation import remove_invited_member
 from app.members.invites import send_invite
 from app.members.models import Member, MemberStatus
-from app.members.schemas import MemberResponse, MemberUpsert, MemberWriteResponse
+from app.members.schemas import MemberResponse, MemberUpsert, MemberWorkloadResponse, MemberWriteResponse
 from app.members.upserts import save_member
 from app.members.visibility import get_visible_member, select_visible_members
 
@@ -39,6 +42,24 @@ async def list_members(
 ) -> Page[MemberResponse]:
     members = await db_session.scalars(pagination.restrict_query(select_visible_members(current_member), SORT_COLUMNS))
     return pagination.build_page(MemberResponse.model_validate, members.all(), SORT_COLUMNS)
+
+
+@router.get("/{member_id}/workload", tags=[Resource.APPOINTMENTS])
+async def get_member_workload(
+    member_id: UUID, db_session: DbSession, current_member: CurrentMember, current_time: CurrentTime
+) -> MemberWorkloadResponse:
+    """Count the appointments that need reassignment once the member is deactivated."""
+    member = await get_visible_member(db_session, current_member, member_id)
+    counts = await db_session.scalars(
+        select_visible_appointments(current_member)
+        .where(
+            Appointment.member_id == member.id,
+            Appointment.starts_at > current_time,
+            Appointment.status == AppointmentStatus.BOOKED,
+        )
+        .with_only_columns(func.count())
+    )
+    return MemberWorkloadResponse(future_appointment_count=counts.one())
 
 
 @router.put("/{member_id}")

@@ -38,5 +38,9 @@ class MemberResponse(ApiSchema):
     invite_expires_at: datetime | None
 
 
+class MemberWorkloadResponse(ApiSchema):
+    future_appointment_count: int
+
+
 class MemberWriteResponse(MemberResponse):
     invite_token: str | None = Field(default=None, description="Set when this request sent an invite.")

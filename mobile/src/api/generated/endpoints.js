@@ -1,14 +1,14 @@
 // Generated from backend/openapi.json by `npm run generate:api`.
 import { baseApi as api } from "../baseApi";
 export const addTagTypes = [
+    "businesses",
+    "account",
+    "members",
     "appointments",
     "clients",
-    "members",
     "services",
     "payments",
     "availability",
-    "businesses",
-    "account",
     "message_logs",
     "reminder_settings",
     "notifications",
@@ -21,6 +21,81 @@ const injectedRtkApi = api
 })
     .injectEndpoints({
     endpoints: (build) => ({
+        deleteBusiness: build.mutation({
+            query: (queryArg) => ({
+                url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+                method: "DELETE",
+                params: {
+                    name: queryArg.name,
+                },
+            }),
+            invalidatesTags: ["businesses"],
+        }),
+        updateBusiness: build.mutation({
+            query: (queryArg) => ({
+                url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+                method: "PUT",
+                body: queryArg.businessUpdate,
+            }),
+            invalidatesTags: ["businesses"],
+        }),
+        listDevices: build.query({
+            query: (queryArg) => ({
+                url: `/account/devices`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["account"],
+        }),
+        signOutDevice: build.mutation({
+            query: (queryArg) => ({
+                url: `/account/devices/${encodeURIComponent(String(queryArg.deviceId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["account"],
+        }),
+        getAccount: build.query({
+            query: () => ({ url: `/account` }),
+            providesTags: ["account", "businesses", "members"],
+        }),
+        updatePassword: build.mutation({
+            query: (queryArg) => ({
+                url: `/account/password`,
+                method: "PUT",
+                body: queryArg.passwordUpdate,
+            }),
+            invalidatesTags: ["account"],
+        }),
+        correctEmail: build.mutation({
+            query: (queryArg) => ({
+                url: `/account/email`,
+                method: "PUT",
+                body: queryArg.emailCorrection,
+            }),
+            invalidatesTags: ["account", "members"],
+        }),
+        requestVerificationCode: build.mutation({
+            query: () => ({ url: `/account/email/code`, method: "POST" }),
+            invalidatesTags: [],
+        }),
+        verifyEmail: build.mutation({
+            query: (queryArg) => ({
+                url: `/account/email/verify`,
+                method: "POST",
+                body: queryArg.emailVerification,
+            }),
+            invalidatesTags: ["account"],
+        }),
+        deleteAccount: build.mutation({
+            query: (queryArg) => ({
+                url: `/account/delete`,
+                method: "POST",
+                body: queryArg.passwordConfirmation,
+            }),
+            invalidatesTags: ["members"],
+        }),
         listAppointments: build.query({
             query: (queryArg) => ({
                 url: `/appointments`,
@@ -175,7 +250,11 @@ const injectedRtkApi = api
             providesTags: ["account", "businesses", "members"],
         }),
         renewSession: build.mutation({
-            query: () => ({ url: `/auth/session/renew`, method: "POST" }),
+            query: (queryArg) => ({
+                url: `/auth/session/renew`,
+                method: "POST",
+                body: queryArg.sessionRenewal,
+            }),
             invalidatesTags: [],
         }),
         switchMembership: build.mutation({
@@ -224,13 +303,17 @@ const injectedRtkApi = api
             query: () => ({ url: `/businesses` }),
             providesTags: ["businesses"],
         }),
-        updateBusiness: build.mutation({
-            query: (queryArg) => ({
-                url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
-                method: "PUT",
-                body: queryArg.businessUpdate,
-            }),
-            invalidatesTags: ["businesses"],
+        getCalendarFeed: build.query({
+            query: () => ({ url: `/account/calendar-feed` }),
+            providesTags: ["account"],
+        }),
+        createCalendarFeed: build.mutation({
+            query: () => ({ url: `/account/calendar-feed`, method: "POST" }),
+            invalidatesTags: ["account"],
+        }),
+        deleteCalendarFeed: build.mutation({
+            query: () => ({ url: `/account/calendar-feed`, method: "DELETE" }),
+            invalidatesTags: ["account"],
         }),
         listClients: build.query({
             query: (queryArg) => ({
@@ -309,6 +392,12 @@ const injectedRtkApi = api
                 },
             }),
             providesTags: ["members"],
+        }),
+        getMemberWorkload: build.query({
+            query: (queryArg) => ({
+                url: `/members/${encodeURIComponent(String(queryArg.memberId))}/workload`,
+            }),
+            providesTags: ["members", "appointments"],
         }),
         upsertMember: build.mutation({
             query: (queryArg) => ({
@@ -709,4 +798,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useUpdateBusinessMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;
+export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;

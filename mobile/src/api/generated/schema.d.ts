@@ -1,4 +1,173 @@
 export interface paths {
+    "/businesses/{business_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Business */
+        put: operations["updateBusiness"];
+        post?: never;
+        /**
+         * Delete Business
+         * @description Delete the business and all of its records. name must repeat the business's name.
+         */
+        delete: operations["deleteBusiness"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/devices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Devices
+         * @description Return the account's sessions in all of its businesses, the one used last first.
+         */
+        get: operations["listDevices"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/devices/{device_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Sign Out Device
+         * @description The device gets `session_revoked` on its next request, and erases its cached records.
+         */
+        delete: operations["signOutDevice"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Account */
+        get: operations["getAccount"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/password": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Update Password
+         * @description The account's other sessions end with `invalid_session`.
+         */
+        put: operations["updatePassword"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Correct Email */
+        put: operations["correctEmail"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/email/code": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Request Verification Code */
+        post: operations["requestVerificationCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/email/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Verify Email */
+        post: operations["verifyEmail"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/account/delete": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Delete Account
+         * @description An account that owns a business gets `invalid_transition` until that business is deleted.
+         */
+        post: operations["deleteAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/appointments": {
         parameters: {
             query?: never;
@@ -425,16 +594,38 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/businesses/{business_id}": {
+    "/account/calendar-feed": {
         parameters: {
             query?: never;
             header?: never;
             path?: never;
             cookie?: never;
         };
-        get?: never;
-        /** Update Business */
-        put: operations["updateBusiness"];
+        /** Get Calendar Feed */
+        get: operations["getCalendarFeed"];
+        put?: never;
+        /**
+         * Create Calendar Feed
+         * @description Replace the member's feed URL. Its token is stored hashed, so only this response contains it.
+         */
+        post: operations["createCalendarFeed"];
+        /** Delete Calendar Feed */
+        delete: operations["deleteCalendarFeed"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/public/calendar-feeds/{feed_token}.ics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Calendar Feed */
+        get: operations["downloadCalendarFeed"];
+        put?: never;
         post?: never;
         delete?: never;
         options?: never;
@@ -578,6 +769,26 @@ export interface paths {
         };
         /** List Members */
         get: operations["listMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/members/{member_id}/workload": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Member Workload
+         * @description Count the appointments that need reassignment once the member is deactivated.
+         */
+        get: operations["getMemberWorkload"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1242,6 +1453,17 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** AccountResponse */
+        AccountResponse: {
+            /** Email */
+            email: string;
+            /** Isemailverified */
+            isEmailVerified: boolean;
+            /** Haspassword */
+            hasPassword: boolean;
+            /** Memberships */
+            memberships: components["schemas"]["MembershipResponse"][];
+        };
         /** Addendum */
         Addendum: {
             /**
@@ -1725,6 +1947,19 @@ export interface components {
              */
             taxRatePpm: number;
         };
+        /** CalendarFeedResponse */
+        CalendarFeedResponse: {
+            /**
+             * Createdat
+             * @description Null while the member has no feed.
+             */
+            createdAt: string | null;
+        };
+        /** CalendarFeedUrlResponse */
+        CalendarFeedUrlResponse: {
+            /** Url */
+            url: string;
+        };
         /** CheckoutResponse */
         CheckoutResponse: {
             /** Pricecents */
@@ -1980,6 +2215,25 @@ export interface components {
          * @enum {string}
          */
         DayPart: "morning" | "afternoon" | "evening";
+        /** DeviceResponse */
+        DeviceResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Isbrowser */
+            isBrowser: boolean;
+            /** Iscurrent */
+            isCurrent: boolean;
+            /**
+             * Lastusedat
+             * Format: date-time
+             */
+            lastUsedAt: string;
+        };
         /** DiscountUpdate */
         DiscountUpdate: {
             /**
@@ -2012,10 +2266,26 @@ export interface components {
          * @enum {string}
          */
         DuplicateStrategy: "skip" | "merge";
+        /** EmailCorrection */
+        EmailCorrection: {
+            /**
+             * Currentpassword
+             * @description Ignored when the account has no password.
+             * @default
+             */
+            currentPassword: string;
+            /** Email */
+            email: string;
+        };
         /** EmailRequest */
         EmailRequest: {
             /** Email */
             email: string;
+        };
+        /** EmailVerification */
+        EmailVerification: {
+            /** Code */
+            code: string;
         };
         /** ErrorResponse */
         ErrorResponse: {
@@ -2198,6 +2468,11 @@ export interface components {
             /** Maxdailybookedmin */
             maxDailyBookedMin?: number | null;
         };
+        /** MemberWorkloadResponse */
+        MemberWorkloadResponse: {
+            /** Futureappointmentcount */
+            futureAppointmentCount: number;
+        };
         /** MemberWriteResponse */
         MemberWriteResponse: {
             /**
@@ -2235,6 +2510,17 @@ export interface components {
              * @description Set when this request sent an invite.
              */
             inviteToken?: string | null;
+        };
+        /** MembershipResponse */
+        MembershipResponse: {
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Businessname */
+            businessName: string;
+            role: components["schemas"]["MemberRole"];
         };
         /** MembershipSwitchRequest */
         MembershipSwitchRequest: {
@@ -2367,6 +2653,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[DeviceResponse] */
+        Page_DeviceResponse_: {
+            /** Items */
+            items: components["schemas"]["DeviceResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[MemberResponse] */
         Page_MemberResponse_: {
             /** Items */
@@ -2451,6 +2744,15 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** PasswordConfirmation */
+        PasswordConfirmation: {
+            /**
+             * Currentpassword
+             * @description Ignored when the account has no password.
+             * @default
+             */
+            currentPassword: string;
+        };
         /** PasswordResetRequest */
         PasswordResetRequest: {
             /** Email */
@@ -2459,6 +2761,17 @@ export interface components {
             code: string;
             /** Password */
             password: string;
+        };
+        /** PasswordUpdate */
+        PasswordUpdate: {
+            /**
+             * Currentpassword
+             * @description Ignored when the account has no password.
+             * @default
+             */
+            currentPassword: string;
+            /** Newpassword */
+            newPassword: string;
         };
         /**
          * PayAtBooking
@@ -2888,6 +3201,14 @@ export interface components {
              */
             archived: boolean;
         };
+        /** SessionRenewal */
+        SessionRenewal: {
+            /**
+             * Devicename
+             * @default
+             */
+            deviceName: string;
+        };
         /** SessionResponse */
         SessionResponse: {
             member: components["schemas"]["MemberResponse"];
@@ -3301,6 +3622,315 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    updateBusiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                business_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BusinessUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BusinessResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteBusiness: {
+        parameters: {
+            query: {
+                name: string;
+            };
+            header?: never;
+            path: {
+                business_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listDevices: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_DeviceResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    signOutDevice: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                device_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AccountResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updatePassword: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    correctEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailCorrection"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    requestVerificationCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    verifyEmail: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailVerification"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordConfirmation"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     listAppointments: {
         parameters: {
             query?: {
@@ -3822,7 +4452,11 @@ export interface operations {
             path?: never;
             cookie?: never;
         };
-        requestBody?: never;
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SessionRenewal"];
+            };
+        };
         responses: {
             /** @description Successful Response */
             204: {
@@ -4133,20 +4767,14 @@ export interface operations {
             };
         };
     };
-    updateBusiness: {
+    getCalendarFeed: {
         parameters: {
             query?: never;
             header?: never;
-            path: {
-                business_id: string;
-            };
+            path?: never;
             cookie?: never;
         };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["BusinessUpdate"];
-            };
-        };
+        requestBody?: never;
         responses: {
             /** @description Successful Response */
             200: {
@@ -4154,8 +4782,93 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": components["schemas"]["BusinessResponse"];
+                    "application/json": components["schemas"]["CalendarFeedResponse"];
                 };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createCalendarFeed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CalendarFeedUrlResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteCalendarFeed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    downloadCalendarFeed: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                feed_token: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             /** @description Client Error */
             "4XX": {
@@ -4475,6 +5188,37 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_MemberResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getMemberWorkload: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                member_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MemberWorkloadResponse"];
                 };
             };
             /** @description Client Error */
