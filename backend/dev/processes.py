@@ -1,12 +1,14 @@
-"""Runs the development server as a child process, for tests and benchmarks."""
+"""Runs servers and workers as child processes, for tests and benchmarks."""
 
 import os
 import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from contextlib import contextmanager, suppress
+from pathlib import Path
+from typing import IO
 
 import httpx
 
@@ -32,15 +34,27 @@ def wait_until_healthy(server_url: str, process: subprocess.Popen[bytes]) -> Non
 
 
 @contextmanager
-def run_server_process(environment: dict[str, str]) -> Iterator[str]:
-    """Run `python -m dev` on a free loopback port with environment added to this process's, and yield its URL."""
-    port = find_free_port()
-    server_url = f"http://127.0.0.1:{port}"
-    with subprocess.Popen(
-        [sys.executable, "-m", "dev"], cwd=BACKEND_DIRECTORY, env=os.environ | environment | {"PORT": str(port)}
-    ) as process:
+def run_python_process(
+    arguments: Sequence[str],
+    environment: dict[str, str],
+    *,
+    working_directory: Path = BACKEND_DIRECTORY,
+    output_file: IO[str] | None = None,
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run Python with arguments, and with environment added to this process's. Terminate it on exit."""
+    command = [sys.executable, *arguments]
+    with subprocess.Popen(command, cwd=working_directory, env=os.environ | environment, stdout=output_file) as process:
         try:
-            wait_until_healthy(server_url, process)
-            yield server_url
+            yield process
         finally:
             process.terminate()
+
+
+@contextmanager
+def run_server_process(environment: dict[str, str]) -> Iterator[str]:
+    """Run `python -m dev` on a free loopback port, and yield its URL."""
+    port = find_free_port()
+    server_url = f"http://127.0.0.1:{port}"
+    with run_python_process(["-m", "dev"], environment | {"PORT": str(port)}) as process:
+        wait_until_healthy(server_url, process)
+        yield server_url
