@@ -14,12 +14,16 @@ from dev.demo.appointments import create_appointments
 from dev.demo.clients import create_clients
 from dev.demo.logins import OWNER_EMAIL, OWNER_SESSION_TOKEN
 from dev.demo.practice import STAFF, create_practice
+from dev.demo.soap_notes import create_soap_notes
+from dev.demo.time_off import create_time_off
 
 
 async def create_demo_records(db_session: AsyncSession, current_time: datetime) -> None:
     practice = await create_practice(db_session, current_time)
     clients = await create_clients(db_session, practice)
-    await create_appointments(db_session, practice, clients)
+    appointments = await create_appointments(db_session, practice, clients)
+    await create_soap_notes(db_session, practice, clients, appointments)
+    await create_time_off(db_session, practice)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:
