@@ -53,10 +53,13 @@ class ScheduleConflictError(SlotUnavailableError):
         return super().build_body() | {"conflicts": conflicts}
 
 
+def build_new_slot(appointment_id: UUID, column_values: dict[str, Any]) -> RequestedSlot:
+    return RequestedSlot(appointment_id, **{name: column_values[name] for name in SLOT_COLUMNS})
+
+
 def build_changed_slot(appointment: Appointment, changes: dict[str, Any]) -> RequestedSlot:
     """Return the slot that appointment occupies once the column values in changes are applied."""
-    slot_values = {name: changes.get(name, getattr(appointment, name)) for name in SLOT_COLUMNS}
-    return RequestedSlot(appointment.id, **slot_values)
+    return build_new_slot(appointment.id, {name: getattr(appointment, name) for name in SLOT_COLUMNS} | changes)
 
 
 def build_busy_period(slot: RequestedSlot) -> BusyPeriod:
@@ -99,8 +102,10 @@ async def describe_conflicts(db_session: AsyncSession, conflicts: Sequence[Confl
 
 async def find_conflicts_by_slot(
     db_session: AsyncSession, business: Business, slots: Sequence[RequestedSlot], current_time: datetime
-) -> list[list[Conflict]]:
+) -> dict[RequestedSlot, list[Conflict]]:
     """Return the conflicts of each element of slots, with the stored schedule and with the elements before it."""
+    if not slots:
+        return {}
     local_dates = [get_local_date(slot.starts_at, business.zone_info) for slot in slots]
     member_ids = {slot.member_id for slot in slots}
     excluded_ids = [slot.appointment_id for slot in slots]
@@ -111,10 +116,10 @@ async def find_conflicts_by_slot(
         raise ValidationFailedError({"memberId": "This staff member isn’t active. Book with someone else."})
 
     schedules_by_member_id = {schedule.member_id: schedule for schedule in schedules}
-    conflicts_by_slot = []
+    conflicts_by_slot = {}
     for slot in slots:
         schedule = schedules_by_member_id[slot.member_id]
-        conflicts_by_slot.append(find_conflicts(schedule, slot.starts_at, slot.duration_min, slot.buffer_min))
+        conflicts_by_slot[slot] = find_conflicts(schedule, slot.starts_at, slot.duration_min, slot.buffer_min)
         schedule.busy_periods.append(build_busy_period(slot))
     return conflicts_by_slot
 
@@ -122,8 +127,7 @@ async def find_conflicts_by_slot(
 async def find_slot_conflicts(
     db_session: AsyncSession, current_member: Member, slot: RequestedSlot, current_time: datetime
 ) -> list[Conflict]:
-    [conflicts] = await find_conflicts_by_slot(db_session, current_member.business, [slot], current_time)
-    return conflicts
+    return (await find_conflicts_by_slot(db_session, current_member.business, [slot], current_time))[slot]
 
 
 async def authorize_slots(
@@ -133,15 +137,15 @@ async def authorize_slots(
     current_time: datetime,
     *,
     override_conflict: bool,
-) -> list[bool]:
-    """Raise unless all slots are free or their conflicts are overridden. Return is_conflict_overridden for each."""
+) -> set[RequestedSlot]:
+    """Raise unless all slots are free or their conflicts are overridden. Return the overridden slots."""
     conflicts_by_slot = await find_conflicts_by_slot(db_session, current_member.business, slots, current_time)
-    conflicts = [conflict for slot_conflicts in conflicts_by_slot for conflict in slot_conflicts]
+    conflicts = [conflict for slot_conflicts in conflicts_by_slot.values() for conflict in slot_conflicts]
     if conflicts and not override_conflict:
         raise ScheduleConflictError(await describe_conflicts(db_session, conflicts))
     if conflicts and not current_member.has_full_access:
         raise AccessDeniedError(f"role={current_member.role} cannot set overrideConflict")
-    return [bool(slot_conflicts) for slot_conflicts in conflicts_by_slot]
+    return {slot for slot in slots if conflicts_by_slot[slot]}
 
 
 async def authorize_slot(
@@ -152,8 +156,7 @@ async def authorize_slot(
     *,
     override_conflict: bool,
 ) -> bool:
-    """Like authorize_slots, for one slot."""
-    [is_conflict_overridden] = await authorize_slots(
+    """Like authorize_slots, for one slot. Return the value for is_conflict_overridden."""
+    return slot in await authorize_slots(
         db_session, current_member, [slot], current_time, override_conflict=override_conflict
     )
-    return is_conflict_overridden

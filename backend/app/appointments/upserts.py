@@ -8,7 +8,7 @@ from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.changes import ChangeOrigin
-from app.appointments.conflict_checks import SLOT_COLUMNS, RequestedSlot, authorize_slot, build_changed_slot
+from app.appointments.conflict_checks import SLOT_COLUMNS, authorize_slot, build_changed_slot, build_new_slot
 from app.appointments.lifecycle import create_appointment, get_service_columns, update_appointment
 from app.appointments.models import Appointment
 from app.appointments.schemas import AppointmentFields, AppointmentUpsert
@@ -84,7 +84,7 @@ async def create_staff_appointment(
     await check_client_is_bookable(db_session, current_member, upsert.client_id)
     service = await get_active_service(db_session, current_member, upsert.service_id)
     column_values = get_service_columns(service) | get_request_columns(upsert)
-    slot = RequestedSlot(appointment_id, **{name: column_values[name] for name in SLOT_COLUMNS})
+    slot = build_new_slot(appointment_id, column_values)
     column_values["is_conflict_overridden"] = await authorize_slot(
         db_session, current_member, slot, origin.current_time, override_conflict=upsert.override_conflict
     )

@@ -1,9 +1,9 @@
-import {skipToken} from '@reduxjs/toolkit/query';
-
 import {formatNearbyTime} from './appointmentTexts';
+import {useLiveQueryArguments} from './useLiveQueryArguments';
 import {useCheckSlotQuery} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useIsOnline} from '../../src/offline/useIsOnline';
+import {useOfflineConflicts} from '../../src/offline/useOfflineConflicts';
 
 /**
  * Checks `slot` (`{appointmentId, memberId, serviceId, startsAt, durationMin, bufferMin}`, or null) before a save.
@@ -11,9 +11,9 @@ import {useIsOnline} from '../../src/offline/useIsOnline';
  */
 export const useSlotCheck = (slot, onChangeStart) => {
   const {timeZone} = useSession().business;
-  const isOnline = useIsOnline();
-  const {currentData} = useCheckSlotQuery(slot && isOnline ? slot : skipToken, {refetchOnMountOrArgChange: true});
-  const {conflicts, nearestFreeStart, colleagueOpening} = currentData ?? {conflicts: []};
+  const offlineConflicts = useOfflineConflicts(useIsOnline() ? null : slot);
+  const {currentData} = useCheckSlotQuery(...useLiveQueryArguments(slot));
+  const {conflicts, nearestFreeStart, colleagueOpening} = currentData ?? {conflicts: offlineConflicts ?? []};
 
   const resolution = nearestFreeStart && {
     label: `Use ${formatNearbyTime(nearestFreeStart, slot.startsAt, timeZone)}`,

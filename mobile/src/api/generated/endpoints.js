@@ -636,6 +636,78 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["availability"],
         }),
+        previewSeries: build.query({
+            query: (queryArg) => ({
+                url: `/series/${encodeURIComponent(String(queryArg.seriesId))}/preview`,
+                params: {
+                    intervalWeeks: queryArg.intervalWeeks,
+                    visitCount: queryArg.visitCount,
+                    serviceId: queryArg.serviceId,
+                    memberId: queryArg.memberId,
+                    startsAt: queryArg.startsAt,
+                    durationMin: queryArg.durationMin,
+                    adjustments: queryArg.adjustments,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "availability",
+                "businesses",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        createSeries: build.mutation({
+            query: (queryArg) => ({
+                url: `/series/${encodeURIComponent(String(queryArg.seriesId))}`,
+                method: "PUT",
+                body: queryArg.seriesCreate,
+            }),
+            invalidatesTags: ["appointments"],
+        }),
+        getFollowingVisits: build.query({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/following`,
+            }),
+            providesTags: ["appointments"],
+        }),
+        updateFollowingVisits: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/following`,
+                method: "PUT",
+                body: queryArg.followingVisitsUpdate,
+            }),
+            invalidatesTags: ["appointments"],
+        }),
+        previewFollowingVisits: build.query({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/following/preview`,
+                params: {
+                    serviceId: queryArg.serviceId,
+                    memberId: queryArg.memberId,
+                    startsAt: queryArg.startsAt,
+                    durationMin: queryArg.durationMin,
+                    adjustments: queryArg.adjustments,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "availability",
+                "businesses",
+                "clients",
+                "members",
+                "services",
+            ],
+        }),
+        cancelFollowingVisits: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/following/cancel`,
+                method: "POST",
+                body: queryArg.statusOptions,
+            }),
+            invalidatesTags: ["appointments", "payments"],
+        }),
         listServices: build.query({
             query: (queryArg) => ({
                 url: `/services`,
@@ -798,4 +870,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;
+export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;

@@ -1207,6 +1207,101 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/series/{series_id}/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Preview Series
+         * @description Return the visits that creating this series would book, each with its conflicts.
+         */
+        get: operations["previewSeries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/series/{series_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Create Series
+         * @description Book all visits, or none. Repeating the request books nothing more.
+         */
+        put: operations["createSeries"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/following": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Following Visits */
+        get: operations["getFollowingVisits"];
+        /** Update Following Visits */
+        put: operations["updateFollowingVisits"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/following/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Preview Following Visits
+         * @description Return this visit and the following ones as a change would leave them, each with its conflicts.
+         */
+        get: operations["previewFollowingVisits"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/following/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Following Visits */
+        post: operations["cancelFollowingVisits"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/services": {
         parameters: {
             query?: never;
@@ -2298,6 +2393,78 @@ export interface components {
                 [key: string]: string;
             } | null;
         };
+        /**
+         * FollowingVisitsResponse
+         * @description Totals over one booked visit and the booked visits after it in its series.
+         */
+        FollowingVisitsResponse: {
+            /** Visitcount */
+            visitCount: number;
+            /** Paidcents */
+            paidCents: number;
+        };
+        /**
+         * FollowingVisitsUpdate
+         * @description The fields that differ from the stored appointment are also applied to the following visits.
+         */
+        FollowingVisitsUpdate: {
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Serviceid
+             * Format: uuid
+             */
+            serviceId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            source: components["schemas"]["AppointmentSource"];
+            /**
+             * Note
+             * @description Null keeps the stored note.
+             */
+            note?: string | null;
+            /**
+             * Durationmin
+             * @description Null keeps it, or takes a new service's.
+             */
+            durationMin?: number | null;
+            /**
+             * Pricecents
+             * @description Null keeps it, or takes a new service's.
+             */
+            priceCents?: number | null;
+            /**
+             * Overrideconflict
+             * @default false
+             */
+            overrideConflict: boolean;
+            /**
+             * Notifyclient
+             * @default true
+             */
+            notifyClient: boolean;
+            /**
+             * Version
+             * @description 0 creates the appointment.
+             */
+            version: number;
+            /**
+             * Adjustments
+             * @default []
+             */
+            adjustments: components["schemas"]["VisitAdjustment"][];
+        };
         /** ImportReport */
         ImportReport: {
             /**
@@ -2744,6 +2911,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[VisitPreviewResponse] */
+        Page_VisitPreviewResponse_: {
+            /** Items */
+            items: components["schemas"]["VisitPreviewResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** PasswordConfirmation */
         PasswordConfirmation: {
             /**
@@ -3137,6 +3311,77 @@ export interface components {
              */
             closureId: string | null;
         };
+        /** SeriesCreate */
+        SeriesCreate: {
+            /** Intervalweeks */
+            intervalWeeks: number;
+            /**
+             * Visitcount
+             * @description Includes skipped visits.
+             */
+            visitCount: number;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Serviceid
+             * Format: uuid
+             */
+            serviceId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            source: components["schemas"]["AppointmentSource"];
+            /**
+             * Note
+             * @description Null keeps the stored note.
+             */
+            note?: string | null;
+            /**
+             * Durationmin
+             * @description Null keeps it, or takes a new service's.
+             */
+            durationMin?: number | null;
+            /**
+             * Pricecents
+             * @description Null keeps it, or takes a new service's.
+             */
+            priceCents?: number | null;
+            /**
+             * Overrideconflict
+             * @default false
+             */
+            overrideConflict: boolean;
+            /**
+             * Notifyclient
+             * @default true
+             */
+            notifyClient: boolean;
+            /**
+             * Adjustments
+             * @default []
+             */
+            adjustments: components["schemas"]["VisitAdjustment"][];
+        };
+        /** SeriesResponse */
+        SeriesResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Intervalweeks */
+            intervalWeeks: number;
+        };
         /** ServiceResponse */
         ServiceResponse: {
             /** Name */
@@ -3452,6 +3697,23 @@ export interface components {
             /** @description The content before this edit. When set, version is ignored and concurrent edits are merged. */
             baseContent?: components["schemas"]["SoapNoteContent"] | null;
         };
+        /** StatusOptions */
+        StatusOptions: {
+            /** Version */
+            version: number;
+            /** Cancelreason */
+            cancelReason?: string | null;
+            /**
+             * Refundprepayment
+             * @default false
+             */
+            refundPrepayment: boolean;
+            /**
+             * Notifyclient
+             * @default true
+             */
+            notifyClient: boolean;
+        };
         /** StatusUpdate */
         StatusUpdate: {
             /** Version */
@@ -3600,6 +3862,40 @@ export interface components {
             percent: number;
             /** Tipcents */
             tipCents: number;
+        };
+        /** VisitAdjustment */
+        VisitAdjustment: {
+            /** Seriesindex */
+            seriesIndex: number;
+            /**
+             * Startsat
+             * @description Null skips a new visit, and leaves an existing one unchanged.
+             */
+            startsAt: string | null;
+        };
+        /** VisitPreviewResponse */
+        VisitPreviewResponse: {
+            /** Seriesindex */
+            seriesIndex: number;
+            /**
+             * Appointmentid
+             * Format: uuid
+             */
+            appointmentId: string;
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Durationmin */
+            durationMin: number;
+            /** Conflicts */
+            conflicts: components["schemas"]["ConflictResponse"][];
         };
         /** WorkHoursRange */
         WorkHoursRange: {
@@ -6147,6 +6443,215 @@ export interface operations {
             cookie?: never;
         };
         requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    previewSeries: {
+        parameters: {
+            query: {
+                intervalWeeks: number;
+                /** @description Includes skipped visits. */
+                visitCount: number;
+                serviceId: string;
+                memberId: string;
+                startsAt: string;
+                durationMin?: number | null;
+                adjustments?: string | null;
+            };
+            header?: never;
+            path: {
+                series_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_VisitPreviewResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createSeries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                series_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SeriesCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SeriesResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getFollowingVisits: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FollowingVisitsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateFollowingVisits: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FollowingVisitsUpdate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    previewFollowingVisits: {
+        parameters: {
+            query: {
+                serviceId: string;
+                memberId: string;
+                startsAt: string;
+                durationMin?: number | null;
+                adjustments?: string | null;
+            };
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_VisitPreviewResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancelFollowingVisits: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StatusOptions"];
+            };
+        };
         responses: {
             /** @description Successful Response */
             204: {

@@ -1,0 +1,16 @@
+import AppointmentDetail from './AppointmentDetail';
+import QueryScreen from '../../../components/QueryScreen';
+import {useGetAppointmentQuery} from '../../../src/api/generated/endpoints';
+
+const AppointmentDetailScreen = ({route}) => {
+  const appointmentQuery = useGetAppointmentQuery({appointmentId: route.params.appointmentId});
+  return (
+    <QueryScreen title="Appointment" queries={[appointmentQuery]}>
+      {appointment => (
+        <AppointmentDetail key={appointment.id} appointment={appointment} onRefresh={appointmentQuery.refetch} />
+      )}
+    </QueryScreen>
+  );
+};
+
+export default AppointmentDetailScreen;

@@ -1,0 +1,49 @@
+import AppText from '../../../components/AppText';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import {useSession} from '../../../src/hooks/useSession';
+import {formatAmount} from '../../../src/utils/money';
+import {joinDetails} from '../../../src/utils/text';
+import AppointmentPaymentRow from '../../payments/AppointmentPaymentRow';
+import {formatInterval, formatSessionTime} from '../appointmentTexts';
+
+const SOURCE_TEXTS = {
+  online: 'Booked online',
+  facebook: 'Booked through Facebook',
+  website: 'Booked on your website',
+  phone: 'Booked by phone',
+  walk_in: 'Walk-in',
+  other: 'Booked another way',
+};
+
+/** Time, source, service, price and payment. */
+const AppointmentRows = ({appointment}) => {
+  const {business} = useSession();
+  const {seriesIntervalWeeks, source, serviceName, durationMin, memberName, priceCents, cancelReason} = appointment;
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon="clock-outline"
+        title={formatSessionTime(appointment, business.timeZone)}
+        subtitle={joinDetails(seriesIntervalWeeks && formatInterval(seriesIntervalWeeks), SOURCE_TEXTS[source])}
+      />
+      <ListRow
+        icon="spa-outline"
+        title={`${serviceName}, ${durationMin} min`}
+        subtitle={`With ${memberName}`}
+        trailing={
+          <AppText variant="titleSmall" isTabular>
+            {formatAmount(priceCents, business)}
+          </AppText>
+        }
+      />
+      <AppointmentPaymentRow appointment={appointment} />
+      {cancelReason ? (
+        <ListRow icon="cancel" tone="neutral" title="Reason for cancelling" subtitle={cancelReason} />
+      ) : null}
+    </RowGroup>
+  );
+};
+
+export default AppointmentRows;
