@@ -1,31 +1,32 @@
 import {useForm} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {StyleSheet} from 'react-native';
 
-import AppText from '../../components/AppText';
+import EmailField from './EmailField';
+import PasswordField from './PasswordField';
+import {useCompleteSignIn} from './useCompleteSignIn';
+import WelcomeCard from './WelcomeCard';
 import Banner from '../../components/Banner';
-import BrandMark from '../../components/BrandMark';
-import FormTextField from '../../components/forms/FormTextField';
+import Columns from '../../components/Columns';
 import SubmitButton from '../../components/forms/SubmitButton';
 import LinkButton from '../../components/LinkButton';
+import Row from '../../components/Row';
 import ScreenLayout from '../../components/ScreenLayout';
 import {useAdapters} from '../../src/adapters/adaptersContext';
 import {getErrorText} from '../../src/api/apiErrors';
 import {useSignInMutation} from '../../src/api/generated/endpoints';
 import {useFormSubmit} from '../../src/hooks/useFormSubmit';
 import {useSession} from '../../src/hooks/useSession';
-import {startSession} from '../../src/store/sessionThunks';
 import {SPACING} from '../../src/theme/scales';
 
 const SignInScreen = ({navigation}) => {
-  const dispatch = useDispatch();
   const {SignInAccessory} = useAdapters();
   const {endCode} = useSession();
+  const completeSignIn = useCompleteSignIn();
   const [signIn] = useSignInMutation();
   const form = useForm({defaultValues: {email: '', password: ''}});
-  const [submitForm, isSubmitting] = useFormSubmit(form, async signInRequest => {
-    await dispatch(startSession(await signIn({signInRequest}).unwrap()));
-  });
+  const [submitForm, isSubmitting] = useFormSubmit(form, signInRequest => completeSignIn(signIn({signInRequest})));
+
+  const openWithEmail = routeName => navigation.navigate(routeName, {email: form.getValues('email')});
 
   const submitCredentials = credentials => {
     form.reset(credentials);
@@ -37,36 +38,27 @@ const SignInScreen = ({navigation}) => {
       footer={
         <>
           <SubmitButton control={form.control} label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
-          <LinkButton label="Create a practice" onPress={() => navigation.navigate('SignUp')} />
+          <Columns>
+            <LinkButton label="Create a practice" onPress={() => navigation.navigate('SignUp')} />
+            <LinkButton label="Join with an invite" onPress={() => navigation.navigate('Invite')} />
+          </Columns>
         </>
       }>
-      <View style={styles.introduction}>
-        <BrandMark />
-        <AppText role="heading" variant="headlineMedium" isCentered>
-          Welcome to Effleur
-        </AppText>
-        <AppText color="onSurfaceVariant" isCentered>
-          Your schedule, clients and notes in one place.
-        </AppText>
-      </View>
+      <WelcomeCard />
       {endCode && <Banner tone="info" icon="information-outline" text={getErrorText({code: endCode})} />}
-      <FormTextField control={form.control} name="email" label="Email" type="email" autoComplete="email" hasNextField />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label="Password"
-        type="password"
-        autoComplete="current-password"
-        enterKeyHint="go"
-        onSubmitEditing={submitForm}
-      />
+      <EmailField control={form.control} hasNextField />
+      <PasswordField control={form.control} enterKeyHint="go" onSubmitEditing={submitForm} />
+      <Row isWrapping style={styles.recoveryLinks}>
+        <LinkButton label="Email me a code" isLeading onPress={() => openWithEmail('SignInCodeRequest')} />
+        <LinkButton label="Forgot password?" isLeading onPress={() => openWithEmail('PasswordResetRequest')} />
+      </Row>
       {SignInAccessory && <SignInAccessory onSubmit={submitCredentials} />}
     </ScreenLayout>
   );
 };
 
 const styles = StyleSheet.create({
-  introduction: {alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.xxl, paddingBottom: SPACING.page},
+  recoveryLinks: {justifyContent: 'space-between', marginVertical: -SPACING.sm},
 });
 
 export default SignInScreen;

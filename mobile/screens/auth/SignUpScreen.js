@@ -1,33 +1,49 @@
 import {useForm} from 'react-hook-form';
-import {useDispatch} from 'react-redux';
 
-import FormScreen from '../../components/forms/FormScreen';
+import AuthLayout from './AuthLayout';
+import EmailField from './EmailField';
+import PasswordField from './PasswordField';
+import {useCompleteSignIn} from './useCompleteSignIn';
+import DiscardGuard from '../../components/forms/DiscardGuard';
 import FormTextField from '../../components/forms/FormTextField';
 import RegionFields from '../../components/forms/RegionFields';
 import SectionHeading from '../../components/SectionHeading';
 import {useAdapters} from '../../src/adapters/adaptersContext';
 import {useSignUpMutation} from '../../src/api/generated/endpoints';
-import {startSession} from '../../src/store/sessionThunks';
+import {useFormSubmit} from '../../src/hooks/useFormSubmit';
+import {useSession} from '../../src/hooks/useSession';
 import {suggestRegion} from '../../src/utils/regions';
 
+const REFUSAL_ERRORS = {password: 'Already use Effleur with this email? Enter that account’s password.'};
+
+/** Creates an account with its practice, or adds a practice to the signed-in account. */
 const SignUpScreen = () => {
-  const dispatch = useDispatch();
   const {deviceSettings} = useAdapters();
+  const {member} = useSession();
+  const completeSignIn = useCompleteSignIn();
   const [signUp] = useSignUpMutation();
   const form = useForm({
     defaultValues: {
-      displayName: '',
-      email: '',
+      displayName: member?.displayName ?? '',
+      email: member?.email ?? '',
       password: '',
       business: {name: '', ...suggestRegion(deviceSettings.getRegion())},
     },
   });
-  const {control} = form;
-
-  const createPractice = async signUpRequest => dispatch(startSession(await signUp({signUpRequest}).unwrap()));
+  const {control, formState} = form;
+  const [submitForm, isSubmitting] = useFormSubmit(form, signUpRequest =>
+    completeSignIn(signUp({signUpRequest}), REFUSAL_ERRORS),
+  );
 
   return (
-    <FormScreen title="Create a practice" form={form} submitLabel="Create practice" onSubmit={createPractice}>
+    <AuthLayout
+      icon="storefront-outline"
+      title="Create a practice"
+      text="Your booking page stays private until you publish it."
+      control={control}
+      label="Create practice"
+      isBusy={isSubmitting}
+      onPress={submitForm}>
       <SectionHeading title="You" />
       <FormTextField
         control={control}
@@ -37,20 +53,13 @@ const SignUpScreen = () => {
         autoComplete="name"
         hasNextField
       />
-      <FormTextField control={control} name="email" label="Email" type="email" autoComplete="email" hasNextField />
-      <FormTextField
-        control={control}
-        name="password"
-        label="Password"
-        type="password"
-        autoComplete="new-password"
-        hint="At least 8 characters."
-        hasNextField
-      />
+      <EmailField control={control} hasNextField />
+      <PasswordField control={control} isNew={!member} hasNextField />
       <SectionHeading title="Your practice" />
       <FormTextField control={control} name="business.name" label="Practice name" type="name" />
       <RegionFields control={control} namePrefix="business." />
-    </FormScreen>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </AuthLayout>
   );
 };
 

@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+import {useDispatch} from 'react-redux';
+
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import EmptyState from '../../components/EmptyState';
+import FormScreen from '../../components/forms/FormScreen';
+import PrimaryButton from '../../components/PrimaryButton';
+import QueryScreen from '../../components/QueryScreen';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScreenLayout from '../../components/ScreenLayout';
+import {useDeleteAccountMutation, useGetAccountQuery} from '../../src/api/generated/endpoints';
+import {useSession} from '../../src/hooks/useSession';
+import {useSnackbar} from '../../src/hooks/useSnackbar';
+import {endSession} from '../../src/store/sessionThunks';
+import PasswordField from '../auth/PasswordField';
+
+const TITLE = 'Delete account';
+
+const OwnerNotice = ({ownerships}) => {
+  const navigation = useNavigation();
+  const ownsCurrentPractice = useSession().member.role === 'owner';
+  const businessNames = ownerships.map(({businessName}) => businessName).join(' and ');
+  const nextStep = ownsCurrentPractice
+    ? 'Deleting your last practice also deletes your account.'
+    : 'Switch to it under Account, then open Practice details.';
+
+  return (
+    <ScreenLayout header={<ScreenHeader variant="modal" title={TITLE} />}>
+      <EmptyState
+        icon="storefront-outline"
+        tone="warning"
+        title="Delete your practice first"
+        text={`You own ${businessNames}, and a practice can’t be left without an owner. ${nextStep}`}>
+        {ownsCurrentPractice && (
+          <PrimaryButton
+            label="Delete practice"
+            tone="error"
+            isTonal
+            onPress={() => navigation.replace('DeletePractice')}
+          />
+        )}
+      </EmptyState>
+    </ScreenLayout>
+  );
+};
+
+const DeletionForm = ({account}) => {
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const [deleteAccount] = useDeleteAccountMutation();
+  const form = useForm({defaultValues: {currentPassword: ''}});
+
+  const handleSubmit = async passwordConfirmation => {
+    await deleteAccount({passwordConfirmation}).unwrap();
+    showSnackbar('Your account was deleted');
+  };
+
+  return (
+    <FormScreen
+      title={TITLE}
+      form={form}
+      submitLabel="Delete account forever"
+      submitTone="error"
+      onSubmit={handleSubmit}
+      onSaved={() => dispatch(endSession())}>
+      <Banner tone="error" title="This can’t be undone." text={`${account.email} will no longer be able to sign in.`} />
+      <AppText color="onSurfaceVariant">
+        You leave every practice and are signed out on all devices, losing any work that hasn’t synced. Each practice
+        keeps its clients, your appointments and the notes you wrote, with your name, email and license number.
+      </AppText>
+      {account.hasPassword && <PasswordField control={form.control} name="currentPassword" />}
+    </FormScreen>
+  );
+};
+
+const renderAccount = account => {
+  const ownerships = account.memberships.filter(({role}) => role === 'owner');
+  return ownerships.length > 0 ? <OwnerNotice ownerships={ownerships} /> : <DeletionForm account={account} />;
+};
+
+const DeleteAccountScreen = () => (
+  <QueryScreen title={TITLE} variant="modal" queries={[useGetAccountQuery()]}>
+    {renderAccount}
+  </QueryScreen>
+);
+
+export default DeleteAccountScreen;

@@ -1,0 +1,7 @@
+import FormTextField from '../../components/forms/FormTextField';
+
+const EmailField = fieldProps => (
+  <FormTextField name="email" label="Email" type="email" autoComplete="email" {...fieldProps} />
+);
+
+export default EmailField;

@@ -1,0 +1,40 @@
+import {StyleSheet} from 'react-native';
+
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import Columns from '../../components/Columns';
+import PrimaryButton from '../../components/PrimaryButton';
+import {useAdapters} from '../../src/adapters/adaptersContext';
+import {useAsyncAction} from '../../src/hooks/useAsyncAction';
+import {useSession} from '../../src/hooks/useSession';
+import {SPACING} from '../../src/theme/scales';
+import {useLinkActions} from '../onlineBooking/useLinkActions';
+
+const InviteShareCard = ({inviteToken}) => {
+  const {serverUrl, sharing} = useAdapters();
+  const {copyText} = useLinkActions();
+  const title = `Join ${useSession().business.name} on Effleur`;
+  const inviteUrl = `${serverUrl}/invite?code=${inviteToken}`;
+  const [shareInvite] = useAsyncAction(() => sharing.shareText({title, text: `${title}: ${inviteUrl}`}));
+
+  return (
+    <Card>
+      <AppText variant="bodySmall" color="onSurfaceMuted" isCentered>
+        Invite code
+      </AppText>
+      <AppText variant="titleLarge" isCentered selectable style={styles.code}>
+        {inviteToken}
+      </AppText>
+      <Columns>
+        <PrimaryButton label="Copy link" isTonal onPress={() => copyText(inviteUrl, 'Link')} />
+        <PrimaryButton label="Share" isTonal onPress={shareInvite} />
+      </Columns>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  code: {marginTop: -SPACING.xs, marginBottom: SPACING.xs, letterSpacing: 0.5},
+});
+
+export default InviteShareCard;
