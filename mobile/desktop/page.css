@@ -25,3 +25,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline input grows with its text, as it does on the phone. */
+textarea {
+  field-sizing: content;
+}

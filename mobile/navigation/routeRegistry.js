@@ -16,6 +16,7 @@ import {SYNC_ROUTES} from './routes/syncRoutes';
  * @property {string} name
  * @property {import('react').ComponentType} component
  * @property {string} path The deep link pattern. Parameters are ids and dates, never records.
+ * @property {boolean} [isFullWidth] The detail screen has two columns, so a split view hides its first pane for it.
  * @property {string} [icon] A tab's filled icon, which has an "-outline" variant.
  * @property {import('react').ComponentType} [Badge] Rendered over a tab's icon.
  */
