@@ -65,7 +65,8 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
     """Return an engine for database_url. asyncpg parses the URL, so libpq parameters such as sslmode apply."""
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: asyncpg.connect(database_url),
+        # JIT compilation costs hundreds of milliseconds, more than any query here can gain from it.
+        async_creator=lambda: asyncpg.connect(database_url, server_settings={"jit": "off"}),
         isolation_level="READ COMMITTED",
         pool_size=pool_size,
         max_overflow=0,
