@@ -5,7 +5,7 @@ import {FULL_PAGE} from '../../src/hooks/practiceQueries';
 import {usePagedQuery} from '../../src/hooks/usePagedQuery';
 
 /** The clients that match `searchText`, or all of them when it is empty. */
-export const useClientSearchQuery = (searchText, isDeleted) =>
+export const useClientSearchQuery = (searchText, {isDeleted} = {}) =>
   usePagedQuery({
     url: '/clients',
     tags: ['clients', 'appointments', 'payments'],

@@ -9,3 +9,5 @@ export const splitFullName = fullName => {
   const [firstName, ...remainingWords] = fullName.trim().split(/\s+/);
   return {firstName, lastName: remainingWords.join(' ')};
 };
+
+export const joinFullName = ({firstName, lastName}) => `${firstName} ${lastName}`.trim();

@@ -1,0 +1,55 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {detect as detectEncoding} from 'chardet';
+
+import {parseContactTable} from './contactTable';
+import {ImportFileError} from './ImportFileError';
+
+const MAX_BYTE_COUNT = 10 * 1024 * 1024;
+const MAX_ROW_COUNT = 5000;
+// .xlsx, .ods and .numbers files are ZIP archives, and .xls files are OLE compound documents.
+const SPREADSHEET_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+
+const checkByteCount = byteCount => {
+  if (byteCount > MAX_BYTE_COUNT) {
+    throw new ImportFileError('too_large');
+  }
+};
+
+const decodeText = bytes => {
+  try {
+    return legacyHookDecode(bytes, detectEncoding(bytes));
+  } catch {
+    throw new ImportFileError('encoding');
+  }
+};
+
+/** Returns the table in a file from `filePicker`, or rejects with an ImportFileError. */
+export const readContactFile = async file => {
+  checkByteCount(file.byteCount);
+  const bytes = await file.readBytes();
+  // Some document providers report no size.
+  checkByteCount(bytes.length);
+  if (SPREADSHEET_SIGNATURES.some(signature => signature.every((byte, index) => bytes[index] === byte))) {
+    throw new ImportFileError('spreadsheet');
+  }
+
+  const text = decodeText(bytes);
+  if (/^\s*BEGIN:VCARD/i.test(text)) {
+    throw new ImportFileError('vcard');
+  }
+  if (text.startsWith('%PDF') || text.includes('\0')) {
+    throw new ImportFileError('binary');
+  }
+
+  const table = parseContactTable(text);
+  if (table.rows.length === 0) {
+    throw new ImportFileError('empty');
+  }
+  if (table.rows.length > MAX_ROW_COUNT) {
+    throw new ImportFileError('too_many_rows');
+  }
+  return table;
+};
