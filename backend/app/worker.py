@@ -6,6 +6,7 @@ from contextlib import suppress
 
 import structlog
 
+from app.auth.expiry import purge_expired_credentials
 from app.core.context import ServerContext
 from app.messaging.delivery import deliver_due_messages
 from app.payments.reconciliation import reconcile_payments
@@ -19,6 +20,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, float] = {
     reconcile_payments: 3,
     purge_idempotency_records: 3600,
     purge_rate_limit_counters: 3600,
+    purge_expired_credentials: 3600,
 }
 
 logger = structlog.get_logger()

@@ -13,6 +13,7 @@ import {useAdapters} from '../src/adapters/adaptersContext';
 import {useGetSessionQuery} from '../src/api/generated/endpoints';
 import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 import {useSession} from '../src/hooks/useSession';
+import {useSessionRenewal} from '../src/hooks/useSessionRenewal';
 import {createNavigationTheme} from '../src/theme/themes';
 
 const Stack = createStackNavigator();
@@ -32,6 +33,7 @@ const AppNavigator = () => {
   const linking = useMemo(() => createLinking(basePath), [basePath]);
   const {isRestored, token, memberId, member} = useSession();
   const sessionQuery = useGetSessionQuery(undefined, {skip: !token});
+  useSessionRenewal();
 
   if (!isRestored || (token && !member)) {
     return <LaunchScreen sessionQuery={sessionQuery} />;

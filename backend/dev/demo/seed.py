@@ -12,6 +12,7 @@ from app.core.tokens import hash_token
 from app.members.models import Member
 from dev.demo.appointments import create_appointments
 from dev.demo.clients import create_clients
+from dev.demo.invites import create_invite
 from dev.demo.logins import OWNER_EMAIL, OWNER_SESSION_TOKEN
 from dev.demo.practice import STAFF, create_practice
 from dev.demo.soap_notes import create_soap_notes
@@ -24,6 +25,7 @@ async def create_demo_records(db_session: AsyncSession, current_time: datetime) 
     appointments = await create_appointments(db_session, practice, clients)
     await create_soap_notes(db_session, practice, clients, appointments)
     await create_time_off(db_session, practice)
+    await create_invite(db_session, practice)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:

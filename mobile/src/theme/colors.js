@@ -1,3 +1,5 @@
+import {MEMBER_COLORS_BY_NAME} from './memberColors';
+
 const SHARED_COLORS = {
   brand: '#5B21D0',
   onBrand: '#FFFFFF',
@@ -64,7 +66,7 @@ export const DARK_COLORS = {
   inversePrimary: '#5B21D0',
 };
 
-const AVATAR_COLORS = ['#4F46E5', '#BE185D', '#B45309', '#047857', '#1D4ED8', '#7C3AED'];
+const AVATAR_COLORS = Object.values(MEMBER_COLORS_BY_NAME);
 
 export const getAvatarColor = name => {
   const codePointSum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
