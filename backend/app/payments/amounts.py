@@ -16,6 +16,11 @@ def calculate_percentage(amount_cents: int, percent: int) -> int:
     return divide_half_up(amount_cents * percent, 100)
 
 
+def calculate_ratio_percent(numerator: int, denominator: int) -> int | None:
+    """Return numerator as a whole percentage of denominator, or None unless denominator is positive."""
+    return divide_half_up(numerator * 100, denominator) if denominator > 0 else None
+
+
 def calculate_included_tax(gross_cents: int, tax_rate_ppm: int) -> int:
     """Return the tax within gross_cents. For a subtotal plus its tax, that is exactly apply_rate of the subtotal."""
     return divide_half_up(gross_cents * tax_rate_ppm, PARTS_PER_MILLION + tax_rate_ppm)

@@ -45,12 +45,14 @@ def assign_balance(appointment: Appointment, succeeded_payments: Sequence[Paymen
     appointment.payment_state = derive_payment_state(charges, refunds, appointment.balance_cents)
 
 
+async def list_succeeded_payments(db_session: AsyncSession, appointment: Appointment) -> Sequence[Payment]:
+    query = select(Payment).where(Payment.appointment_id == appointment.id, Payment.status == PaymentStatus.SUCCEEDED)
+    return (await db_session.scalars(query.order_by(Payment.created_at))).all()
+
+
 async def refresh_balance(db_session: AsyncSession, appointment: Appointment) -> None:
     """Recalculate the derived columns from the stored payments. The caller holds the business lock."""
-    succeeded_payments = await db_session.scalars(
-        select(Payment).where(Payment.appointment_id == appointment.id, Payment.status == PaymentStatus.SUCCEEDED)
-    )
-    assign_balance(appointment, succeeded_payments.all())
+    assign_balance(appointment, await list_succeeded_payments(db_session, appointment))
 
 
 async def sum_reserved_cents(db_session: AsyncSession, appointment: Appointment) -> int:

@@ -2,11 +2,11 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.appointments.models import Appointment
+from app.appointments.models import Appointment, AppointmentStatus
 from app.core.errors import ValidationFailedError
 from app.members.models import Member
 from app.payments.amounts import calculate_percentage
-from app.payments.balances import refresh_balance, sum_reserved_cents
+from app.payments.balances import OPEN_STATUSES, refresh_balance, sum_reserved_cents
 from app.payments.charges import check_appointment_is_payable
 from app.payments.models import Payment
 from app.payments.responses import load_payment_responses
@@ -16,12 +16,14 @@ TIP_PERCENTS = (15, 20, 25)
 
 
 async def load_checkout(db_session: AsyncSession, current_member: Member, appointment: Appointment) -> CheckoutResponse:
+    due_cents = max(appointment.balance_cents - await sum_reserved_cents(db_session, appointment), 0)
     return CheckoutResponse(
         price_cents=appointment.price_cents,
         discount_cents=appointment.discount_cents,
         tax_cents=appointment.tax_cents,
         tax_rate_ppm=appointment.tax_rate_ppm,
-        due_cents=max(appointment.balance_cents - await sum_reserved_cents(db_session, appointment), 0),
+        due_cents=0 if appointment.status == AppointmentStatus.CANCELLED else due_cents,
+        refunds_reopen_balance=appointment.status in OPEN_STATUSES,
         tip_options=[
             TipOption(percent=percent, tip_cents=calculate_percentage(appointment.price_cents, percent))
             for percent in TIP_PERCENTS

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from app.core.field_errors import create_field_error
-from app.core.schemas import MAX_AMOUNT_CENTS, AmountCents, ApiSchema, MediumText, OptionalShortText
+from app.core.schemas import MAX_AMOUNT_CENTS, AmountCents, ApiSchema, MediumText, OptionalEmail, OptionalShortText
 from app.payments.models import PaymentKind, PaymentMethod, PaymentStatus
 
 PositiveAmountCents = Annotated[int, Field(gt=0, le=MAX_AMOUNT_CENTS)]
@@ -69,7 +69,8 @@ class CheckoutResponse(ApiSchema):
     discount_cents: int
     tax_cents: int
     tax_rate_ppm: int
-    due_cents: int = Field(description="The balance that no pending charge reserves.")
+    due_cents: int = Field(description="The balance that no pending charge reserves. Zero once cancelled.")
+    refunds_reopen_balance: bool
     tip_options: list[TipOption]
     payments: list[PaymentResponse] = Field(description="The appointment's payments, oldest first.")
 
@@ -77,6 +78,10 @@ class CheckoutResponse(ApiSchema):
 class DiscountUpdate(ApiSchema):
     discount_cents: AmountCents = 0
     percent: int | None = Field(default=None, ge=0, le=100, description="Of the price. Replaces discountCents.")
+
+
+class ReceiptRecipient(ApiSchema):
+    email: OptionalEmail = Field(default=None, description="Null selects the client's address.")
 
 
 class PaymentAccountResponse(ApiSchema):

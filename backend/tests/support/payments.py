@@ -8,7 +8,7 @@ from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, generate_card_token
 from dev.fake_ledger import LEDGER_ENTRIES
 from tests.support.actors import read_json
-from tests.support.factories import update_business
+from tests.support.factories import update_business, update_status
 
 
 async def connect_payment_account(owner, **business_fields):
@@ -42,6 +42,10 @@ async def send_refund(actor, payment, **fields):
 
 async def create_refund(actor, payment, **fields):
     return read_json(await send_refund(actor, payment, **fields))
+
+
+async def complete_appointment(actor, appointment):
+    return await update_status(actor, await update_status(actor, appointment, "checked_in"), "completed")
 
 
 async def reload_appointment(actor, appointment):

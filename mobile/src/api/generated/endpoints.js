@@ -495,6 +495,20 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["appointments", "payments"],
         }),
+        getReceipt: build.query({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/receipt`,
+            }),
+            providesTags: [],
+        }),
+        emailReceipt: build.mutation({
+            query: (queryArg) => ({
+                url: `/appointments/${encodeURIComponent(String(queryArg.appointmentId))}/receipt/email`,
+                method: "POST",
+                body: queryArg.receiptRecipient,
+            }),
+            invalidatesTags: ["message_logs"],
+        }),
         listPayments: build.query({
             query: (queryArg) => ({
                 url: `/payments`,
@@ -568,6 +582,42 @@ const injectedRtkApi = api
                 body: queryArg.bulkReassignment,
             }),
             invalidatesTags: ["appointments", "message_logs", "payments"],
+        }),
+        getPaymentReport: build.query({
+            query: (queryArg) => ({
+                url: `/reports/payments`,
+                params: {
+                    period: queryArg.period,
+                    date: queryArg.date,
+                },
+            }),
+            providesTags: [
+                "appointments",
+                "businesses",
+                "members",
+                "payments",
+                "services",
+            ],
+        }),
+        exportPayments: build.query({
+            query: (queryArg) => ({
+                url: `/reports/payments/export`,
+                params: {
+                    period: queryArg.period,
+                    date: queryArg.date,
+                },
+            }),
+            providesTags: ["appointments", "businesses", "members"],
+        }),
+        listMemberRates: build.query({
+            query: (queryArg) => ({
+                url: `/reports/member-rates`,
+                params: {
+                    period: queryArg.period,
+                    date: queryArg.date,
+                },
+            }),
+            providesTags: ["appointments", "businesses", "members", "availability"],
         }),
         listAvailability: build.query({
             query: () => ({ url: `/availability` }),
@@ -870,4 +920,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;
+export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useGetReceiptQuery, useEmailReceiptMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useGetPaymentReportQuery, useExportPaymentsQuery, useListMemberRatesQuery, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;

@@ -1005,6 +1005,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/appointments/{appointment_id}/receipt": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Receipt */
+        get: operations["getReceipt"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/appointments/{appointment_id}/receipt/email": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Email Receipt */
+        post: operations["emailReceipt"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/payments": {
         parameters: {
             query?: never;
@@ -1097,6 +1131,60 @@ export interface paths {
          * @description Apply all decisions or none, and send each client one email.
          */
         post: operations["applyBulkReassignment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/payments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Payment Report
+         * @description Return the totals for the period that contains the local `date`.
+         */
+        get: operations["getPaymentReport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/payments/export": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Export Payments */
+        get: operations["exportPayments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports/member-rates": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Member Rates */
+        get: operations["listMemberRates"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1845,6 +1933,16 @@ export interface components {
             /** Managetoken */
             manageToken: string | null;
         };
+        /** BucketTotal */
+        BucketTotal: {
+            /**
+             * Startsat
+             * Format: date-time
+             */
+            startsAt: string;
+            /** Netcents */
+            netCents: number;
+        };
         /** BulkReassignment */
         BulkReassignment: {
             /** Decisions */
@@ -2067,9 +2165,11 @@ export interface components {
             taxRatePpm: number;
             /**
              * Duecents
-             * @description The balance that no pending charge reserves.
+             * @description The balance that no pending charge reserves. Zero once cancelled.
              */
             dueCents: number;
+            /** Refundsreopenbalance */
+            refundsReopenBalance: boolean;
             /** Tipoptions */
             tipOptions: components["schemas"]["TipOption"][];
             /**
@@ -2465,6 +2565,36 @@ export interface components {
              */
             adjustments: components["schemas"]["VisitAdjustment"][];
         };
+        /** GroupTotals */
+        GroupTotals: {
+            /** Servicecents */
+            serviceCents: number;
+            /** Taxcents */
+            taxCents: number;
+            /** Tipcents */
+            tipCents: number;
+            /** Refundcents */
+            refundCents: number;
+            /**
+             * Refundedtaxcents
+             * @description Included in refundCents.
+             */
+            refundedTaxCents: number;
+            /**
+             * Refundedtipcents
+             * @description Included in refundCents.
+             */
+            refundedTipCents: number;
+            /** Netcents */
+            netCents: number;
+            /**
+             * Key
+             * @description A member id, service id or method. Null for payments with no appointment.
+             */
+            key: string | null;
+            /** Name */
+            name: string | null;
+        };
         /** ImportReport */
         ImportReport: {
             /**
@@ -2553,6 +2683,34 @@ export interface components {
         InviteRequest: {
             /** Invitetoken */
             inviteToken: string;
+        };
+        /**
+         * MemberRates
+         * @description A rate is null when its denominator is zero.
+         */
+        MemberRates: {
+            /**
+             * Memberid
+             * Format: uuid
+             */
+            memberId: string;
+            /** Membername */
+            memberName: string;
+            /**
+             * Utilizationpercent
+             * @description Booked minutes, of the work minutes outside time off.
+             */
+            utilizationPercent: number | null;
+            /**
+             * Noshowpercent
+             * @description No-shows, of the checked-in, completed and no-show appointments.
+             */
+            noShowPercent: number | null;
+            /**
+             * Rebookingpercent
+             * @description Completed visits with a later one booked 24 hours after them.
+             */
+            rebookingPercent: number | null;
         };
         /** MemberResponse */
         MemberResponse: {
@@ -2827,6 +2985,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[MemberRates] */
+        Page_MemberRates_: {
+            /** Items */
+            items: components["schemas"]["MemberRates"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[MemberResponse] */
         Page_MemberResponse_: {
             /** Items */
@@ -3057,6 +3222,38 @@ export interface components {
          * @enum {string}
          */
         PaymentMethod: "online_card" | "in_person_card" | "reader" | "cash" | "external";
+        /** PaymentReport */
+        PaymentReport: {
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            totals: components["schemas"]["PaymentTotals"];
+            /**
+             * Priornetcents
+             * @description Of the prior period, up to the same point while this one is unfinished.
+             */
+            priorNetCents: number;
+            /**
+             * Changepercent
+             * @description Null unless priorNetCents is positive.
+             */
+            changePercent: number | null;
+            /** Buckets */
+            buckets: components["schemas"]["BucketTotal"][];
+            /** Bymember */
+            byMember: components["schemas"]["GroupTotals"][];
+            /** Byservice */
+            byService: components["schemas"]["GroupTotals"][];
+            /** Bymethod */
+            byMethod: components["schemas"]["GroupTotals"][];
+        };
         /** PaymentResponse */
         PaymentResponse: {
             /**
@@ -3114,6 +3311,37 @@ export interface components {
          * @enum {string}
          */
         PaymentStatus: "pending" | "succeeded" | "failed";
+        /**
+         * PaymentTotals
+         * @description Sums of succeeded payments. netCents is serviceCents + taxCents + tipCents - refundCents.
+         */
+        PaymentTotals: {
+            /** Servicecents */
+            serviceCents: number;
+            /** Taxcents */
+            taxCents: number;
+            /** Tipcents */
+            tipCents: number;
+            /** Refundcents */
+            refundCents: number;
+            /**
+             * Refundedtaxcents
+             * @description Included in refundCents.
+             */
+            refundedTaxCents: number;
+            /**
+             * Refundedtipcents
+             * @description Included in refundCents.
+             */
+            refundedTipCents: number;
+            /** Netcents */
+            netCents: number;
+        };
+        /**
+         * PeriodUnit
+         * @enum {string}
+         */
+        PeriodUnit: "day" | "week" | "month" | "year";
         /** PhotoUpload */
         PhotoUpload: {
             /**
@@ -3177,6 +3405,14 @@ export interface components {
             freeMemberIds: string[];
             /** Hasclientemail */
             hasClientEmail: boolean;
+        };
+        /** ReceiptRecipient */
+        ReceiptRecipient: {
+            /**
+             * Email
+             * @description Null selects the client's address.
+             */
+            email?: string | null;
         };
         /** RefundCreate */
         RefundCreate: {
@@ -5965,6 +6201,72 @@ export interface operations {
             };
         };
     };
+    getReceipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": string;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/pdf": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    emailReceipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                appointment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReceiptRecipient"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReceiptRecipient"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     listPayments: {
         parameters: {
             query?: {
@@ -6160,6 +6462,102 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["BulkReassignmentResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getPaymentReport: {
+        parameters: {
+            query: {
+                period: components["schemas"]["PeriodUnit"];
+                date: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentReport"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    exportPayments: {
+        parameters: {
+            query: {
+                period: components["schemas"]["PeriodUnit"];
+                date: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": string;
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/csv": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listMemberRates: {
+        parameters: {
+            query: {
+                period: components["schemas"]["PeriodUnit"];
+                date: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_MemberRates_"];
                 };
             };
             /** @description Client Error */
