@@ -25,7 +25,7 @@ async def preview_new_series(
     db_session: AsyncSession, current_member: Member, series_id: UUID, query: SeriesPreviewQuery, current_time: datetime
 ) -> list[VisitPreviewResponse]:
     column_values = await resolve_preview_columns(db_session, current_member, query, current_time)
-    pattern = SeriesPattern(query.interval_weeks, current_member.business.zone_info, query.adjustments or [])
+    pattern = SeriesPattern(query.interval_weeks, current_member.business.zone_info, query.adjustments)
     visits = plan_new_visits(series_id, column_values, query.visit_count, pattern)
     return await preview_visits(db_session, current_member, visits, current_time)
 

@@ -61,7 +61,7 @@ async def preview_following_changes(
 ) -> list[VisitPreviewResponse]:
     column_values = await resolve_preview_columns(db_session, current_member, query, current_time, appointments[0].id)
     changes = select_changed_columns(appointments[0], column_values)
-    visits = await plan_following_changes(db_session, current_member, appointments, changes, query.adjustments or [])
+    visits = await plan_following_changes(db_session, current_member, appointments, changes, query.adjustments)
     return await preview_visits(db_session, current_member, visits, current_time)
 
 

@@ -38,7 +38,7 @@ class VisitPreviewQuery(ApiSchema):
     member_id: UUID
     starts_at: Instant
     duration_min: DurationMin | None = None
-    adjustments: Json[VisitAdjustments] | None = None
+    adjustments: Json[VisitAdjustments]
 
 
 class SeriesPreviewQuery(VisitPreviewQuery, Recurrence):

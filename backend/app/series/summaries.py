@@ -1,8 +1,9 @@
-"""The one email that a client gets for a change to several visits."""
+"""The emails that list all visits of a change to a series."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
-from uuid import UUID
+from typing import NamedTuple
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,10 +13,11 @@ from app.appointments.models import Appointment
 from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.formatting import format_clock_time
-from app.members.models import Member
+from app.members.models import Member, MemberStatus
 from app.messaging.calendar_files import build_appointment_event, serialize_calendar
 from app.messaging.email_content import EmailAttachment, EmailContent, EmailLink
 from app.messaging.models import MessageKind
+from app.messaging.notice_details import PRACTICE_EMAIL
 from app.messaging.outbox import queue_email
 from app.services.models import Service
 
@@ -26,25 +28,35 @@ OUTCOMES_BY_KIND = {
 }
 
 
+class SummaryEntry(NamedTuple):
+    appointment: Appointment
+    member: Member
+    title: str
+
+
 def build_visit_origin(origin: ChangeOrigin, *, is_first_visit: bool) -> ChangeOrigin:
-    """Return origin for the write of one visit. The summary replaces the client's notices; members get the first."""
+    """Return origin for the write of one visit. Only the first sends the usual notices, and only to members."""
     return replace(origin, notify_client=False, notify_members=is_first_visit)
 
 
-def format_visit_start(appointment: Appointment, business: Business) -> str:
-    """Return "Mon, Jun 7, 2027, 9:00 AM". A series can span several years."""
-    local_time = appointment.starts_at.astimezone(business.zone_info)
-    return f"{local_time:%a, %b} {local_time.day}, {local_time.year}, {format_clock_time(local_time)}"
-
-
-async def load_visit_titles(db_session: AsyncSession, appointments: Sequence[Appointment]) -> dict[UUID, str]:
+async def load_entries(db_session: AsyncSession, appointments: Sequence[Appointment]) -> list[SummaryEntry]:
     rows = await db_session.execute(
-        select(Appointment.id, Service.name, Member.display_name)
+        select(Appointment, Member, Service.name)
         .join(Service, Service.id == Appointment.service_id)
         .join(Member, Member.id == Appointment.member_id)
         .where(Appointment.id.in_([appointment.id for appointment in appointments]))
+        .order_by(Appointment.starts_at)
     )
-    return {row.id: f"{row.name} with {row.display_name}" for row in rows}
+    return [
+        SummaryEntry(appointment, member, f"{service_name} with {member.display_name}")
+        for appointment, member, service_name in rows
+    ]
+
+
+def build_detail_row(entry: SummaryEntry, business: Business) -> tuple[str, str]:
+    """The date has its year, because a series can span several."""
+    local_time = entry.appointment.starts_at.astimezone(business.zone_info)
+    return f"{local_time:%a, %b} {local_time.day}, {local_time.year}, {format_clock_time(local_time)}", entry.title
 
 
 def build_links(kind: MessageKind, first_visit: Appointment, business: Business) -> list[EmailLink]:
@@ -53,33 +65,57 @@ def build_links(kind: MessageKind, first_visit: Appointment, business: Business)
     return [EmailLink(label="Book a new time", path=f"/book/{business.slug}")] if business.is_published else []
 
 
+def compose_client_summary(
+    kind: MessageKind, entries: Sequence[SummaryEntry], client: Client, business: Business
+) -> EmailContent:
+    events = [build_appointment_event(entry.appointment, business, entry.title) for entry in entries]
+    return EmailContent(
+        subject=f"Your visits at {business.name} {OUTCOMES_BY_KIND[kind]}",
+        heading=f"These visits {OUTCOMES_BY_KIND[kind]}, {client.first_name}",
+        details=[build_detail_row(entry, business) for entry in entries],
+        links=build_links(kind, entries[0].appointment, business),
+        footnote=business.contact_message,
+        sender_name=business.name,
+        attachments=[
+            EmailAttachment(file_name="visits.ics", mime_type="text/calendar", data=serialize_calendar(events))
+        ],
+    )
+
+
+def compose_member_summaries(
+    kind: MessageKind, entries: Sequence[SummaryEntry], client: Client, business: Business
+) -> dict[str, EmailContent]:
+    """Return the list of their own visits for each active member, by email address."""
+    details_by_email = defaultdict(list)
+    for entry in entries:
+        if entry.member.status == MemberStatus.ACTIVE:
+            details_by_email[entry.member.email].append(build_detail_row(entry, business))
+    subject = f"{client.full_name}’s recurring visits {OUTCOMES_BY_KIND[kind]}"
+    return {
+        email: EmailContent(subject=subject, heading=subject, details=details)
+        for email, details in details_by_email.items()
+    }
+
+
 async def queue_series_summary(
     db_session: AsyncSession, kind: MessageKind, appointments: Sequence[Appointment], origin: ChangeOrigin
 ) -> None:
-    """Queue an email that lists appointments, which all have the same client."""
-    client = await db_session.get_one(Client, appointments[0].client_id)
-    if not origin.notify_client or client.email is None:
-        return
+    """Queue the emails that list appointments, which all have the same client."""
     business = origin.business
-    visits = sorted(appointments, key=lambda appointment: appointment.starts_at)
-    titles = await load_visit_titles(db_session, visits)
-    calendar_file = serialize_calendar(build_appointment_event(visit, business, titles[visit.id]) for visit in visits)
-    content = EmailContent(
-        subject=f"Your visits at {business.name} {OUTCOMES_BY_KIND[kind]}",
-        heading=f"These visits {OUTCOMES_BY_KIND[kind]}, {client.first_name}",
-        details=[(format_visit_start(visit, business), titles[visit.id]) for visit in visits],
-        links=build_links(kind, visits[0], business),
-        footnote=business.contact_message,
-        sender_name=business.name,
-        reply_to=business.contact_email,
-        attachments=[EmailAttachment(file_name="visits.ics", mime_type="text/calendar", data=calendar_file)],
-    )
-    queue_email(
-        db_session,
-        kind,
-        client.email,
-        content,
-        origin.current_time,
-        business_id=business.id,
-        appointment_id=visits[0].id,
-    )
+    client = await db_session.get_one(Client, appointments[0].client_id)
+    entries = await load_entries(db_session, appointments)
+    if origin.notify_client and client.email:
+        content = compose_client_summary(kind, entries, client, business)
+        content.reply_to = await db_session.scalar(select(PRACTICE_EMAIL).where(Business.id == business.id))
+        queue_email(
+            db_session,
+            kind,
+            client.email,
+            content,
+            origin.current_time,
+            business_id=business.id,
+            appointment_id=appointments[0].id,
+        )
+    if len(entries) > 1:
+        for email, content in compose_member_summaries(kind, entries, client, business).items():
+            queue_email(db_session, kind, email, content, origin.current_time, business_id=business.id)

@@ -6870,7 +6870,7 @@ export interface operations {
                 memberId: string;
                 startsAt: string;
                 durationMin?: number | null;
-                adjustments?: string | null;
+                adjustments: string;
             };
             header?: never;
             path: {
@@ -7006,7 +7006,7 @@ export interface operations {
                 memberId: string;
                 startsAt: string;
                 durationMin?: number | null;
-                adjustments?: string | null;
+                adjustments: string;
             };
             header?: never;
             path: {
