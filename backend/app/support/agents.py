@@ -41,7 +41,7 @@ async def create_support_agent(db_session: AsyncSession, email: str, display_nam
 
 async def create_agent_session(db_session: AsyncSession, email: str, password: str, current_time: datetime) -> str:
     """Check the credentials and return the new session's token."""
-    agent = await db_session.scalar(select(SupportAgent).filter_by(email=email.lower()))
+    agent = await db_session.scalar(select(SupportAgent).filter_by(email=email))
     is_match = await verify_password(agent.password_hash if agent else None, password)
     if agent is None or not is_match:
         raise InvalidCredentialsError("email and password match no support agent")
