@@ -16,6 +16,7 @@ from dev.demo.invites import create_invite
 from dev.demo.logins import OWNER_EMAIL, OWNER_SESSION_TOKEN
 from dev.demo.payments import create_payments
 from dev.demo.practice import STAFF, create_practice
+from dev.demo.series import create_series
 from dev.demo.soap_notes import create_soap_notes
 from dev.demo.time_off import create_time_off
 
@@ -28,6 +29,7 @@ async def create_demo_records(db_session: AsyncSession, current_time: datetime) 
     await create_time_off(db_session, practice)
     await create_invite(db_session, practice)
     await create_payments(db_session, practice, appointments)
+    await create_series(db_session, practice, appointments)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:

@@ -12,3 +12,8 @@ configure({asyncUtilTimeout: 20_000});
 
 // The app reads the time only through moment, so this aligns its clock with the test server's.
 moment.now = () => Date.now() + Number(process.env.TEST_CLOCK_OFFSET_MS);
+
+// Responses of the real server arrive at any time, so React must not expect every update to be inside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
