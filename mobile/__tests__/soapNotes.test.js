@@ -12,6 +12,15 @@ const createSession = async () => {
   return {owner, service, appointment: await createAppointment(owner, service, buildInstant('10:00'))};
 };
 
+const createSecondSession = async () => {
+  const {owner, service, appointment} = await createSession();
+  const previousAppointment = await createAppointment(owner, service, buildInstant('10:00', '2027-05-10'), {
+    clientId: appointment.clientId,
+  });
+  await createSignedNote(owner, previousAppointment, {plan: 'Recheck rotation.'});
+  return {owner, appointment};
+};
+
 const openNote = (actor, appointment) => renderApp({actor, path: `notes/soap-note/${appointment.id}`});
 
 const expectStoredNote = (owner, expectedFields) =>
@@ -90,11 +99,7 @@ test('keeps both texts when another device wrote the note while this one was off
 });
 
 test('copies the previous note into the empty sections and says so', async () => {
-  const {owner, service, appointment} = await createSession();
-  const previousAppointment = await createAppointment(owner, service, buildInstant('10:00', '2027-05-10'), {
-    clientId: appointment.clientId,
-  });
-  await createSignedNote(owner, previousAppointment, {plan: 'Recheck rotation.'});
+  const {owner, appointment} = await createSecondSession();
   await openNote(owner, appointment);
   await fillField('Subjective', 'Much better.');
 
@@ -103,6 +108,26 @@ test('copies the previous note into the empty sections and says so', async () =>
   expect(screen.getByText('Copied from May 10.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Recheck rotation.');
   expect(screen.getByLabelText('Subjective')).toHaveDisplayValue('Much better.');
+});
+
+test("shows the last visit's Plan on the next appointment", async () => {
+  const {owner, appointment} = await createSecondSession();
+
+  await renderApp({actor: owner, path: `notes/appointments/${appointment.id}`});
+
+  expect(await screen.findByText('Recheck rotation.')).toBeOnTheScreen();
+});
+
+test("shares a client's signed notes as a PDF", async () => {
+  const {owner, appointment} = await createSecondSession();
+  const {adapters} = await renderApp({actor: owner, path: `clients/client/${appointment.clientId}`});
+
+  await pressRole('radio', 'SOAP notes');
+  await pressButton('Export as PDF');
+  await pressButton('Share 1 signed note');
+
+  await waitFor(() => expect(adapters.sharing.shareFile).toHaveBeenCalled());
+  expect(Buffer.from(adapters.sharing.shareFile.mock.calls[0][0].bytes).toString()).toMatch(/^%PDF/);
 });
 
 test("shows a colleague's draft read-only", async () => {

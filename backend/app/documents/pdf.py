@@ -15,7 +15,15 @@ from reportlab.platypus import BaseDocTemplate, Flowable, Frame, HRFlowable, Pag
 
 from app.businesses.models import Business
 from app.core.formatting import format_phone
-from app.documents.styles import BODY_STYLE, CAPTION_STYLE, HEADING_STYLE, RULE_COLOR, TITLE_STYLE
+from app.documents.styles import (
+    ARROWS,
+    BODY_STYLE,
+    CAPTION_STYLE,
+    HEADING_STYLE,
+    PRINTABLE_CHARACTERS,
+    RULE_COLOR,
+    TITLE_STYLE,
+)
 
 LETTER_COUNTRY_CODES = {"US", "CA", "MX"}
 # Lengths are in points.
@@ -23,13 +31,22 @@ CONTENT_WIDTH = 480
 VERTICAL_MARGIN = 60
 FOOTER_BASELINE = 36
 MAX_FOOTER_LENGTH = 80
+ARROW_MARKUP = {ord(arrow): f'<font name="Symbol">{arrow}</font>' for arrow in ARROWS}
 # ReportLab's registered fonts hold mutable state, so documents are rendered one at a time.
 RENDER_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="pdf")
 
 
+def make_printable(text: str) -> str:
+    """Replace each character that the fonts lack with U+FFFD, because it would print as a blank."""
+    return "".join(
+        character if character.isspace() or character in PRINTABLE_CHARACTERS else "\N{REPLACEMENT CHARACTER}"
+        for character in unicodedata.normalize("NFC", text)
+    )
+
+
 def build_paragraph(text: str, style: ParagraphStyle = BODY_STYLE) -> Paragraph:
     """Return a paragraph that prints text literally, with its line breaks. ReportLab would parse it as markup."""
-    return Paragraph("<br/>".join(escape(unicodedata.normalize("NFC", text)).splitlines()), style)
+    return Paragraph("<br/>".join(escape(make_printable(text)).translate(ARROW_MARKUP).splitlines()), style)
 
 
 def build_rule() -> Flowable:
@@ -53,7 +70,7 @@ def draw_footer(footer_text: str, left_margin: float, canvas: Canvas, _document:
     canvas.saveState()
     canvas.setFont(CAPTION_STYLE.fontName, CAPTION_STYLE.fontSize)
     canvas.setFillColor(CAPTION_STYLE.textColor)
-    canvas.drawString(left_margin, FOOTER_BASELINE, unicodedata.normalize("NFC", footer_text)[:MAX_FOOTER_LENGTH])
+    canvas.drawString(left_margin, FOOTER_BASELINE, make_printable(footer_text)[:MAX_FOOTER_LENGTH])
     canvas.drawRightString(left_margin + CONTENT_WIDTH, FOOTER_BASELINE, f"Page {canvas.getPageNumber()}")
     canvas.restoreState()
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import registerFont
+from reportlab.pdfbase.pdfmetrics import getFont, registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
@@ -13,6 +13,10 @@ BOLD_FONT = "Roboto-Bold"
 
 registerFont(TTFont(REGULAR_FONT, FONT_DIRECTORY / f"{REGULAR_FONT}.ttf"))
 registerFont(TTFont(BOLD_FONT, FONT_DIRECTORY / f"{BOLD_FONT}.ttf"))
+
+# Arrows are common charting shorthand. Roboto lacks them, and PDF's built-in Symbol font has them.
+ARROWS = "←↑→↓↔"
+PRINTABLE_CHARACTERS = {*map(chr, getFont(REGULAR_FONT).face.charToGlyph), *ARROWS}
 
 TEXT_COLOR = HexColor("#1A1A1A")
 MUTED_COLOR = HexColor("#55555E")

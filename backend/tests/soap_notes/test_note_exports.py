@@ -27,6 +27,18 @@ async def test_export_prints_latin_greek_and_cyrillic_names(owner, service):
     assert "Łucja Νίκη Жукова" in await export_text(owner, note)
 
 
+async def test_export_marks_a_character_that_the_font_lacks(owner, appointment):
+    note = await create_signed_note(owner, appointment, subjective="Felt 🙂 after.")
+
+    assert "Felt \N{REPLACEMENT CHARACTER} after." in await export_text(owner, note)
+
+
+async def test_export_prints_charting_arrows(owner, appointment):
+    note = await create_signed_note(owner, appointment, subjective="Pain ↓ after.")
+
+    assert "↓" in await export_text(owner, note)
+
+
 async def test_export_prints_markup_literally(owner, appointment):
     note = await create_signed_note(owner, appointment, subjective="Pain <3 & <b>improving")
 

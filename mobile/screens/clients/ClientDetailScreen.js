@@ -5,11 +5,12 @@ import {formatContactDetails} from './clientText';
 import ClientVisitsSection from './ClientVisitsSection';
 import ContactTile from './ContactTile';
 import MedicalAlertBanner from './MedicalAlertBanner';
-import RestoreClientButton from './RestoreClientButton';
+import {useRestoreClient} from './useRestoreClient';
 import ActionTile from '../../components/ActionTile';
 import Banner from '../../components/Banner';
 import Columns from '../../components/Columns';
 import LinkButton from '../../components/LinkButton';
+import PrimaryButton from '../../components/PrimaryButton';
 import ProfileHeader from '../../components/ProfileHeader';
 import QueryScreen from '../../components/QueryScreen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -39,6 +40,11 @@ const ClientDetailScreen = ({route, navigation}) => {
   const {member, business} = useSession();
   const clientQuery = useGetClientQuery({clientId});
   const [section, setSection] = useState('visits');
+  const [restoreClient, isRestoring] = useRestoreClient(clientId);
+
+  const restoreButton = (
+    <PrimaryButton icon="delete-restore" label="Restore client" isBusy={isRestoring} onPress={restoreClient} />
+  );
   const editButton = <LinkButton label="Edit" onPress={() => navigation.navigate('ClientForm', {clientId})} />;
 
   return (
@@ -46,7 +52,7 @@ const ClientDetailScreen = ({route, navigation}) => {
       {client => (
         <ScreenLayout
           header={<ScreenHeader actions={!client.deletedAt && editButton} />}
-          footer={client.deletedAt && member.hasFullAccess && <RestoreClientButton client={client} />}
+          footer={client.deletedAt && member.hasFullAccess && restoreButton}
           offlineSubject="this client’s saved record"
           onRefresh={clientQuery.refetch}>
           <ProfileHeader

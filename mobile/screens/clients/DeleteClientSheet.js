@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 import {useForm, useWatch} from 'react-hook-form';
 
 import {useClientAppointmentsQuery} from './clientQueries';
+import {useRestoreClient} from './useRestoreClient';
 import AppText from '../../components/AppText';
 import FormSwitchRow from '../../components/forms/FormSwitchRow';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -60,10 +61,13 @@ const DeleteClientSheet = ({client, onClose}) => {
   const {member} = useSession();
   const appointmentsQuery = useClientAppointmentsQuery(client.id);
   const [deleteClient] = useDeleteClientMutation();
+  const [restoreClient] = useRestoreClient(client.id);
 
   const submitDeletion = async options => {
     await deleteClient({clientId: client.id, ...options}).unwrap();
-    showSnackbar(`${client.fullName} deleted`);
+    // Restoring a client does not book their cancelled appointments again.
+    const canUndo = member.hasFullAccess && !options.cancelFutureAppointments;
+    showSnackbar(`${client.fullName} deleted`, canUndo ? {label: 'Undo', onPress: restoreClient} : undefined);
     onClose();
     navigation.goBack();
   };

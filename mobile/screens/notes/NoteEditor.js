@@ -15,6 +15,7 @@ import Banner from '../../components/Banner';
 import LinkButton from '../../components/LinkButton';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScreenLayout from '../../components/ScreenLayout';
+import SectionHeading from '../../components/SectionHeading';
 import SegmentedControl from '../../components/SegmentedControl';
 import {getErrorText} from '../../src/api/apiErrors';
 import {useIsWideLayout} from '../../src/hooks/useIsWideLayout';
@@ -28,6 +29,7 @@ const ContentFields = ({content, onChange}) => {
   return (
     <>
       <BodyAreaCard areas={content.bodyAreas} onChange={setBodyAreas} />
+      <SectionHeading title="Pressure" />
       <SegmentedControl
         label="Pressure"
         options={PRESSURE_OPTIONS}

@@ -9,12 +9,14 @@ import ScreenLayout from '../../components/ScreenLayout';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {useSession} from '../../src/hooks/useSession';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
+import {formatCount, joinDetails} from '../../src/utils/text';
 
 /** A signed note or a colleague's draft. `children` go under the heading. */
 const NoteViewer = ({note, children}) => {
   const {timeZone} = useSession().business;
   const addendumSheet = useDisclosure();
   const isSigned = note.status === 'signed';
+  const addendaText = note.addenda.length > 0 && `${formatCount(note.addenda.length, 'addendum', 'addenda')} below`;
 
   return (
     <ScreenLayout
@@ -30,7 +32,7 @@ const NoteViewer = ({note, children}) => {
           tone="success"
           icon="check-decagram-outline"
           title={`Signed by ${note.memberName}.`}
-          text={formatRelativeDateTime(note.signedAt, timeZone)}
+          text={joinDetails(formatRelativeDateTime(note.signedAt, timeZone), addendaText)}
         />
       ) : (
         <Banner tone="info" icon="eye-outline" text={`Only ${note.memberName} can edit and sign this draft.`} />

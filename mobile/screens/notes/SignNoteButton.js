@@ -32,7 +32,6 @@ const SignNoteButton = ({draft, onSigned}) => {
       return;
     }
     onSigned(await signSoapNote({noteId: storedNote.id, signatureRequest: {version: storedNote.version}}).unwrap());
-    showSnackbar('Note signed');
   };
 
   return (

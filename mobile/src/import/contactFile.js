@@ -11,6 +11,8 @@ const SPREADSHEET_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
+// A single NUL is a stray character in one cell, which the server removes.
+const BINARY_PATTERN = /^%PDF|\0.?\0/;
 
 const checkByteCount = byteCount => {
   if (byteCount > MAX_BYTE_COUNT) {
@@ -40,7 +42,7 @@ export const readContactFile = async file => {
   if (/^\s*BEGIN:VCARD/i.test(text)) {
     throw new ImportFileError('vcard');
   }
-  if (text.startsWith('%PDF') || text.includes('\0')) {
+  if (BINARY_PATTERN.test(text)) {
     throw new ImportFileError('binary');
   }
 

@@ -39,7 +39,7 @@ const ColumnsStep = ({file: {name: fileName, table}, mapping, onChange, onBack, 
 
   const renderField = ([fieldName, label]) => {
     const columns = mapping[fieldName].map(index => columnOptions[index]);
-    const extraColumnText = columns.length > 1 ? ` +${columns.length - 1}` : '';
+    const extraColumnText = columns.length > 1 ? ` and ${columns.length - 1} more` : '';
     return (
       <ListRow
         key={fieldName}
