@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import AuthLayout from './AuthLayout';
@@ -47,11 +46,9 @@ const VerificationForm = ({email, code}) => {
 const VerifyEmailScreen = ({route}) => {
   const {email = '', code = ''} = route.params ?? {};
   const {member} = useSession();
-  // Signing in closes this screen, which must not change its content during the transition.
-  const [wasSignedIn] = useState(member !== null);
 
-  return wasSignedIn ? (
-    <VerificationForm email={member?.email} code={code} />
+  return member ? (
+    <VerificationForm email={member.email} code={code} />
   ) : (
     <VerificationSignIn email={email} code={code} />
   );

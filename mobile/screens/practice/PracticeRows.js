@@ -6,7 +6,7 @@ import RowGroup from '../../components/RowGroup';
 import {useMembersQuery, useServicesQuery} from '../../src/hooks/practiceQueries';
 import {useSession} from '../../src/hooks/useSession';
 
-const PARTIAL_ACCESS_ROUTE_NAMES = ['Availability', 'Waitlist'];
+const PARTIAL_ACCESS_ROUTE_NAMES = ['Availability', 'Waitlist', 'PaymentSettings'];
 
 const PracticeRows = () => {
   const navigation = useNavigation();

@@ -1,0 +1,141 @@
+import {screen} from '@testing-library/react-native';
+
+import {fillField, pressButton, pressRole} from './support/interactions';
+import {renderApp} from './support/renderApp';
+import {buildInstant} from './support/times';
+import {createInvite} from '../../test-support/invites';
+import {
+  addMember,
+  createAppointment,
+  createService,
+  generateEmail,
+  PASSWORD,
+  signIn,
+  signUpOwner,
+} from '../../test-support/records';
+
+const findSignInScreen = () => screen.findByText('Welcome to Effleur');
+
+describe('staff', () => {
+  test('invites a colleague and shares the link', async () => {
+    const {adapters} = await renderApp({actor: await signUpOwner(), path: 'practice/staff'});
+
+    await pressButton('Invite staff');
+    await fillField('Name', 'Noor Haddad');
+    await fillField('Email', generateEmail());
+    await pressButton('Send invite');
+    await pressButton('Share');
+
+    expect(adapters.sharing.shareText.mock.lastCall[0].text).toMatch(/\/invite\?code=[\w-]{19}$/);
+  });
+
+  test('changes a role', async () => {
+    const owner = await signUpOwner();
+    const {member} = await addMember(owner, 'partial');
+    await renderApp({actor: owner, path: `practice/staff/${member.id}`});
+
+    await pressButton('Edit');
+    await pressRole('radio', /Full access/);
+    await pressButton('Save profile');
+
+    expect(await screen.findByRole('button', {name: /Full access/})).toBeOnTheScreen();
+  });
+
+  test('offers reassignment after deactivating a member with future appointments', async () => {
+    const owner = await signUpOwner();
+    const colleague = await addMember(owner, 'full');
+    const service = await createService(owner, {memberIds: [colleague.member.id]});
+    await createAppointment(colleague, service, buildInstant('15:00'));
+    await renderApp({actor: owner, path: `practice/staff/${colleague.member.id}`});
+
+    await pressButton('Deactivate member');
+    await pressButton('Deactivate');
+    await pressButton('Reassign 1 appointment');
+
+    expect(await screen.findByText(/Elena Ruiz/)).toBeOnTheScreen();
+  });
+
+  test('hides the settings that a partial member cannot use', async () => {
+    await renderApp({actor: await addMember(await signUpOwner(), 'partial'), path: 'practice'});
+
+    await screen.findByRole('button', {name: 'Availability'});
+
+    expect(screen.queryByRole('button', {name: /Services|Staff|Booking page|Reminders|Practice details/})).toBeNull();
+  });
+});
+
+describe('account', () => {
+  test('signs out', async () => {
+    await renderApp({actor: await signUpOwner(), path: 'practice/account'});
+
+    await pressButton('Sign out');
+    await pressButton('Sign out now');
+
+    expect(await findSignInScreen()).toBeOnTheScreen();
+  });
+
+  test('signs out a lost phone', async () => {
+    const owner = await signUpOwner();
+    const lostPhone = await signIn(owner.member.email);
+    await lostPhone.post('/auth/session/renew', {deviceName: 'Pixel 9'});
+    await renderApp({actor: owner, path: 'practice/devices'});
+
+    await pressButton('Sign out Pixel 9');
+    await pressButton('Sign out device');
+
+    await screen.findByText('Pixel 9 signed out');
+    await expect(lostPhone.get('/auth/session')).rejects.toThrow('session_revoked');
+  });
+
+  test('changes the password', async () => {
+    await renderApp({actor: await signUpOwner(), path: 'practice/account'});
+
+    await pressButton('Password');
+    await fillField('Current password', PASSWORD);
+    await fillField('New password', 'a different passphrase');
+    await pressButton('Save password');
+
+    expect(await screen.findByText('Password saved')).toBeOnTheScreen();
+  });
+
+  test('switches to another practice', async () => {
+    const owner = await signUpOwner();
+    const invite = await createInvite(await signUpOwner({name: 'Birch Studio'}), {email: owner.member.email});
+    await renderApp({actor: await owner.post('/auth/invite/join', invite), path: 'practice/account'});
+
+    await pressButton(/Willow Bodywork/);
+    await pressRole('tab', 'Practice');
+
+    expect(await screen.findByText('Willow Bodywork')).toBeOnTheScreen();
+  });
+
+  test('turns on the calendar feed and copies its address', async () => {
+    const {adapters} = await renderApp({actor: await signUpOwner(), path: 'practice/calendar-feed'});
+
+    await pressButton('Turn on feed');
+    await pressButton('Copy address');
+
+    expect(adapters.clipboard.writeText).toHaveBeenCalledWith(expect.stringMatching(/\.ics$/));
+  });
+
+  test('deletes the account of a member', async () => {
+    await renderApp({actor: await addMember(await signUpOwner(), 'partial'), path: 'practice/account'});
+
+    await pressButton('Delete account');
+    await fillField('Password', PASSWORD);
+    await pressButton('Delete account forever');
+
+    expect(await findSignInScreen()).toBeOnTheScreen();
+  });
+
+  test('leads an owner from deleting the account to deleting the practice', async () => {
+    await renderApp({actor: await signUpOwner(), path: 'practice/account'});
+
+    await pressButton('Delete account');
+    await pressButton('Delete practice');
+    await fillField('Practice name', 'Willow Bodywork');
+    await pressButton('Delete practice forever');
+
+    expect(await findSignInScreen()).toBeOnTheScreen();
+  });
+});
