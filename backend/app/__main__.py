@@ -2,16 +2,22 @@
 
 import asyncio
 import signal
+import sys
 from typing import Annotated
 
 import typer
 import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from app.core.context import ServerContext, create_server_context
+from app.core.database import create_database_engine
+from app.core.field_errors import build_field_errors
 from app.core.logs import configure_logging
 from app.core.migrations import upgrade_database
 from app.production import create_production_adapters, load_settings
 from app.settings import DatabaseSettings, Settings
+from app.support.agents import create_support_agent
 from app.worker import run_worker
 
 GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 30
@@ -26,6 +32,13 @@ async def run_worker_until_signal(context: ServerContext) -> None:
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
     await run_worker(context, stop_event)
     await context.engine.dispose()
+
+
+async def store_support_agent(database_url: str, email: str, display_name: str, password: str) -> None:
+    engine = create_database_engine(database_url, pool_size=1)
+    async with async_sessionmaker(engine).begin() as db_session:
+        await create_support_agent(db_session, email, display_name, password)
+    await engine.dispose()
 
 
 @cli.command("migrate")
@@ -65,6 +78,19 @@ def start_worker() -> None:
     settings = load_settings(Settings)
     configure_logging()
     asyncio.run(run_worker_until_signal(create_server_context(settings, create_production_adapters(settings))))
+
+
+@cli.command("create-support-agent")
+def register_support_agent(
+    email: str,
+    display_name: str,
+    password: Annotated[str, typer.Option(prompt=True, hide_input=True, confirmation_prompt=True)],
+) -> None:
+    """Create an account for the support console, or replace its password."""
+    try:
+        asyncio.run(store_support_agent(load_settings(DatabaseSettings).database_url, email, display_name, password))
+    except ValidationError as error:
+        sys.exit("\n".join(f"{name}: {text}" for name, text in build_field_errors(error.errors()).items()))
 
 
 if __name__ == "__main__":

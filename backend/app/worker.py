@@ -8,7 +8,7 @@ import structlog
 
 from app.auth.expiry import purge_expired_credentials
 from app.core.context import ServerContext
-from app.messaging.delivery import deliver_due_messages
+from app.messaging.delivery import deliver_due_emails, deliver_due_pushes, deliver_due_sms
 from app.payments.reconciliation import reconcile_payments
 from app.rate_limits.purge import purge_rate_limit_counters
 from app.sync.purge import purge_idempotency_records
@@ -16,7 +16,9 @@ from app.sync.purge import purge_idempotency_records
 Job = Callable[[ServerContext], Awaitable[None]]
 
 INTERVAL_SECONDS_BY_JOB: dict[Job, float] = {
-    deliver_due_messages: 0.5,
+    deliver_due_pushes: 0.25,
+    deliver_due_emails: 0.5,
+    deliver_due_sms: 1,
     reconcile_payments: 3,
     purge_idempotency_records: 3600,
     purge_rate_limit_counters: 3600,

@@ -45,11 +45,11 @@ const notifications = {
     if (window.Notification?.permission === 'granted') {
       new Notification(title, {body, tag: id}).addEventListener('click', () => {
         window.focus();
-        notificationPresses.dispatchEvent(new Event('press'));
+        notificationPresses.dispatchEvent(new CustomEvent('press', {detail: id}));
       });
     }
   },
-  subscribeToPresses: listener => subscribeToEvents(notificationPresses, ['press'], () => listener()),
+  subscribeToPresses: listener => subscribeToEvents(notificationPresses, ['press'], event => listener(event.detail)),
 };
 
 const exitGuard = {

@@ -6,6 +6,7 @@ import {useTheme} from 'react-native-paper';
 import DialogFrame from './DialogFrame';
 import {createLinking} from './linking';
 import {listRoutes} from './routeRegistry';
+import SessionBoundary from './SessionBoundary';
 import {createModalOptions, STACK_OPTIONS} from './stackOptions';
 import TabNavigator from './TabNavigator';
 import LaunchScreen from '../screens/auth/LaunchScreen';
@@ -18,7 +19,13 @@ import {createNavigationTheme} from '../src/theme/themes';
 
 const Stack = createStackNavigator();
 
-const renderDialogFrame = ({children}) => <DialogFrame>{children}</DialogFrame>;
+const renderSessionBoundary = ({children}) => <SessionBoundary>{children}</SessionBoundary>;
+
+const renderDialogFrame = ({children}) => (
+  <SessionBoundary>
+    <DialogFrame>{children}</DialogFrame>
+  </SessionBoundary>
+);
 
 const renderScreens = kind =>
   listRoutes(kind).map(({name, component}) => (
@@ -43,7 +50,7 @@ const AppNavigator = () => {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {member ? (
           <Stack.Group navigationKey={memberId}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Tabs" component={TabNavigator} layout={renderSessionBoundary} />
             <Stack.Group screenOptions={modalOptions}>{renderScreens('modal')}</Stack.Group>
           </Stack.Group>
         ) : (

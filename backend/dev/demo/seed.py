@@ -14,10 +14,12 @@ from dev.demo.appointments import create_appointments
 from dev.demo.clients import create_clients
 from dev.demo.invites import create_invite
 from dev.demo.logins import OWNER_EMAIL, OWNER_SESSION_TOKEN
+from dev.demo.messages import create_messages
 from dev.demo.payments import create_payments
 from dev.demo.practice import STAFF, create_practice
 from dev.demo.series import create_series
 from dev.demo.soap_notes import create_soap_notes
+from dev.demo.support import create_support_conversation
 from dev.demo.time_off import create_time_off
 
 
@@ -30,6 +32,8 @@ async def create_demo_records(db_session: AsyncSession, current_time: datetime) 
     await create_invite(db_session, practice)
     await create_payments(db_session, practice, appointments)
     await create_series(db_session, practice, appointments)
+    await create_messages(db_session, practice, clients, appointments)
+    await create_support_conversation(db_session, practice)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:

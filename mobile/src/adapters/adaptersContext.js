@@ -30,7 +30,7 @@ import {createContext, useContext} from 'react';
  * @property {object} notifications
  * @property {() => Promise<boolean>} notifications.requestPermission
  * @property {(notification: {id: string, title: string, body: string}) => Promise<void>} notifications.showNotification
- * @property {(listener: () => void) => () => void} notifications.subscribeToPresses
+ * @property {(listener: (notificationId: string) => void) => () => void} notifications.subscribeToPresses
  * @property {ReturnType<typeof import('./cardReader').createCardReader>} cardReader
  * @property {{setIsEnabled: (isEnabled: boolean) => void}} [exitGuard] Asks before the window closes.
  * @property {import('react').ComponentType<{onSubmit: (credentials: object) => void}>} [SignInAccessory]

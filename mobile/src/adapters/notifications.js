@@ -6,9 +6,9 @@ const ANDROID_CHANNEL = {id: 'appointments', name: 'Appointments', importance: A
 
 export const createNotifications = () => {
   const pressListeners = new Set();
-  const handleEvent = async ({type}) => {
+  const handleEvent = async ({type, detail}) => {
     if (type === EventType.PRESS) {
-      pressListeners.forEach(listener => listener());
+      pressListeners.forEach(listener => listener(detail.notification?.id));
     }
   };
   notifee.onForegroundEvent(handleEvent);
