@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {renderApp} from './support/renderApp';
@@ -27,6 +27,19 @@ describe('staff', () => {
     await pressButton('Share');
 
     expect(adapters.sharing.shareText.mock.lastCall[0].text).toMatch(/\/invite\?code=[\w-]{19}$/);
+  });
+
+  test('revokes an invite', async () => {
+    const owner = await signUpOwner();
+    await createInvite(owner);
+    await renderApp({actor: owner, path: 'practice'});
+
+    await pressButton(/1 invited/);
+    await pressButton(/Noor Haddad/);
+    await pressButton('Revoke invite');
+    await pressButton('Revoke');
+
+    expect(await screen.findByText('Just you so far')).toBeOnTheScreen();
   });
 
   test('changes a role', async () => {
@@ -65,6 +78,14 @@ describe('staff', () => {
 });
 
 describe('account', () => {
+  test('renews the session at launch', async () => {
+    const owner = await signUpOwner();
+
+    await renderApp({actor: owner, path: 'practice'});
+
+    await waitFor(async () => expect(await owner.listItems('/account/devices')).toMatchObject([{name: 'Test phone'}]));
+  });
+
   test('signs out', async () => {
     await renderApp({actor: await signUpOwner(), path: 'practice/account'});
 
@@ -126,6 +147,18 @@ describe('account', () => {
     await pressButton('Delete account forever');
 
     expect(await findSignInScreen()).toBeOnTheScreen();
+  });
+
+  test('saves the practice details', async () => {
+    const owner = await signUpOwner();
+    await renderApp({actor: owner, path: 'practice'});
+
+    await pressButton('Practice details');
+    await fillField('Phone', '(202) 555-0123');
+    await pressButton('Save details');
+
+    await screen.findByText('Practice details saved');
+    expect(await owner.listItems('/businesses')).toMatchObject([{phone: '+12025550123'}]);
   });
 
   test('leads an owner from deleting the account to deleting the practice', async () => {

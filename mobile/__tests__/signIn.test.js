@@ -81,7 +81,7 @@ test('resets the password from the emailed link while signed in', async () => {
   await pressButton('Save and sign in');
 
   expect(await findCalendarTab()).toBeOnTheScreen();
-  await waitFor(async () => expect(await signIn(email, NEW_PASSWORD)).toHaveProperty('token'));
+  expect(await signIn(email, NEW_PASSWORD)).toHaveProperty('token');
 });
 
 test('verifies the email from its link while signed out', async () => {

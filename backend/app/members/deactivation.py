@@ -9,15 +9,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.auth.models import AuthSession
 from app.auth.sessions import revoke_sessions
 from app.calendar_feeds.models import CalendarFeed
-from app.members.invites import clear_invite
+from app.members.invites import clear_invite, expire_sent_invites
 from app.members.models import Member, MemberStatus
 from app.services.models import Service
 
 
 async def deactivate_member(db_session: AsyncSession, member: Member, current_time: datetime) -> None:
-    """End the member's invite, sessions and calendar feed. Reactivation restores none of them."""
+    """End the member's invites, sessions and calendar feed. Reactivation restores none of them."""
     member.status = MemberStatus.DEACTIVATED
     clear_invite(member)
+    await expire_sent_invites(db_session, member, current_time)
     await revoke_sessions(db_session, AuthSession.member_id == member.id, current_time)
     await db_session.execute(delete(CalendarFeed).where(CalendarFeed.member_id == member.id))
 

@@ -4,7 +4,7 @@ import re
 import secrets
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -67,6 +67,7 @@ async def send_invite(db_session: AsyncSession, inviter: Member, member: Member,
     member.status = MemberStatus.INVITED
     member.invite_token_hash = hash_invite_token(invite_token)
     member.invite_expires_at = current_time + INVITE_LIFETIME
+    member.inviter_member_id = inviter.id
     content = build_invite_email(inviter, invite_token)
     queue_email(db_session, MessageKind.ACCOUNT, member.email, content, current_time, business_id=member.business_id)
     return invite_token
@@ -75,6 +76,16 @@ async def send_invite(db_session: AsyncSession, inviter: Member, member: Member,
 def clear_invite(member: Member) -> None:
     member.invite_token_hash = None
     member.invite_expires_at = None
+    member.inviter_member_id = None
+
+
+async def expire_sent_invites(db_session: AsyncSession, inviter: Member, current_time: datetime) -> None:
+    """inviter has seen the tokens of these invites, and could accept one to regain the access that they lose."""
+    await db_session.execute(
+        update(Member)
+        .where(Member.business_id == inviter.business_id, Member.inviter_member_id == inviter.id)
+        .values(invite_expires_at=current_time)
+    )
 
 
 async def get_invited_member(db_session: AsyncSession, invite_token: str, current_time: datetime) -> Member:

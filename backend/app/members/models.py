@@ -38,6 +38,7 @@ class Member(BusinessRecord):
     max_daily_booked_min: Mapped[int | None]
     invite_token_hash: Mapped[str | None] = mapped_column(unique=True)
     invite_expires_at: Mapped[datetime | None]
+    inviter_member_id: Mapped[UUID | None]
     last_selected_at: Mapped[datetime | None]
 
     business: Mapped[Business] = relationship(lazy="raise_on_sql", innerjoin=True)

@@ -12,7 +12,7 @@ from app.core.errors import AccessDeniedError, ValidationFailedError
 from app.core.field_errors import REQUIRED_TEXT
 from app.core.visibility import find_visible_record
 from app.members.deactivation import deactivate_member
-from app.members.invites import clear_invite, send_invite
+from app.members.invites import clear_invite, expire_sent_invites, send_invite
 from app.members.models import MEMBER_COLORS, Member, MemberRole, MemberStatus
 from app.members.schemas import MemberUpsert
 from app.members.visibility import select_visible_members
@@ -80,6 +80,8 @@ async def save_member(
     requested_status = changes.pop("status", None)
     assign_columns(member, changes)
     db_session.add(member)
+    if changes.get("role") == MemberRole.PARTIAL:
+        await expire_sent_invites(db_session, member, current_time)
     if requested_status == MemberStatus.DEACTIVATED:
         await deactivate_member(db_session, member, current_time)
     elif requested_status == MemberStatus.ACTIVE and member.status == MemberStatus.DEACTIVATED:

@@ -146,6 +146,7 @@ def upgrade() -> None:
         sa.Column("max_daily_booked_min", sa.Integer(), nullable=True),
         sa.Column("invite_token_hash", sa.Text(), nullable=True),
         sa.Column("invite_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("inviter_member_id", sa.Uuid(), nullable=True),
         sa.Column("last_selected_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(

@@ -1,6 +1,8 @@
 import asyncio
 from datetime import timedelta
 
+import pytest
+
 from tests.support.accounts import (
     NEW_PASSWORD,
     create_invite,
@@ -121,6 +123,15 @@ async def test_revoked_invite_cannot_be_accepted(http_client, new_owner):
     invite = await create_invite(new_owner)
 
     await new_owner.delete(f"/members/{invite['id']}/invite")
+
+    assert read_error(await send_invite_acceptance(http_client, invite)) == (401, "invalid_credentials")
+
+
+@pytest.mark.parametrize("fields", [{"status": "deactivated"}, {"role": "partial"}])
+async def test_invite_expires_when_its_sender_loses_full_access(http_client, owner, full_member, fields):
+    invite = await create_invite(full_member, role="full")
+
+    await send_member_edit(owner, full_member.member, **fields)
 
     assert read_error(await send_invite_acceptance(http_client, invite)) == (401, "invalid_credentials")
 

@@ -2,6 +2,7 @@ import MembershipRows from './MembershipRows';
 import SignOutRow from './SignOutRow';
 import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
+import Pill from '../../components/Pill';
 import ProfileHeader from '../../components/ProfileHeader';
 import RowGroup from '../../components/RowGroup';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -36,7 +37,12 @@ const AccountScreen = ({navigation}) => {
           title="Name and profile"
           onPress={() => navigation.navigate('MemberForm', {memberId: member.id})}
         />
-        <ListRow icon="lock-outline" title="Password" onPress={() => navigation.navigate('PasswordForm')} />
+        <ListRow
+          icon="lock-outline"
+          title="Password"
+          trailing={accountQuery.currentData?.hasPassword === false && <Pill label="Not set" tone="warning" />}
+          onPress={() => navigation.navigate('PasswordForm')}
+        />
         <ListRow icon="cellphone-link" title="Signed-in devices" onPress={() => navigation.navigate('Devices')} />
         <ListRow
           icon="calendar-sync-outline"

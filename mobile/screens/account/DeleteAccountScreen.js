@@ -2,8 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
 
-import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
+import DeletionWarning from './DeletionWarning';
 import EmptyState from '../../components/EmptyState';
 import FormScreen from '../../components/forms/FormScreen';
 import PrimaryButton from '../../components/PrimaryButton';
@@ -17,6 +16,18 @@ import {endSession} from '../../src/store/sessionThunks';
 import PasswordField from '../auth/PasswordField';
 
 const TITLE = 'Delete account';
+const CONSEQUENCES = [
+  {
+    icon: 'account-off-outline',
+    title: 'You leave every practice',
+    text: 'All your devices are signed out, and lose any work that hasn’t synced.',
+  },
+  {
+    icon: 'file-document-outline',
+    title: 'Practices keep their records',
+    text: 'That includes your appointments and notes, with your name, email and license number.',
+  },
+];
 
 const OwnerNotice = ({ownerships}) => {
   const navigation = useNavigation();
@@ -65,11 +76,7 @@ const DeletionForm = ({account}) => {
       submitTone="error"
       onSubmit={handleSubmit}
       onSaved={() => dispatch(endSession())}>
-      <Banner tone="error" title="This can’t be undone." text={`${account.email} will no longer be able to sign in.`} />
-      <AppText color="onSurfaceVariant">
-        You leave every practice and are signed out on all devices, losing any work that hasn’t synced. Each practice
-        keeps its clients, your appointments and the notes you wrote, with your name, email and license number.
-      </AppText>
+      <DeletionWarning consequences={CONSEQUENCES} />
       {account.hasPassword && <PasswordField control={form.control} name="currentPassword" />}
     </FormScreen>
   );

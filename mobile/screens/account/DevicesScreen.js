@@ -16,6 +16,8 @@ import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {useIsOnline} from '../../src/offline/useIsOnline';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
 
+const sortCurrentFirst = devices => [...devices].sort((left, right) => right.isCurrent - left.isCurrent);
+
 const RemoteSignOutButton = ({device}) => {
   const showSnackbar = useSnackbar();
   const isOnline = useIsOnline();
@@ -74,7 +76,7 @@ const DevicesScreen = () => {
       <QueryContent queries={[devicesQuery]} skeleton={<SkeletonList rowCount={2} />}>
         {({items: devices}) => (
           <>
-            <RowGroup>{devices.map(renderDevice)}</RowGroup>
+            <RowGroup>{sortCurrentFirst(devices).map(renderDevice)}</RowGroup>
             <AppText variant="bodySmall" color="onSurfaceMuted" isCentered>
               {isOnline
                 ? 'Lost a phone? Sign it out here first, then change your password.'

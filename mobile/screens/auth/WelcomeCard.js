@@ -32,7 +32,7 @@ const WelcomeCard = () => {
       <AppText role="heading" variant="headlineMedium" color="onBrand">
         Welcome to Effleur
       </AppText>
-      <AppText color="onBrand">Your schedule, clients and notes in one place.</AppText>
+      <AppText color="onBrand">Your whole practice, in one hand.</AppText>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 const NO_PRACTICE_TEXT =
   'This account isn’t part of a practice right now. Create your own, or ask a practice to invite or reactivate you.';
 
-export const INVALID_CODE_ERRORS = {code: 'That code is wrong or has expired. Check it, or ask for a new one.'};
+export const INVALID_CODE_ERRORS = {code: 'That code is wrong or has expired.'};
 export const INVALID_INVITE_ERRORS = {
   inviteToken: 'That invite is mistyped, used or expired. Check it, or ask the practice for a new one.',
 };

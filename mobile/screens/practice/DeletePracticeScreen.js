@@ -1,32 +1,30 @@
 import {useForm} from 'react-hook-form';
 import {useDispatch} from 'react-redux';
 
-import Banner from '../../components/Banner';
 import FormScreen from '../../components/forms/FormScreen';
 import FormTextField from '../../components/forms/FormTextField';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
 import {useDeleteBusinessMutation} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {endSession} from '../../src/store/sessionThunks';
+import DeletionWarning from '../account/DeletionWarning';
 
 const PENDING_PAYMENT_ERRORS = {payments: 'A payment or refund is still in progress. Try again in a few minutes.'};
 const CONSEQUENCES = [
   {
     icon: 'file-remove-outline',
     title: 'All records are erased',
-    subtitle: 'Clients, appointments, payments and signed notes. Export what the law requires you to keep first.',
+    text: 'Clients, appointments, payments and signed notes. Export what the law requires you to keep first.',
   },
   {
     icon: 'web-off',
     title: 'Your booking page closes',
-    subtitle: 'Clients aren’t told or refunded. Cancel their upcoming appointments first.',
+    text: 'Clients aren’t told or refunded. Cancel their upcoming appointments first.',
   },
   {
     icon: 'account-off-outline',
     title: 'Everyone is signed out',
-    subtitle: 'Accounts that belong to no other practice are deleted, yours included.',
+    text: 'Accounts that belong to no other practice are deleted, yours included.',
   },
 ];
 
@@ -53,12 +51,7 @@ const DeletePracticeScreen = () => {
       submitTone="error"
       onSubmit={deletePractice}
       onSaved={() => dispatch(endSession())}>
-      <Banner tone="error" title="This can’t be undone." />
-      <RowGroup>
-        {CONSEQUENCES.map(rowProps => (
-          <ListRow key={rowProps.title} tone="neutral" {...rowProps} />
-        ))}
-      </RowGroup>
+      <DeletionWarning consequences={CONSEQUENCES} />
       <FormTextField
         control={form.control}
         name="name"

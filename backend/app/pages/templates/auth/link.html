@@ -10,7 +10,7 @@
 <a class="button" href="effleur://{{ app_path }}">Open the Effleur app</a>
 <a class="button tonal" href="/app/{{ app_path }}">Continue in this browser</a>
 <div class="card code-card">
-  <small>Using Effleur on another device? Type this code there.</small>
+  <small>On another device? Type this code in the app.</small>
   <code>{{ code }}</code>
 </div>
 {% endblock %}
