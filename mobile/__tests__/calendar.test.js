@@ -8,6 +8,7 @@ import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
 import {addMember, callApi, createAppointment, createPractice, generateEmail} from '../../test-support/records';
 
+// The grid's measurements in Jest's window, which is 750 points wide and has a font scale of 2.
 const HOUR_HEIGHT = 104;
 const FIRST_COLUMN_X = 50;
 const COLUMN_WIDTH = 345;

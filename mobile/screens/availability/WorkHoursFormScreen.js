@@ -29,8 +29,8 @@ const WorkHoursForm = ({member, availability}) => {
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save hours" onSubmit={saveHours}>
       <AppText color="onSurfaceVariant">
-        Clients can book {isOwnSchedule ? 'you' : getFirstName(member.displayName)} during these hours. Appointments
-        that are already booked stay as they are.
+        Clients can book {isOwnSchedule ? 'you' : getFirstName(member.displayName)} during these hours. Existing
+        appointments don’t move.
       </AppText>
       {WEEKDAYS.map(weekday => (
         <WorkDayCard key={weekday} weekday={weekday} rules={field.value} onChange={field.onChange} />

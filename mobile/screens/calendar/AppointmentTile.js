@@ -3,9 +3,10 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {useCalendarActions} from './calendarActionsContext';
+import {useGridPress} from './grid/useGridPress';
 import GridText from './GridText';
 import {isCancelled} from './schedules/daySchedules';
-import {describeAppointment, formatShortClockTime, listMarkers} from './schedules/labels';
+import {describeAppointment, formatShortStart, listMarkers} from './schedules/labels';
 import AppIcon from '../../components/AppIcon';
 import Touchable from '../../components/Touchable';
 import {useSession} from '../../src/hooks/useSession';
@@ -16,6 +17,10 @@ import {getFirstName} from '../../src/utils/text';
 
 const renderIcons = (icons, size) =>
   icons.map(({icon, tone}) => <AppIcon key={icon} name={icon} size={size} color={tone} />);
+
+// Most appointments are booked, so a narrow tile leaves that icon out and the exceptions stand out.
+const listCompactIcons = (appointment, status) =>
+  appointment.status === 'booked' ? listMarkers(appointment) : [status, ...listMarkers(appointment)];
 
 const FullContent = ({appointment, startText, status, lineCount}) => {
   const name = (
@@ -57,31 +62,31 @@ const CompactContent = ({appointment, startText, status, lineCount}) => (
         {startText}
       </GridText>
     )}
-    {lineCount > 2 && <View style={styles.line}>{renderIcons([status, ...listMarkers(appointment)], 11)}</View>}
+    {lineCount > 2 && <View style={styles.line}>{renderIcons(listCompactIcons(appointment, status), 11)}</View>}
   </>
 );
 
 /** An appointment in the day and week views, with up to `lineCount` lines. `isCompact` suits a narrow column. */
-const AppointmentTile = ({appointment, isCompact, lineCount = 3, ...touchableProps}) => {
+const AppointmentTile = ({appointment, isCompact, lineCount = 3}) => {
   const {colors} = useTheme();
   const {timeZone} = useSession().business;
   const {openAppointment} = useCalendarActions();
+  const pressProps = useGridPress(appointment.id, () => openAppointment(appointment));
   const status = APPOINTMENT_STATUSES[appointment.status];
   const Content = isCompact ? CompactContent : FullContent;
 
   return (
     <Touchable
       aria-label={describeAppointment(appointment, timeZone)}
-      onPress={() => openAppointment(appointment)}
       style={[
         styles.tile,
         isCompact && styles.compactTile,
         {borderColor: colors[status.tone], backgroundColor: getContainerColor(colors, status.tone)},
       ]}
-      {...touchableProps}>
+      {...pressProps}>
       <Content
         appointment={appointment}
-        startText={formatShortClockTime(appointment.startsAt, timeZone)}
+        startText={formatShortStart(appointment, timeZone)}
         status={status}
         lineCount={lineCount}
       />

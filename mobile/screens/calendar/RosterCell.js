@@ -19,8 +19,7 @@ const RosterCell = ({schedule}) => {
   const {bookSlot, openTimeOff} = useCalendarActions();
   const height = TILE_HEIGHT * Math.min(useWindowDimensions().fontScale, MAX_GRID_FONT_SCALE);
   const {member, localDate, timeOff} = schedule;
-  const isActive = member.status === 'active';
-  const isWorking = isActive && schedule.openIntervals.length > 0;
+  const isWorking = schedule.openIntervals.length > 0;
   const records = [...timeOff, ...omitCancelled(schedule.appointments)].sort(
     (left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt),
   );
@@ -42,7 +41,7 @@ const RosterCell = ({schedule}) => {
       ))}
       <Touchable
         aria-label={describeBookingTarget(schedule)}
-        isDisabled={!isActive}
+        isDisabled={member.status !== 'active'}
         onPress={() => bookSlot({memberId: member.id, date: localDate})}
         style={[styles.filler, !isWorking && styles.closed]}>
         {isWorking ? (

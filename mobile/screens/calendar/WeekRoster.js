@@ -29,7 +29,7 @@ const WeekRoster = ({week, localDate, clock, refreshProps, onSwipe, onOpenDay}) 
       </Row>
       <View style={styles.days}>
         {schedulesByDay.map((schedules, dayIndex) => (
-          <RosterCell key={dayIndex} schedule={schedules[memberIndex]} />
+          <RosterCell key={weekDates[dayIndex]} schedule={schedules[memberIndex]} />
         ))}
       </View>
     </View>

@@ -2,7 +2,6 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import {getSpanFrame} from './columnLayout';
-import {DRAG_AWARE_PRESS_PROPS} from './useGridDrag';
 import {RADIUS} from '../../../src/theme/scales';
 import AppointmentTile from '../AppointmentTile';
 import {isCancelled} from '../schedules/daySchedules';
@@ -32,7 +31,6 @@ const AppointmentBlock = ({block, layout: {columnWidth, minuteHeight, fontScale}
           appointment={appointment}
           isCompact={isCompact}
           lineCount={Math.max(1, Math.floor(height / lineHeight))}
-          {...DRAG_AWARE_PRESS_PROPS}
         />
       </View>
     </>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import AppointmentBlock from './AppointmentBlock';
 import {getSpanFrame} from './columnLayout';
 import SlotTarget from './SlotTarget';
-import {DRAG_AWARE_PRESS_PROPS} from './useGridDrag';
+import {useGridPress} from './useGridPress';
 import Touchable from '../../../components/Touchable';
 import {SPACING} from '../../../src/theme/scales';
 import {useThemedStyles} from '../../../src/theme/useThemedStyles';
@@ -18,15 +18,15 @@ const REASON_INTERVAL_MIN = 240;
 const TimeOffBlock = ({span, minuteHeight}) => {
   const styles = useThemedStyles(createStyles);
   const {openTimeOff} = useCalendarActions();
+  const pressProps = useGridPress(span.timeOff.id, () => openTimeOff(span.timeOff));
   const title = getTimeOffTitle(span.timeOff);
   const labelCount = Math.ceil((span.endMin - span.startMin) / REASON_INTERVAL_MIN);
 
   return (
     <Touchable
       aria-label={`Blocked: ${title}`}
-      onPress={() => openTimeOff(span.timeOff)}
       style={[styles.timeOff, getSpanFrame(span, minuteHeight)]}
-      {...DRAG_AWARE_PRESS_PROPS}>
+      {...pressProps}>
       {Array.from({length: labelCount}, (_, labelIndex) => (
         <GridText key={labelIndex} variant="labelSmall" color="onSurfaceVariant" style={styles.reason}>
           {title}
@@ -45,7 +45,7 @@ const GridColumn = ({column, layout, hasStrongBorder}) => {
       {column.timeOffSpans.map(span => (
         <TimeOffBlock key={span.timeOff.id} span={span} minuteHeight={layout.minuteHeight} />
       ))}
-      {/* Index keys reuse the stateless blocks' views when the day changes. */}
+      {/* Index keys reuse the blocks' views when the day changes. */}
       {column.blocks.map((block, blockIndex) => (
         <AppointmentBlock key={blockIndex} block={block} layout={layout} />
       ))}

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 
 import {floorToSlotStep, getSpanFrame} from './columnLayout';
-import {DRAG_AWARE_PRESS_PROPS} from './useGridDrag';
+import {useGridPress} from './useGridPress';
 import AppIcon from '../../../components/AppIcon';
 import {RADIUS, SPACING} from '../../../src/theme/scales';
 import {useThemedStyles} from '../../../src/theme/useThemedStyles';
@@ -18,31 +18,32 @@ const SlotTarget = ({column, minuteHeight}) => {
   const styles = useThemedStyles(createStyles);
   const {bookSlot} = useCalendarActions();
   const [highlightSpan, setHighlightSpan] = useState(null);
-  const pressedInstantRef = useRef(undefined);
+  const pressedMinRef = useRef(null);
+
+  const pressProps = useGridPress(column.localDate, () => {
+    const startsAt = pressedMinRef.current === null ? undefined : column.scale.getInstant(pressedMinRef.current);
+    pressedMinRef.current = null;
+    bookSlot({memberId: column.member.id, date: column.localDate, startsAt});
+  });
 
   const handlePressIn = ({nativeEvent: {locationY}}) => {
+    pressProps.onPressIn();
     if (Number.isFinite(locationY)) {
       const startMin = floorToSlotStep(locationY / minuteHeight);
-      pressedInstantRef.current = column.scale.getInstant(startMin);
+      pressedMinRef.current = startMin;
       setHighlightSpan({startMin, endMin: startMin + HIGHLIGHT_DURATION_MIN});
     }
   };
 
-  const handlePress = () => {
-    bookSlot({memberId: column.member.id, date: column.localDate, startsAt: pressedInstantRef.current});
-    pressedInstantRef.current = undefined;
-  };
-
   return (
     <Pressable
+      {...pressProps}
       role="button"
       aria-label={describeBookingTarget(column)}
       unstable_pressDelay={PRESS_DELAY_MS}
       onPressIn={handlePressIn}
       onPressOut={() => setHighlightSpan(null)}
-      onPress={handlePress}
-      style={StyleSheet.absoluteFill}
-      {...DRAG_AWARE_PRESS_PROPS}>
+      style={StyleSheet.absoluteFill}>
       {highlightSpan && (
         <View style={[styles.highlight, getSpanFrame(highlightSpan, minuteHeight)]}>
           <AppIcon name="plus" color="primary" />

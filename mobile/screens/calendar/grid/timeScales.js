@@ -1,4 +1,4 @@
-import {formatClockTime} from '../../../src/utils/dateFormats';
+import {formatClockTime, formatMinuteOfDay} from '../../../src/utils/dateFormats';
 import {getMinuteOfDay, MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
 import {formatInstant, MS_PER_MINUTE} from '../schedules/intervals';
 
@@ -30,8 +30,13 @@ export const createClockScale = ({localDate, dayInterval: {startMs, endMs}}, tim
   getInstant: offsetMin => resolveLocalTime(localDate, offsetMin, timeZone),
 });
 
+const buildHourLabels = (minuteCount, formatOffset) =>
+  Array.from({length: Math.ceil(minuteCount / 60)}, (_, hourIndex) => formatOffset(hourIndex * 60).replace(':00', ''));
+
+const REGULAR_HOUR_LABELS = buildHourLabels(MINUTES_PER_DAY, formatMinuteOfDay);
+
 /** Returns a label such as "9 AM" for each hour of `scale`. */
-export const listHourLabels = (scale, timeZone) =>
-  Array.from({length: Math.ceil(scale.minuteCount / 60)}, (_, hourIndex) =>
-    formatClockTime(Date.parse(scale.getInstant(hourIndex * 60)), timeZone).replace(':00', ''),
-  );
+export const listHourLabels = ({minuteCount, getInstant}, timeZone) =>
+  minuteCount === MINUTES_PER_DAY
+    ? REGULAR_HOUR_LABELS
+    : buildHourLabels(minuteCount, offsetMin => formatClockTime(getInstant(offsetMin), timeZone));

@@ -4,11 +4,8 @@ import {usePanGesture} from 'react-native-gesture-handler';
 import {findDragItem, findDropTarget, isSameTarget} from './dragTargets';
 import {useIsOnline} from '../../../src/offline/useIsOnline';
 
-const DRAG_DELAY_MS = 350;
+export const DRAG_DELAY_MS = 350;
 const EDGE_SCROLL_INTERVAL_MS = 24;
-
-/** For a pressable under the drag gesture. A press that lasts long enough to start a drag does not call `onPress`. */
-export const DRAG_AWARE_PRESS_PROPS = {delayLongPress: DRAG_DELAY_MS, onLongPress: () => {}};
 
 /**
  * One long-press gesture for the whole grid, which is cheaper to render than one for each appointment. It fails when

@@ -10,12 +10,10 @@ const getBlockedInterval = appointment => {
 };
 
 /** Returns the free parts of the work hours after `nowMs`, each from a quarter-hour. */
-const listGaps = ({member, openIntervals, appointments}, nowMs) =>
-  member.status === 'active'
-    ? subtractIntervals(openIntervals, omitCancelled(appointments).map(getBlockedInterval))
-        .map(gap => ({...gap, startMs: Math.ceil(Math.max(gap.startMs, nowMs) / SLOT_STEP_MS) * SLOT_STEP_MS}))
-        .filter(({startMs, endMs}) => endMs - startMs >= MIN_GAP_MS)
-    : [];
+const listGaps = ({openIntervals, appointments}, nowMs) =>
+  subtractIntervals(openIntervals, omitCancelled(appointments).map(getBlockedInterval))
+    .map(gap => ({...gap, startMs: Math.ceil(Math.max(gap.startMs, nowMs) / SLOT_STEP_MS) * SLOT_STEP_MS}))
+    .filter(({startMs, endMs}) => endMs - startMs >= MIN_GAP_MS);
 
 /** Returns the appointments, time off and free gaps of `schedules` in order. Each has a `kind` and its `schedule`. */
 export const buildListEntries = (schedules, nowMs) =>

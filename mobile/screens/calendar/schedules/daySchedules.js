@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import {isOverlapping, parseInterval, subtractIntervals} from './intervals';
+import {isOverlapping, MS_PER_MINUTE, parseInterval, subtractIntervals} from './intervals';
 import {MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
 import {getMemberRules, listDayRules} from '../../availability/workHours';
 
@@ -22,11 +22,14 @@ export const isCancelled = appointment => appointment.status === 'cancelled';
 
 export const omitCancelled = appointments => appointments.filter(appointment => !isCancelled(appointment));
 
-const resolveInterval = (localDate, {startMin, endMin}, timeZone) =>
-  parseInterval({
-    startsAt: resolveLocalTime(localDate, startMin, timeZone),
-    endsAt: resolveLocalTime(localDate, endMin, timeZone),
-  });
+/** Returns a function from a clock minute of `localDate` to epoch milliseconds. */
+const createMinuteResolver = (localDate, timeZone) => {
+  const resolveInZone = minuteOfDay => Date.parse(resolveLocalTime(localDate, minuteOfDay, timeZone));
+  const startMs = resolveInZone(0);
+  const addToStart = minuteOfDay => startMs + minuteOfDay * MS_PER_MINUTE;
+  // Only a day with a clock change needs the slower time zone lookup for each minute.
+  return addToStart(MINUTES_PER_DAY) === resolveInZone(MINUTES_PER_DAY) ? addToStart : resolveInZone;
+};
 
 /** Returns the active members, and any other member who still has one of `appointments`. */
 export const listCalendarMembers = (members, appointments) => {
@@ -36,14 +39,15 @@ export const listCalendarMembers = (members, appointments) => {
 
 /** @returns {DaySchedule[]} One for each of `members`. */
 export const buildDaySchedules = ({members, appointments, timeOff, availability, timeZone}, localDate) => {
-  const dayInterval = resolveInterval(localDate, {startMin: 0, endMin: MINUTES_PER_DAY}, timeZone);
+  const resolveMinute = createMinuteResolver(localDate, timeZone);
+  const resolveRange = ({startMin, endMin}) => ({startMs: resolveMinute(startMin), endMs: resolveMinute(endMin)});
+  const dayInterval = resolveRange({startMin: 0, endMin: MINUTES_PER_DAY});
   const weekday = moment.utc(localDate).day();
 
   return members.map(member => {
     const isInSchedule = record => record.memberId === member.id && isOverlapping(parseInterval(record), dayInterval);
-    const rules = listDayRules(getMemberRules(availability, member.id), weekday);
-    const workIntervals = rules.map(rule => resolveInterval(localDate, rule, timeZone));
-    const offHours = subtractIntervals([dayInterval], workIntervals);
+    const rules = member.status === 'active' ? listDayRules(getMemberRules(availability, member.id), weekday) : [];
+    const offHours = subtractIntervals([dayInterval], rules.map(resolveRange));
     const memberTimeOff = timeOff.filter(isInSchedule);
     return {
       localDate,
