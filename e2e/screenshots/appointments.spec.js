@@ -128,6 +128,20 @@ test('appointment with long names that needs reassignment', async ({page}) => {
   await captureScreen(page.getByText('Book again'), 'appointment-detail-offline');
 });
 
+test('appointment dragged onto another', async ({page}) => {
+  const {owner, service} = await createBookedPractice();
+  const client = await createClient(owner, {firstName: 'Jordan', lastName: 'Park'});
+  await createAppointment(owner, service, buildStart('11:00'), {clientId: client.id});
+  await openApp(page, {actor: owner, path: 'calendar?date=2027-01-13'});
+  await page.getByRole('button', {name: /Jordan Park/}).hover();
+  const target = await page.getByRole('button', {name: /Elena Ruiz/}).boundingBox();
+  await page.mouse.down();
+  await page.getByText('11:00 AM', {exact: true}).waitFor();
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height, {steps: 4});
+  await page.mouse.up();
+  await captureScreen(page.getByText('Move anyway'), 'appointment-move-conflict');
+});
+
 test('find a time', async ({page}) => {
   await openApp(page, {actor: await signInToDemo(), path: 'find-time'});
   await captureScreen(page.getByText('Show later dates'), 'find-time');

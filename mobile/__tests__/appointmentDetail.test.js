@@ -14,6 +14,9 @@ const createBookedPractice = async () => {
   return {owner, service, appointment: await createAppointment(owner, service, buildInstant('10:00'))};
 };
 
+const payDeposit = (actor, appointment) =>
+  actor.post('/payments', {id: randomUUID(), appointmentId: appointment.id, amountCents: 1600, method: 'cash'});
+
 const chooseMenuAction = async name => {
   await pressButton('More actions');
   await pressButton(name);
@@ -50,7 +53,7 @@ test('undoes a status change from the snackbar', async () => {
 
 test('cancels with a reason and refunds the prepayment', async () => {
   const {owner, appointment} = await createBookedPractice();
-  await owner.post('/payments', {id: randomUUID(), appointmentId: appointment.id, amountCents: 1600, method: 'cash'});
+  await payDeposit(owner, appointment);
   await renderDetail(owner, appointment);
 
   await chooseMenuAction(/Cancel appointment/);
@@ -61,6 +64,29 @@ test('cancels with a reason and refunds the prepayment', async () => {
   expect(await owner.listItems('/appointments')).toMatchObject([
     {cancelReason: 'Car broke down', paymentState: 'refunded'},
   ]);
+});
+
+test('keeps the prepayment when a partial member cancels', async () => {
+  const {owner, service} = await createPractice();
+  const partialMember = await addMember(owner, 'partial');
+  const appointment = await createAppointment(partialMember, service, buildInstant('10:00'));
+  await payDeposit(owner, appointment);
+  await renderDetail(partialMember, appointment);
+
+  await chooseMenuAction(/Cancel appointment/);
+  await pressButton('Cancel visit');
+
+  await screen.findByText('Appointment cancelled');
+  expect(await owner.listItems('/appointments')).toMatchObject([{paidCents: 1600}]);
+});
+
+test("copies the client's manage link", async () => {
+  const {owner, appointment} = await createBookedPractice();
+  const {adapters} = await renderDetail(owner, appointment);
+
+  await chooseMenuAction(/Copy the client’s link/);
+
+  expect(adapters.clipboard.writeText).toHaveBeenCalledWith(`${adapters.serverUrl}/manage/${appointment.manageToken}`);
 });
 
 test('warns before restoring a cancellation whose slot was taken', async () => {

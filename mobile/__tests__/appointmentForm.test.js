@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {act, screen} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
@@ -126,6 +128,20 @@ test('books a weekly series without its conflicting visit', async () => {
 
   await screen.findByText('5 visits booked');
   expect((await owner.listItems('/appointments')).filter(({seriesId}) => seriesId)).toHaveLength(5);
+});
+
+test('moves a visit together with the following ones', async () => {
+  const {owner, appointment} = await createPracticeWithBookingAtTen();
+  const recurrence = {startsAt: buildInstant('13:00'), intervalWeeks: 1, visitCount: 2};
+  await owner.put(`/series/${randomUUID()}`, {...appointment, ...recurrence});
+  await renderApp({actor: owner, path: `appointment-form/${(await owner.listItems('/appointments'))[1].id}`});
+
+  await pressRole('radio', '3:15 PM');
+  await pressRole('radio', 'This and following');
+  await pressButton('Save 2 visits');
+
+  await screen.findByText('2 visits updated');
+  expect((await listStarts(owner)).slice(1)).toEqual([buildInstant('15:15'), buildInstant('15:15', NEXT_MONDAY)]);
 });
 
 test('says that repeating visits need a connection', async () => {

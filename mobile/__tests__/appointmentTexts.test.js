@@ -1,6 +1,6 @@
 import {buildInstant, TIME_ZONE} from './support/times';
 import {formatColleagueOpening, formatConflicts} from '../screens/appointments/conflictTexts';
-import {listHourlyStarts} from '../screens/appointments/hourlyStarts';
+import {listSuggestedStarts} from '../screens/appointments/suggestedStarts';
 
 const SESSION = {memberName: 'Maya Okafor', startsAt: buildInstant('11:00')};
 
@@ -41,8 +41,8 @@ test.each([
   );
 });
 
-test('keeps the first start after a busy period when thinning to one an hour', () => {
-  const starts = ['09:00', '09:15', '11:15', '11:30', '12:15'].map(clockTime => buildInstant(clockTime));
+test('suggests one start an hour, including the first after a busy period', () => {
+  const starts = ['09:00', '09:15', '11:15', '11:30', '12:15', '12:30'].map(clockTime => buildInstant(clockTime));
 
-  expect(listHourlyStarts(starts)).toEqual([starts[0], starts[2], starts[4]]);
+  expect(listSuggestedStarts(starts)).toEqual([starts[0], starts[2], starts[4]]);
 });

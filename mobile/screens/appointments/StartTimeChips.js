@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import ChipGrid from './ChipGrid';
-import {listHourlyStarts} from './hourlyStarts';
+import {listSuggestedStarts} from './suggestedStarts';
 import ChoiceChip from '../../components/ChoiceChip';
 import TimePickerSheet from '../../components/dates/TimePickerSheet';
 import LinkButton from '../../components/LinkButton';
@@ -17,13 +17,13 @@ import {getCurrentInstant, getMinuteOfDay, resolveLocalTime} from '../../src/uti
 const includeStart = (starts, start) =>
   [...starts.filter(other => !moment(other).isSame(start)), start].sort((left, right) => moment(left).diff(right));
 
-/** The `freeStarts` of `localDate`, one an hour until they are expanded, with `value` and a way to enter any time. */
+/** The `freeStarts` of `localDate`, a selection until they are expanded, with `value` and a way to enter any time. */
 const StartTimeChips = ({localDate, freeStarts, isLoading, value, onChange}) => {
   const {timeZone} = useSession().business;
   const timePicker = useDisclosure();
   const [isExpanded, setIsExpanded] = useState(false);
-  const hourlyStarts = listHourlyStarts(freeStarts);
-  const offeredStarts = isExpanded ? freeStarts : hourlyStarts;
+  const suggestedStarts = listSuggestedStarts(freeStarts);
+  const offeredStarts = isExpanded ? freeStarts : suggestedStarts;
 
   return (
     <>
@@ -39,7 +39,7 @@ const StartTimeChips = ({localDate, freeStarts, isLoading, value, onChange}) => 
         {isLoading && <SkeletonBlock height={SIZE.touchTarget} width="auto" borderRadius={RADIUS.pill} />}
         <ChoiceChip aria-label="Other time" icon="clock-outline" label="Other" onPress={timePicker.open} />
       </ChipGrid>
-      {freeStarts.length > hourlyStarts.length && (
+      {freeStarts.length > suggestedStarts.length && (
         <View style={styles.toggle}>
           <LinkButton
             label={isExpanded ? 'Show fewer times' : `Show all ${freeStarts.length} free times`}

@@ -45,7 +45,7 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
       {appointment.needsReassignment && (
         <Banner
           tone="error"
-          icon="account-switch-outline"
+          icon="account-alert-outline"
           title="Needs a new therapist."
           text={`${appointment.memberName} is no longer active.`}
           onPress={openForm}

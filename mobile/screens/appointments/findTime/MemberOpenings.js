@@ -9,7 +9,7 @@ import {useSession} from '../../../src/hooks/useSession';
 import {SPACING} from '../../../src/theme/scales';
 import {formatClockTime, formatRelativeDateTime} from '../../../src/utils/dateFormats';
 import ChipGrid from '../ChipGrid';
-import {listHourlyStarts} from '../hourlyStarts';
+import {listSuggestedStarts} from '../suggestedStarts';
 
 const ActionChip = props => <ChoiceChip role="button" aria-checked={undefined} {...props} />;
 
@@ -17,7 +17,7 @@ const ActionChip = props => <ChoiceChip role="button" aria-checked={undefined} {
 const MemberOpenings = ({member, starts, onSelect}) => {
   const {timeZone} = useSession().business;
   const [isExpanded, setIsExpanded] = useState(false);
-  const listedStarts = isExpanded ? starts : listHourlyStarts(starts);
+  const listedStarts = isExpanded ? starts : listSuggestedStarts(starts);
   const hiddenCount = starts.length - listedStarts.length;
 
   return (

@@ -1,32 +1,15 @@
-import AppointmentSubmitButton from './AppointmentSubmitButton';
+import AppointmentFormFooter from './AppointmentFormFooter';
 import BookingDetailFields from './BookingDetailFields';
 import SessionFields from './SessionFields';
 import StartTimeField from './StartTimeField';
-import {useAppointmentForm} from './useAppointmentForm';
+import {useAppointmentEditor} from './useAppointmentEditor';
 import Banner from '../../../components/Banner';
 import FormScreen from '../../../components/forms/FormScreen';
-import {useSession} from '../../../src/hooks/useSession';
 import {useIsOnline} from '../../../src/offline/useIsOnline';
-import {APPOINTMENT_STATUSES} from '../../../src/utils/appointmentStatuses';
-import {formatAmount} from '../../../src/utils/money';
-import {formatCount, joinDetails} from '../../../src/utils/text';
-import {formatSessionTime} from '../appointmentTexts';
+import {formatCount} from '../../../src/utils/text';
 import SeriesFields from '../series/SeriesFields';
 
-const LatestVersionBanner = ({appointment}) => {
-  const {business} = useSession();
-  const text = joinDetails(
-    appointment.clientName,
-    formatSessionTime(appointment, business.timeZone),
-    `${appointment.serviceName} with ${appointment.memberName}`,
-    formatAmount(appointment.priceCents, business),
-    APPOINTMENT_STATUSES[appointment.status].label,
-    appointment.note,
-  );
-  return <Banner tone="info" icon="update" title="Latest version:" text={text} />;
-};
-
-const getSubmitLabel = (appointment, seriesPlan) => {
+const getSubmitLabel = ({appointment, seriesPlan}) => {
   if (seriesPlan?.includedVisitCount) {
     return `${appointment ? 'Save' : 'Book'} ${formatCount(seriesPlan.includedVisitCount, 'visit')}`;
   }
@@ -36,33 +19,27 @@ const getSubmitLabel = (appointment, seriesPlan) => {
 /** `catalog` holds the bookable `services` and `members`. `appointmentQuery` has no data for a new appointment. */
 const AppointmentForm = ({title, catalog, prefill, appointmentQuery}) => {
   const isOnline = useIsOnline();
-  const editor = useAppointmentForm({appointmentQuery, catalog, prefill});
-  const {appointment, rebasedAppointment, seriesPlan} = editor;
-  const canReschedule = appointment?.allowedActions.includes('reschedule') ?? true;
-  const canChangeSession = canReschedule || appointment.allowedActions.includes('complete');
+  const editor = useAppointmentEditor({appointmentQuery, catalog, prefill});
 
   return (
     <FormScreen
       title={title}
       form={editor.form}
-      submitLabel={getSubmitLabel(appointment, seriesPlan)}
-      renderSubmitButton={buttonProps => <AppointmentSubmitButton editor={editor} {...buttonProps} />}
-      canSaveOffline={!seriesPlan}
+      submitLabel={getSubmitLabel(editor)}
+      renderSubmitButton={buttonProps => <AppointmentFormFooter editor={editor} {...buttonProps} />}
+      canSaveOffline={!editor.seriesPlan}
       onSubmit={editor.saveValues}>
-      {!isOnline && !seriesPlan && (
-        <Banner icon="cloud-off-outline" title="You’re offline." text="This is checked again when it syncs." />
+      {!isOnline && !editor.seriesPlan && (
+        <Banner
+          icon="cloud-off-outline"
+          title="You’re offline."
+          text="You can still save. The time is confirmed when you reconnect."
+        />
       )}
-      {rebasedAppointment && <LatestVersionBanner appointment={rebasedAppointment} />}
-      <SessionFields
-        editor={editor}
-        catalog={catalog}
-        prefill={prefill}
-        canChangeClient={canReschedule}
-        canChangeSession={canChangeSession}
-      />
-      <StartTimeField editor={editor} initialDate={prefill.date} isReadOnly={!canReschedule} />
-      {canReschedule && <SeriesFields editor={editor} members={catalog.members} />}
-      <BookingDetailFields editor={editor} canChangeSession={canChangeSession} />
+      <SessionFields editor={editor} catalog={catalog} prefill={prefill} />
+      <StartTimeField editor={editor} initialDate={prefill.date} />
+      {editor.canReschedule && <SeriesFields editor={editor} members={catalog.members} />}
+      <BookingDetailFields editor={editor} />
     </FormScreen>
   );
 };

@@ -22,10 +22,11 @@ const listDurationOptions = (...extraDurationsMin) =>
     .map(durationMin => ({value: durationMin, label: `${durationMin} min`}));
 
 /** Source, duration, price, note, and whether the client is told. */
-const BookingDetailFields = ({editor, canChangeSession}) => {
-  const {form, values, updateValues, appointment, service} = editor;
+const BookingDetailFields = ({editor}) => {
+  const {form, values, updateValues, appointment, rebasedAppointment, service, canChangeSession} = editor;
   const {control} = form;
   const isClientAffected = hasScheduleChange(values, appointment) || values.clientId !== appointment.clientId;
+  const latestNote = rebasedAppointment?.note;
 
   return (
     <>
@@ -58,7 +59,14 @@ const BookingDetailFields = ({editor, canChangeSession}) => {
           />
         </Columns>
       )}
-      <FormTextField control={control} name="note" label="Note" type="multiline" placeholder="Only staff see this" />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        type="multiline"
+        placeholder="Only staff see this"
+        hint={latestNote && latestNote !== values.note && `This replaces: ${latestNote}`}
+      />
       {isClientAffected && (
         <RowGroup>
           <FormSwitchRow

@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 
 import ClientRow from './ClientRow';
-import {findUsualChoices, getServiceValues} from './formValues';
+import {findUsualChoices, getServiceValues, suggestMemberId} from './formValues';
 import FieldFrame from '../../../components/forms/FieldFrame';
 import RowGroup from '../../../components/RowGroup';
 import MemberRow from '../MemberRow';
@@ -12,8 +12,8 @@ const useRequiredFieldError = (control, name, message) =>
   useController({control, name, rules: {required: message}}).fieldState.error?.message;
 
 /** Client, service and therapist. Choosing a client fills in those of the other two that nobody has chosen yet. */
-const SessionFields = ({editor, catalog, prefill, canChangeClient, canChangeSession}) => {
-  const {form, values, updateValues, appointment} = editor;
+const SessionFields = ({editor, catalog, prefill}) => {
+  const {form, values, updateValues, appointment, canReschedule, canChangeSession} = editor;
   const [selectedClient, setSelectedClient] = useState(prefill.client);
   const isServiceChosen = useRef(Boolean(appointment || prefill.serviceId));
   const isMemberChosen = useRef(Boolean(appointment || prefill.memberId));
@@ -36,7 +36,9 @@ const SessionFields = ({editor, catalog, prefill, canChangeClient, canChangeSess
   const selectService = serviceId => {
     isServiceChosen.current = true;
     if (serviceId !== values.serviceId) {
-      updateValues(getServiceValues(catalog.services.find(({id}) => id === serviceId)));
+      const service = catalog.services.find(({id}) => id === serviceId);
+      const memberId = isMemberChosen.current ? values.memberId : suggestMemberId(service, values.memberId, catalog);
+      updateValues({...getServiceValues(service), memberId});
     }
   };
 
@@ -51,7 +53,7 @@ const SessionFields = ({editor, catalog, prefill, canChangeClient, canChangeSess
         <ClientRow
           client={selectedClient}
           clientName={selectedClient?.fullName ?? appointment?.clientName}
-          isReadOnly={!canChangeClient}
+          isReadOnly={!canReschedule}
           onSelect={selectClient}
         />
         <ServiceRow

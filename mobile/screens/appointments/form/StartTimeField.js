@@ -13,9 +13,10 @@ import ConflictBanner from '../ConflictBanner';
 import StartTimePicker from '../StartTimePicker';
 
 /** The start, with the explanation of its conflicts. */
-const StartTimeField = ({editor, initialDate, isReadOnly}) => {
+const StartTimeField = ({editor, initialDate}) => {
   const {form, values, updateValues, appointmentId, slotCheck} = editor;
   const {startsAt, serviceId, memberId, durationMin} = values;
+  const isReadOnly = !editor.canReschedule;
   const {colleagueOpening} = slotCheck;
   const {timeZone} = useSession().business;
   const {fieldState} = useController({control: form.control, name: 'startsAt', rules: {required: 'Choose a time.'}});
@@ -41,7 +42,7 @@ const StartTimeField = ({editor, initialDate, isReadOnly}) => {
       <ConflictBanner slotCheck={slotCheck} memberName={editor.memberName} startsAt={startsAt} />
       {colleagueOpening && !isReadOnly && (
         <LinkButton
-          icon="account-switch-outline"
+          icon="swap-horizontal"
           label={`Book with ${getFirstName(colleagueOpening.memberName)} instead`}
           isLeading
           onPress={() => updateValues({memberId: colleagueOpening.memberId, startsAt: colleagueOpening.startsAt})}

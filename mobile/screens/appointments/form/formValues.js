@@ -32,23 +32,30 @@ export const findUsualChoices = (client, catalog) => ({
   member: catalog.members.find(member => member.id === client?.lastMemberId),
 });
 
+/** Returns `preferredMemberId`, unless `service` is offered only by others. */
+export const suggestMemberId = (service, preferredMemberId, catalog) => {
+  const providerIds = catalog.members.map(({id}) => id).filter(id => service?.memberIds.includes(id));
+  return providerIds.length === 0 || providerIds.includes(preferredMemberId) ? preferredMemberId : providerIds[0];
+};
+
 export const buildNewValues = (prefill, catalog, currentMemberId) => {
-  const {services} = catalog;
+  const {services, members} = catalog;
   const usualChoices = findUsualChoices(prefill.client, catalog);
   const soleService = services.length === 1 ? services[0] : undefined;
   const service = services.find(({id}) => id === prefill.serviceId) ?? usualChoices.service ?? soleService;
+  const member = members.find(({id}) => id === prefill.memberId) ?? usualChoices.member;
   return {
     ...DEFAULT_VALUES,
     ...omitUndefined(pickFields(prefill, ['clientId', 'startsAt'])),
     ...(service && getServiceValues(service)),
-    memberId: prefill.memberId ?? usualChoices.member?.id ?? currentMemberId,
+    memberId: member?.id ?? suggestMemberId(service, currentMemberId, catalog),
   };
 };
 
 export const buildEditValues = (appointment, prefill) => ({
   ...DEFAULT_VALUES,
   ...pickFields(appointment, STORED_FIELDS),
-  ...omitUndefined(pickFields(prefill, ['memberId', 'startsAt'])),
+  ...omitUndefined(pickFields(prefill, ['clientId', 'serviceId', 'memberId', 'startsAt'])),
 });
 
 const isFieldUnchanged = (name, values, appointment) =>

@@ -56,7 +56,7 @@ export const useSeriesPlan = (values, slotFields, appointment) => {
 
   const previewQuery = appointment ? followingQuery : seriesQuery;
   // `data` keeps the previous visits on screen while an adjustment is checked.
-  const visits = previewQuery.data?.items.map(visit => markAdjustment(visit, adjustments)) ?? [];
+  const visits = previewQuery.isSuccess ? previewQuery.data.items.map(visit => markAdjustment(visit, adjustments)) : [];
   const includedVisits = visits.filter(visit => !visit.isSkipped);
 
   const saveVisits = async upsert => {

@@ -25,7 +25,7 @@ const formatSavedText = ({isPendingSync, clientName, startsAt}, isNew, timeZone)
 };
 
 /** The state of the appointment form: its values, their conflicts, and saving them. */
-export const useAppointmentForm = ({appointmentQuery, catalog, prefill}) => {
+export const useAppointmentEditor = ({appointmentQuery, catalog, prefill}) => {
   const {business, member: currentMember} = useSession();
   const showSnackbar = useSnackbar();
   const saveAppointment = useSaveCheckedAppointment();
@@ -78,6 +78,8 @@ export const useAppointmentForm = ({appointmentQuery, catalog, prefill}) => {
     }
   };
 
+  const allowsAction = action => !appointment || appointment.allowedActions.includes(action);
+
   return {
     form,
     values,
@@ -86,6 +88,8 @@ export const useAppointmentForm = ({appointmentQuery, catalog, prefill}) => {
     appointmentId,
     appointment,
     rebasedAppointment,
+    canReschedule: allowsAction('reschedule'),
+    canChangeSession: allowsAction('reschedule') || allowsAction('complete'),
     service,
     memberName: catalog.members.find(({id}) => id === values.memberId)?.displayName ?? '',
     slotCheck,
