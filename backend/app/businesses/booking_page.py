@@ -34,7 +34,7 @@ async def load_booking_page(
 ) -> BookingPageResponse:
     business = current_member.business
     catalog = await load_catalog(db_session, business)
-    path = f"/book/{business.slug}"
+    path = business.booking_path
     url = public_url + path
     return BookingPageResponse(
         url=url,

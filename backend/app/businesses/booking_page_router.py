@@ -22,9 +22,9 @@ async def get_booking_page(
 async def update_booking_page_photo(
     photo_upload: PhotoUpload, db_session: DbSession, current_member: FullAccessMember
 ) -> BusinessResponse:
-    jpeg_bytes = await convert_photo(photo_upload.base64)
+    photo = await convert_photo(photo_upload.base64)
     business = await lock_business(db_session, current_member.business_id)
-    await replace_photo(db_session, business, jpeg_bytes)
+    await replace_photo(db_session, business, photo)
     return BusinessResponse.model_validate(business)
 
 

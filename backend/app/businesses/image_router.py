@@ -2,10 +2,12 @@
 
 import asyncio
 from io import BytesIO
+from typing import Literal
 from uuid import UUID
 
 import segno
 from fastapi import APIRouter, Response
+from sqlalchemy import select
 
 from app.businesses.models import BusinessPhoto
 from app.businesses.schemas import Slug
@@ -25,11 +27,12 @@ def encode_qr_code(url: str) -> bytes:
 
 
 @router.get("/photos/{photo_id}.jpg")
-async def get_photo(photo_id: UUID, db_session: DbSession) -> Response:
-    photo = await db_session.get(BusinessPhoto, photo_id)
-    if photo is None:
+async def get_photo(photo_id: UUID, db_session: DbSession, size: Literal["full", "thumbnail"] = "full") -> Response:
+    column = BusinessPhoto.jpeg_bytes if size == "full" else BusinessPhoto.thumbnail_bytes
+    jpeg_bytes = await db_session.scalar(select(column).where(BusinessPhoto.id == photo_id))
+    if jpeg_bytes is None:
         raise NotFoundError(f"no photo has id={photo_id}")
-    return Response(photo.jpeg_bytes, headers=IMMUTABLE_HEADERS, media_type="image/jpeg")
+    return Response(jpeg_bytes, headers=IMMUTABLE_HEADERS, media_type="image/jpeg")
 
 
 @router.get("/book/{slug}/qr-code.png")

@@ -56,8 +56,8 @@ class Business(Record):
         return ", ".join(filter(None, [self.city, self.region]))
 
     @property
-    def full_address(self) -> str:
-        return ", ".join(filter(None, [self.street_address, f"{self.locality} {self.postal_code}".strip()]))
+    def booking_path(self) -> str:
+        return f"/book/{self.slug}"
 
 
 @event.listens_for(Business, "before_insert")
@@ -83,3 +83,4 @@ class BusinessPhoto(BusinessRecord):
     __table_args__ = (UniqueConstraint("business_id"),)
 
     jpeg_bytes: Mapped[bytes]
+    thumbnail_bytes: Mapped[bytes]

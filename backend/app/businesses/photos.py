@@ -3,6 +3,7 @@
 import asyncio
 from base64 import b64decode
 from io import BytesIO
+from uuid import uuid4
 
 from PIL import Image, ImageOps
 from sqlalchemy import delete
@@ -15,10 +16,17 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_BASE64_LENGTH = 8_000_000
 MAX_PIXEL_COUNT = 25_000_000
 MAX_STORED_SIZE = (1600, 1600)
+THUMBNAIL_SIZE = (240, 240)
 JPEG_QUALITY = 82
 
 
-def encode_resized_jpeg(base64_text: str) -> bytes:
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
+    return output.getvalue()
+
+
+def build_photo(base64_text: str) -> BusinessPhoto:
     with Image.open(BytesIO(b64decode(base64_text)), formats=ACCEPTED_FORMATS) as image:
         # Image.open reads only the header, so a decompression bomb is refused before it is decoded.
         if image.width * image.height > MAX_PIXEL_COUNT:
@@ -28,17 +36,16 @@ def encode_resized_jpeg(base64_text: str) -> bytes:
     # A new canvas has none of the upload's metadata, such as its GPS position.
     canvas = Image.new("RGB", upright_image.size, "white")
     canvas.paste(upright_image, mask=upright_image)
-    output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY, progressive=True)
-    return output.getvalue()
+    thumbnail = ImageOps.fit(canvas, THUMBNAIL_SIZE)
+    return BusinessPhoto(id=uuid4(), jpeg_bytes=encode_jpeg(canvas), thumbnail_bytes=encode_jpeg(thumbnail))
 
 
-async def convert_photo(base64_text: str) -> bytes:
+async def convert_photo(base64_text: str) -> BusinessPhoto:
     """Return the uploaded image as an upright JPEG within MAX_STORED_SIZE, without metadata."""
     if len(base64_text) > MAX_BASE64_LENGTH:
         raise PayloadTooLargeError(f"base64 has length={len(base64_text)}, above {MAX_BASE64_LENGTH}")
     try:
-        return await asyncio.to_thread(encode_resized_jpeg, base64_text)
+        return await asyncio.to_thread(build_photo, base64_text)
     except Image.DecompressionBombError as error:
         raise ValidationFailedError({"base64": "Choose a photo of at most 25 megapixels."}) from error
     # Pillow's decoders raise SyntaxError for some malformed files.
@@ -51,10 +58,9 @@ async def remove_photo(db_session: AsyncSession, business: Business) -> None:
     business.photo_url = None
 
 
-async def replace_photo(db_session: AsyncSession, business: Business, jpeg_bytes: bytes) -> None:
-    """Store jpeg_bytes, and set photo_url to its path on this server. The caller holds the business lock."""
+async def replace_photo(db_session: AsyncSession, business: Business, photo: BusinessPhoto) -> None:
+    """Store photo, and set photo_url to its path on this server. The caller holds the business lock."""
     await remove_photo(db_session, business)
-    photo = BusinessPhoto(business_id=business.id, jpeg_bytes=jpeg_bytes)
+    photo.business_id = business.id
     db_session.add(photo)
-    await db_session.flush()
     business.photo_url = f"/photos/{photo.id}.jpg"

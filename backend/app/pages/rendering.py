@@ -10,6 +10,7 @@ from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from app.core.formatting import format_amount, format_clock_time, format_long_date, format_phone, format_short_date_time
+from app.messaging.calendar_files import format_address
 from app.pages.filters import format_compact_amount, format_initials, format_time_zone
 from app.pages.static_router import build_static_path
 
@@ -27,6 +28,7 @@ environment = Environment(
     auto_reload=False,
 )
 environment.filters.update(
+    address=format_address,
     amount=format_amount,
     clock_time=format_clock_time,
     compact_amount=format_compact_amount,

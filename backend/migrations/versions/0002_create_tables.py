@@ -97,6 +97,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("jpeg_bytes", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail_bytes", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_business_photos_business_id"), ondelete="CASCADE"
@@ -402,6 +403,48 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_time_off_business_id_ends_at"), "time_off", ["business_id", "ends_at"], unique=False)
     op.create_index(op.f("ix_time_off_member_id_ends_at"), "time_off", ["member_id", "ends_at"], unique=False)
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("service_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("first_name", sa.Text(), nullable=False),
+        sa.Column("last_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column(
+            "part_of_day",
+            sa.Enum("morning", "afternoon", "evening", name="partofday", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("leave_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_waitlist_entries_range")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_waitlist_entries_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_waitlist_entries_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["service_id"], ["services.id"], name=op.f("fk_waitlist_entries_service_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint("leave_token", name=op.f("uq_waitlist_entries_leave_token")),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_business_id_created_at"),
+        "waitlist_entries",
+        ["business_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_waitlist_entries_member_id"), "waitlist_entries", ["member_id"], unique=False)
+    op.create_index(op.f("ix_waitlist_entries_service_id"), "waitlist_entries", ["service_id"], unique=False)
     op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),

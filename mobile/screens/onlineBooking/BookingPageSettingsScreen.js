@@ -36,6 +36,12 @@ const PageSettingRows = ({business, navigation}) => (
       onPress={() => navigation.navigate('BookingPageForm')}
     />
     <ListRow
+      icon="map-marker-outline"
+      title="Address and contact"
+      subtitle={business.streetAddress || 'Tell clients where to find you.'}
+      onPress={() => navigation.navigate('PracticeDetails')}
+    />
+    <ListRow
       icon="calendar-clock-outline"
       title="Booking rules"
       subtitle={summarizeRules(business)}

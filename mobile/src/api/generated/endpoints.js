@@ -14,6 +14,7 @@ export const addTagTypes = [
     "notifications",
     "soap_notes",
     "support",
+    "waitlist",
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -916,8 +917,33 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["support"],
         }),
+        listWaitlistEntries: build.query({
+            query: (queryArg) => ({
+                url: `/waitlist-entries`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["waitlist"],
+        }),
+        upsertWaitlistEntry: build.mutation({
+            query: (queryArg) => ({
+                url: `/waitlist-entries/${encodeURIComponent(String(queryArg.entryId))}`,
+                method: "PUT",
+                body: queryArg.waitlistEntryUpsert,
+            }),
+            invalidatesTags: ["waitlist"],
+        }),
+        deleteWaitlistEntry: build.mutation({
+            query: (queryArg) => ({
+                url: `/waitlist-entries/${encodeURIComponent(String(queryArg.entryId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["waitlist"],
+        }),
     }),
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useGetReceiptQuery, useEmailReceiptMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useGetPaymentReportQuery, useExportPaymentsQuery, useListMemberRatesQuery, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, } = injectedRtkApi;
+export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useGetReceiptQuery, useEmailReceiptMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useGetPaymentReportQuery, useExportPaymentsQuery, useListMemberRatesQuery, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, useListWaitlistEntriesQuery, useUpsertWaitlistEntryMutation, useDeleteWaitlistEntryMutation, } = injectedRtkApi;

@@ -1,0 +1,23 @@
+from uuid import uuid4
+
+from tests.support.actors import read_json
+from tests.support.times import MONDAY
+
+
+def build_entry_body(service, **fields):
+    return {
+        "serviceId": service["id"],
+        "firstName": "Jordan",
+        "email": "jordan@example.com",
+        "startDate": MONDAY,
+        "endDate": MONDAY,
+    } | fields
+
+
+async def send_entry(actor, service, **fields):
+    """Put jordan@example.com on the waitlist for any time on MONDAY, unless fields says otherwise."""
+    return await actor.put(f"/waitlist-entries/{uuid4()}", build_entry_body(service, **fields))
+
+
+async def create_entry(actor, service, **fields):
+    return read_json(await send_entry(actor, service, **fields))

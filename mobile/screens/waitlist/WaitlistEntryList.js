@@ -1,0 +1,103 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {Linking} from 'react-native';
+
+import {formatEntryName, formatRequestedService, formatRequestedTimes} from './waitlistText';
+import Banner from '../../components/Banner';
+import GroupedList from '../../components/GroupedList';
+import InitialsAvatar from '../../components/InitialsAvatar';
+import ListRow from '../../components/ListRow';
+import ActionSheet from '../../components/overlays/ActionSheet';
+import ConfirmDialog from '../../components/overlays/ConfirmDialog';
+import Pill from '../../components/Pill';
+import {useDeleteWaitlistEntryMutation} from '../../src/api/generated/endpoints';
+import {useSession} from '../../src/hooks/useSession';
+import {useSnackbar} from '../../src/hooks/useSnackbar';
+import {formatRelativeDateTime} from '../../src/utils/dateFormats';
+import {formatPhone} from '../../src/utils/text';
+
+const ACTIVE_NOTICE = {
+  tone: 'info',
+  icon: 'email-fast-outline',
+  text: 'When a time opens, we email a booking link to whoever has waited longest.',
+};
+const PAUSED_NOTICE = {title: 'Emails are paused', text: 'until your booking page is published.'};
+
+const EntryActionSheet = ({entry, onRemove, onClose}) => {
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const {countryCode, timeZone} = useSession().business;
+  const openUrl = url => Linking.openURL(url).catch(() => showSnackbar('This device has no app for that.'));
+
+  const actions = [
+    entry.phone && {
+      icon: 'phone-outline',
+      title: `Call ${formatPhone(entry.phone, countryCode)}`,
+      onPress: () => openUrl(`tel:${entry.phone}`),
+    },
+    {
+      icon: 'email-outline',
+      title: `Email ${entry.email}`,
+      subtitle: entry.lastNotifiedAt && `Last opening sent: ${formatRelativeDateTime(entry.lastNotifiedAt, timeZone)}`,
+      onPress: () => openUrl(`mailto:${entry.email}`),
+    },
+    {
+      icon: 'pencil-outline',
+      title: 'Edit request',
+      onPress: () => navigation.navigate('WaitlistForm', {entryId: entry.id}),
+    },
+    {icon: 'delete-outline', tone: 'error', title: 'Remove from waitlist', onPress: () => onRemove(entry)},
+  ];
+  return <ActionSheet isOpen title={formatEntryName(entry)} actions={actions} onClose={onClose} />;
+};
+
+const WaitlistEntryList = ({entries, services, members, onRefresh}) => {
+  const {business} = useSession();
+  const showSnackbar = useSnackbar();
+  const [deleteEntry] = useDeleteWaitlistEntryMutation();
+  const [openEntry, setOpenEntry] = useState(null);
+  const [entryToRemove, setEntryToRemove] = useState(null);
+
+  const removeEntry = async () => {
+    await deleteEntry({entryId: entryToRemove.id}).unwrap();
+    showSnackbar(`${entryToRemove.firstName} removed from the waitlist`);
+  };
+
+  const renderEntry = entry => (
+    <ListRow
+      leading={<InitialsAvatar name={formatEntryName(entry)} />}
+      title={formatEntryName(entry)}
+      subtitle={`${formatRequestedTimes(entry)}\n${formatRequestedService(entry, services, members)}`}
+      trailing={entry.lastNotifiedAt && <Pill label="Emailed" tone="success" />}
+      hasChevron={false}
+      onPress={() => setOpenEntry(entry)}
+    />
+  );
+
+  return (
+    <>
+      <GroupedList
+        items={entries}
+        header={<Banner {...(business.isPublished ? ACTIVE_NOTICE : PAUSED_NOTICE)} />}
+        renderRow={renderEntry}
+        onRefresh={onRefresh}
+      />
+      {openEntry && (
+        <EntryActionSheet entry={openEntry} onRemove={setEntryToRemove} onClose={() => setOpenEntry(null)} />
+      )}
+      {entryToRemove && (
+        <ConfirmDialog
+          isOpen
+          onClose={() => setEntryToRemove(null)}
+          title={`Remove ${formatEntryName(entryToRemove)}?`}
+          text="They won’t be emailed about openings for this request."
+          confirmLabel="Remove"
+          isDestructive
+          onConfirm={removeEntry}
+        />
+      )}
+    </>
+  );
+};
+
+export default WaitlistEntryList;
