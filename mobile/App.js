@@ -9,21 +9,14 @@ import AppErrorBoundary from './components/AppErrorBoundary';
 import SnackbarProvider from './components/SnackbarProvider';
 import AppNavigator from './navigation/AppNavigator';
 import {AdaptersContext} from './src/adapters/adaptersContext';
-import {baseApi} from './src/api/baseApi';
 import {createStore} from './src/store/createStore';
-import {restorePreferences} from './src/store/preferencesSlice';
-import {restoreSession} from './src/store/sessionThunks';
+import {startApp} from './src/store/startApp';
 
 /** @param {{adapters: import('./src/adapters/adaptersContext').Adapters}} props */
 const App = ({adapters}) => {
   const [store] = useState(() => createStore(adapters));
 
-  useEffect(() => {
-    store.dispatch(restorePreferences()).then(() => store.dispatch(restoreSession()));
-    return () => {
-      store.dispatch(baseApi.util.resetApiState());
-    };
-  }, [store]);
+  useEffect(() => store.dispatch(startApp()), [store]);
 
   return (
     <GestureHandlerRootView>

@@ -1,14 +1,71 @@
-import {View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
 
 import Banner from './Banner';
+import {useSession} from '../src/hooks/useSession';
+import {selectLastSyncedAt} from '../src/offline/connectionSlice';
+import {selectQueuedCount, selectRefusedCount} from '../src/offline/queueSelectors';
 import {useIsOnline} from '../src/offline/useIsOnline';
+import {SPACING} from '../src/theme/scales';
+import {formatClockTime, formatShortDate} from '../src/utils/dateFormats';
+import {getLocalDate, getToday} from '../src/utils/dates';
+import {formatCount} from '../src/utils/text';
+
+const formatSyncTime = (instant, timeZone) => {
+  const clockTime = formatClockTime(instant, timeZone);
+  const isToday = getLocalDate(instant, timeZone) === getToday(timeZone);
+  return isToday ? clockTime : `${formatShortDate(instant, timeZone)}, ${clockTime}`;
+};
+
+const formatQueuedText = queuedCount => `${formatCount(queuedCount, 'change is', 'changes are')} waiting to sync.`;
+
+const DisconnectedBanner = ({subject, queuedCount, onReview}) => {
+  const {timeZone} = useSession().business;
+  const lastSyncedAt = useSelector(selectLastSyncedAt);
+  const cacheText = `Showing ${subject}${lastSyncedAt ? ` as of ${formatSyncTime(lastSyncedAt, timeZone)}` : ''}.`;
+  return (
+    <Banner
+      icon="cloud-off-outline"
+      title="You’re offline."
+      text={queuedCount > 0 ? `${cacheText} ${formatQueuedText(queuedCount)}` : cacheText}
+      onPress={queuedCount > 0 ? onReview : undefined}
+    />
+  );
+};
 
 /** Renders nothing while the app is online and in sync. `subject` names what the screen shows: "your calendar". */
-const OfflineBanner = ({subject, style}) =>
-  useIsOnline() ? null : (
-    <View style={style}>
-      <Banner icon="cloud-off-outline" title="You’re offline." text={`Showing ${subject}.`} />
+const OfflineBanner = ({subject, style}) => {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const queuedCount = useSelector(selectQueuedCount);
+  const refusedCount = useSelector(selectRefusedCount);
+  const openReview = () => navigation.navigate('SyncReview');
+
+  if (isOnline && queuedCount + refusedCount === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.container, style]}>
+      {!isOnline && <DisconnectedBanner subject={subject} queuedCount={queuedCount} onReview={openReview} />}
+      {refusedCount > 0 && (
+        <Banner
+          tone="error"
+          icon="sync-alert"
+          title={`${formatCount(refusedCount, 'change')} didn’t sync.`}
+          text="Tap to review."
+          onPress={openReview}
+        />
+      )}
+      {isOnline && refusedCount === 0 && (
+        <Banner tone="info" icon="sync" title="Syncing." text={formatQueuedText(queuedCount)} onPress={openReview} />
+      )}
     </View>
   );
+};
+
+const styles = StyleSheet.create({
+  container: {gap: SPACING.sm},
+});
 
 export default OfflineBanner;

@@ -19,5 +19,5 @@ class ChangeEvent(ApiSchema):
 class RevisionsResponse(ApiSchema):
     """A revision is an opaque value that changes when the records that it covers do."""
 
-    client_list: str
+    client_partitions: dict[str, str] = Field(description="By the first digit of the clients' ids.")
     upcoming_clients: dict[UUID, str] = Field(description="By client id. Covers their appointments and SOAP notes.")

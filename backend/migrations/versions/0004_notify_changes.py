@@ -26,13 +26,25 @@ TRIGGERS = [
     ("clients", "notify_business_row_change", "clients"),
     ("members", "notify_business_row_change", "members"),
     ("message_logs", "notify_business_row_change", "message_logs"),
+    ("notifications", "notify_business_row_change", "notifications"),
     ("payments", "notify_business_row_change", "payments"),
+    ("reminder_settings", "notify_business_row_change", "reminder_settings"),
     ("services", "notify_business_row_change", "services"),
     ("slot_holds", "notify_business_row_change", "appointments"),
     ("soap_notes", "notify_business_row_change", "soap_notes"),
+    ("support_messages", "notify_business_row_change", "support"),
     ("time_off", "notify_business_row_change", "availability"),
     ("users", "notify_user_change", "account"),
 ]
+
+# Every launch of the app renews its session, which writes these.
+IGNORED_COLUMNS_BY_TABLE = {"auth_sessions": ["renewed_at", "expires_at"], "members": ["last_selected_at"]}
+
+
+def build_update_condition(table_name: str) -> str:
+    if ignored_columns := IGNORED_COLUMNS_BY_TABLE.get(table_name):
+        return f"to_jsonb(OLD) - ARRAY{ignored_columns} <> to_jsonb(NEW) - ARRAY{ignored_columns}"
+    return "OLD IS DISTINCT FROM NEW"
 
 
 def upgrade() -> None:
@@ -50,7 +62,9 @@ def upgrade() -> None:
             $$
         """)
     for table_name, function_name, resource_name in TRIGGERS:
+        action = f"EXECUTE FUNCTION {function_name}('{resource_name}')"
+        op.execute(f"CREATE TRIGGER notify_change AFTER INSERT OR DELETE ON {table_name} FOR EACH ROW {action}")
         op.execute(f"""
-            CREATE TRIGGER notify_change AFTER INSERT OR UPDATE OR DELETE ON {table_name}
-            FOR EACH ROW EXECUTE FUNCTION {function_name}('{resource_name}')
+            CREATE TRIGGER notify_update AFTER UPDATE ON {table_name}
+            FOR EACH ROW WHEN ({build_update_condition(table_name)}) {action}
         """)

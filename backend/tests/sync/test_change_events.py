@@ -1,6 +1,5 @@
 import asyncio
 import json
-import sys
 from contextlib import AsyncExitStack
 
 import pytest
@@ -13,7 +12,9 @@ from app.members.models import Member, MemberStatus
 from app.services.models import Service
 from app.sync import events_router
 from app.sync.change_listener import APPLICATION_NAME
+from dev.processes import run_python_process
 from tests.support.factories import create_booking, create_client, create_service
+from tests.support.polling import wait_until
 
 TIMEOUT_SECONDS = 20
 RENAME_SERVICES_SCRIPT = """
@@ -26,12 +27,6 @@ async def rename_services():
 
 asyncio.run(rename_services())
 """
-
-
-async def wait_until(is_met):
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while not is_met():  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
 
 
 @pytest.fixture(scope="module")
@@ -96,10 +91,19 @@ async def test_public_booking_reaches_a_colleague(open_socket, owner, service, f
 async def test_commit_of_another_process_is_forwarded(open_socket, owner, service, settings):
     socket = await subscribe_actor(open_socket, owner)
 
-    process = await asyncio.create_subprocess_exec(sys.executable, "-c", RENAME_SERVICES_SCRIPT, settings.database_url)
-    await process.wait()
+    with run_python_process(["-c", RENAME_SERVICES_SCRIPT, settings.database_url], {}):
+        event = await receive_event(socket)
 
-    assert await receive_event(socket) == {"resources": ["services"]}
+    assert event == {"resources": ["services"]}
+
+
+async def test_session_renewal_is_not_a_change(open_socket, owner):
+    socket = await subscribe_actor(open_socket, owner)
+
+    (await owner.post("/auth/session/renew", {"deviceName": "iPhone"})).raise_for_status()
+    await create_client(owner)
+
+    assert await receive_event(socket) == {"resources": ["clients"]}
 
 
 async def test_change_of_another_business_is_not_forwarded(open_socket, owner, other_owner):

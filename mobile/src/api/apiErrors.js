@@ -8,6 +8,7 @@ const DEFAULT_ERROR_TEXT = 'Something went wrong on our side. Please try again.'
 
 const ERROR_TEXT_BY_CODE = {
   access_denied: 'Your role doesn’t have access to this. Ask the practice owner if you need it.',
+  gateway_unavailable: 'The card processor isn’t answering. Try again in a moment.',
   invalid_credentials: 'That email and password don’t match. Check them and try again.',
   invalid_session: 'Your session has ended. Please sign in again.',
   invalid_transition: 'That’s no longer possible, because the status has changed.',
@@ -19,6 +20,7 @@ const ERROR_TEXT_BY_CODE = {
   rate_limited: 'Too many attempts. Wait a few minutes, then try again.',
   session_revoked: 'This device was signed out.',
   slot_unavailable: 'That slot is no longer available. Choose another time.',
+  storage_failed: 'This device couldn’t store the change. Free up some space, and keep Effleur open until it syncs.',
   sync_refused: 'An earlier change to this didn’t sync. Review it from the banner on your calendar first.',
   timeout: 'Effleur is taking too long to answer. Check your connection and try again.',
   validation_failed: 'Some details aren’t valid. Check them and try again.',

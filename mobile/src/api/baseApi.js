@@ -1,10 +1,12 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 
-import {sendRequest} from './baseQuery';
+import {runBaseQuery} from './baseQuery';
 
 /** `generated/endpoints.js` injects the endpoints and tag types. */
 export const baseApi = createApi({
-  baseQuery: sendRequest,
+  baseQuery: runBaseQuery,
   refetchOnMountOrArgChange: 60,
+  // By default one unanswered request would postpone every refetch.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

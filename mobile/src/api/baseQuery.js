@@ -1,11 +1,8 @@
-import {convertAxiosError} from './apiErrors';
+import {sendRequest} from './sendRequest';
+import {readWithCache} from '../offline/cachedReads';
 
-/** Sends a generated endpoint's request through the store's axios instance. */
-export const sendRequest = async ({url, method, params, headers, body}, {extra, signal}) => {
-  try {
-    const response = await extra.httpClient.request({url, method, params, headers, data: body, signal});
-    return {data: response.data};
-  } catch (error) {
-    return {error: convertAxiosError(error)};
-  }
+/** Runs a generated endpoint's request. A signed-in member's GETs go through the offline cache. */
+export const runBaseQuery = (request, {dispatch, extra, queryCacheKey, signal}) => {
+  const isRead = (request.method ?? 'GET') === 'GET';
+  return dispatch(isRead && extra.syncContext ? readWithCache(request, queryCacheKey) : sendRequest(request, signal));
 };

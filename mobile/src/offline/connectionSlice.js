@@ -1,10 +1,18 @@
 import {createSlice} from '@reduxjs/toolkit';
 import moment from 'moment-timezone';
 
-/** `isConnected` is the device's network state. `isReachable` is whether the server answers over that network. */
 export const connectionSlice = createSlice({
   name: 'connection',
-  initialState: {isConnected: true, isReachable: true, lastSyncedAt: null},
+  initialState: {
+    // The device has a network.
+    isConnected: true,
+    // The server answers over that network.
+    isReachable: true,
+    lastSyncedAt: null,
+    resumeCount: 0,
+    // The resources that have changed since the last prefetch.
+    changedResources: [],
+  },
   reducers: {
     networkChanged(state, {payload: isConnected}) {
       if (isConnected !== state.isConnected) {
@@ -21,17 +29,39 @@ export const connectionSlice = createSlice({
     serverLost(state) {
       state.isReachable = false;
     },
-    lastSyncLoaded(state, {payload: lastSyncedAt}) {
-      state.lastSyncedAt = lastSyncedAt;
+    appResumed(state) {
+      state.resumeCount += 1;
+    },
+    resourcesChanged(state, {payload: resources}) {
+      state.changedResources.push(...resources.filter(resource => !state.changedResources.includes(resource)));
+    },
+    prefetchStarted(state) {
+      state.changedResources = [];
+    },
+    connectionReset(state, {payload: {lastSyncedAt}}) {
+      Object.assign(state, {isReachable: true, lastSyncedAt, changedResources: []});
     },
   },
   selectors: {
+    selectChangedResources: state => state.changedResources,
     selectIsConnected: state => state.isConnected,
     selectIsOnline: state => state.isConnected && state.isReachable,
     selectLastSyncedAt: state => state.lastSyncedAt,
+    selectResumeCount: state => state.resumeCount,
   },
 });
 
-export const {lastSyncLoaded, networkChanged, serverLost, serverReached} = connectionSlice.actions;
+export const {
+  appResumed,
+  connectionReset,
+  networkChanged,
+  prefetchStarted,
+  resourcesChanged,
+  serverLost,
+  serverReached,
+} = connectionSlice.actions;
 
-export const {selectIsConnected, selectIsOnline, selectLastSyncedAt} = connectionSlice.selectors;
+export const {selectChangedResources, selectIsConnected, selectIsOnline, selectLastSyncedAt, selectResumeCount} =
+  connectionSlice.selectors;
+
+export const selectIsOffline = state => !selectIsOnline(state);

@@ -7,20 +7,20 @@ export const selectOperations = state => state.queue.operations;
 export const selectOperation = (state, operationId) => selectOperations(state).find(({id}) => id === operationId);
 
 /** Returns the unsynced operation that creates the client or appointment to which `operation` refers. */
-export const selectDependency = (state, {body}) =>
+const selectDependency = (state, {body}) =>
   selectOperations(state).find(
     other =>
       !isSynced(other) && other.body.version === 0 && [body.clientId, body.appointmentId].includes(other.recordId),
   );
 
-/** Whether `operation` cannot be sent until the user has reviewed a refusal. */
-export const selectIsBlocked = (state, operation) => {
-  const dependency = selectDependency(state, operation);
-  return Boolean(dependency) && (isRefused(dependency) || selectIsBlocked(state, dependency));
-};
-
 export const selectPendingOperations = (state, recordId) =>
   selectOperations(state).filter(operation => operation.recordId === recordId && isPending(operation));
+
+/** Whether the record has an operation that cannot be sent until the user has reviewed another record's refusal. */
+export const selectIsBlocked = (state, recordId) =>
+  selectPendingOperations(state, recordId)
+    .map(operation => selectDependency(state, operation))
+    .some(dependency => dependency && (isRefused(dependency) || selectIsBlocked(state, dependency.recordId)));
 
 export const selectNextOperation = state =>
   selectOperations(state).find(

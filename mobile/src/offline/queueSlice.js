@@ -1,17 +1,17 @@
 import {createSlice} from '@reduxjs/toolkit';
 
-import {containsNoteText} from './noteMerge';
-
 /**
  * @typedef {object} Operation
  * @property {string} id Sent as the Idempotency-Key.
  * @property {'appointment' | 'status' | 'client' | 'note'} kind
  * @property {string} recordId
  * @property {object} body
+ * @property {string} [writerId] Identifies the mounted screen that made the write.
  * @property {object} record The expected result, and the server's record once the operation is synced.
  * @property {'awaited' | 'queued' | 'refused' | 'synced'} status It is "awaited" while its caller waits for the server.
  * @property {number} serverErrorCount
  * @property {import('../api/apiErrors').ApiError} [error]
+ * @property {string} [refusalId] The id of the operation that received `error`.
  * @property {number} [syncedAt]
  */
 
@@ -41,16 +41,15 @@ export const queueSlice = createSlice({
       operations: operations.map(operation => (isPending(operation) ? {...operation, status: 'queued'} : operation)),
       versionRanges: {},
     }),
-    /** Appends the operation, or replaces the one with the same id. */
-    operationSaved(state, {payload: operation}) {
-      const index = state.operations.findIndex(({id}) => id === operation.id);
-      state.operations[index === -1 ? state.operations.length : index] = operation;
-      if (operation.kind === 'note') {
-        removeOperations(state, other => isRefused(other) && containsNoteText(operation.body, other.body));
-      }
+    operationAdded(state, {payload: {operation, replacedIds}}) {
+      removeOperations(state, other => replacedIds.includes(other.id));
+      state.operations.push(operation);
     },
     operationDeferred(state, {payload: operationId}) {
-      findOperation(state, operationId).status = 'queued';
+      const operation = findOperation(state, operationId);
+      if (operation?.status === 'awaited') {
+        operation.status = 'queued';
+      }
     },
     serverErrorCounted(state, {payload: operationId}) {
       findOperation(state, operationId).serverErrorCount += 1;
@@ -70,20 +69,14 @@ export const queueSlice = createSlice({
       state.versionRanges[recordId] = {first, last: record.version};
     },
     /** A record's later operations build on the refused one, so they are refused with it. */
-    recordRefused(state, {payload: {recordId, error}}) {
+    operationRefused(state, {payload: {operationId, error}}) {
+      const {recordId} = findOperation(state, operationId);
       for (const operation of listRecordOperations(state, recordId, isPending)) {
-        Object.assign(operation, {status: 'refused', error});
+        Object.assign(operation, {status: 'refused', error, refusalId: operationId});
       }
     },
     operationsDiscarded(state, {payload: operationIds}) {
       removeOperations(state, operation => operationIds.includes(operation.id));
-    },
-    /** Moves the operations to the end of the queue. */
-    operationsResubmitted(state, {payload: operations}) {
-      removeOperations(state, other => operations.some(({id}) => id === other.id));
-      state.operations.push(
-        ...operations.map(operation => ({...operation, status: 'queued', serverErrorCount: 0, error: undefined})),
-      );
     },
     syncedOperationsPruned(state, {payload: refetchedAt}) {
       removeOperations(state, operation => isSynced(operation) && operation.syncedAt < refetchedAt);
@@ -92,13 +85,12 @@ export const queueSlice = createSlice({
 });
 
 export const {
+  operationAdded,
   operationDeferred,
-  operationSaved,
+  operationRefused,
   operationsDiscarded,
-  operationsResubmitted,
   operationSynced,
   queueLoaded,
-  recordRefused,
   serverErrorCounted,
   syncedOperationsPruned,
 } = queueSlice.actions;

@@ -1,10 +1,6 @@
-import {useEffect, useState} from 'react';
+import {useSelector} from 'react-redux';
 
-import {useAdapters} from '../adapters/adaptersContext';
+import {selectIsOnline} from './connectionSlice';
 
-export const useIsOnline = () => {
-  const {networkStatus} = useAdapters();
-  const [isOnline, setIsOnline] = useState(true);
-  useEffect(() => networkStatus.subscribe(setIsOnline), [networkStatus]);
-  return isOnline;
-};
+/** False when the device has no network, and when the server does not answer over it. */
+export const useIsOnline = () => useSelector(selectIsOnline);

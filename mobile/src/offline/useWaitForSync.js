@@ -9,14 +9,13 @@ import {REQUEST_TIMEOUT_MS} from '../api/httpClient';
 
 const waitForSync =
   recordId =>
-  async (dispatch, getState, {waitForState}) => {
+  async (dispatch, getState, {syncContext}) => {
     const isSent = state => selectPendingOperations(state, recordId).length === 0;
     const needsReview = state =>
-      selectOperations(state).some(
-        operation => operation.recordId === recordId && (isRefused(operation) || selectIsBlocked(state, operation)),
-      );
+      selectIsBlocked(state, recordId) ||
+      selectOperations(state).some(operation => operation.recordId === recordId && isRefused(operation));
 
-    await waitForState(state => isSent(state) || needsReview(state) || !selectIsOnline(state), {
+    await syncContext.waitForState(state => isSent(state) || needsReview(state) || !selectIsOnline(state), {
       timeoutMs: REQUEST_TIMEOUT_MS,
     });
     if (needsReview(getState())) {

@@ -1,25 +1,40 @@
-import {useCallback} from 'react';
-import {useDispatch} from 'react-redux';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {v4 as generateUuid} from 'uuid';
 
-import {api} from '../api/generated/endpoints';
+import {submitWrite} from './submitWrite';
 
 /**
  * The writes that work offline. Each hook returns `(recordId, body) => Promise<record>`, which rejects with an
- * ApiError when the server refuses the write.
+ * ApiError when the server refuses the write. A record that is still queued has `isPendingSync`.
  */
-const useWrite = (endpointName, idArgumentName, bodyArgumentName) => {
+const useWrite = kind => {
   const dispatch = useDispatch();
+  const memberId = useSelector(state => state.session.memberId);
+  const [writerId] = useState(() => generateUuid());
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   return useCallback(
-    (recordId, body) =>
-      dispatch(api.endpoints[endpointName].initiate({[idArgumentName]: recordId, [bodyArgumentName]: body})).unwrap(),
-    [dispatch, endpointName, idArgumentName, bodyArgumentName],
+    (recordId, body) => {
+      // The note editor closes without asking, so only the review list keeps a refused draft.
+      const isInputKept = () => isMountedRef.current && kind !== 'note';
+      return dispatch(submitWrite({memberId, writerId, kind, recordId, body, isInputKept}));
+    },
+    [dispatch, memberId, writerId, kind],
   );
 };
 
-export const useSaveAppointment = () => useWrite('upsertAppointment', 'appointmentId', 'appointmentUpsert');
+export const useSaveAppointment = () => useWrite('appointment');
 
-export const useSaveAppointmentStatus = () => useWrite('updateAppointmentStatus', 'appointmentId', 'statusUpdate');
+export const useSaveAppointmentStatus = () => useWrite('status');
 
-export const useCreateClient = () => useWrite('upsertClient', 'clientId', 'clientUpsert');
+export const useCreateClient = () => useWrite('client');
 
-export const useSaveNoteDraft = () => useWrite('upsertSoapNote', 'noteId', 'soapNoteUpsert');
+export const useSaveNoteDraft = () => useWrite('note');

@@ -1,35 +1,70 @@
 import {sessionEnded, sessionStarted} from './sessionSlice';
 import {deleteStoredSession, readStoredSession, writeStoredSession} from './storedSession';
 import {baseApi} from '../api/baseApi';
-import {api} from '../api/generated/endpoints';
+import {sendRequest} from '../api/sendRequest';
+import {closeSyncContext, loadSyncContext, startSync} from '../offline/syncContext';
+
+const openSession = session => async dispatch => {
+  const syncContext = await dispatch(loadSyncContext(session.memberId));
+  dispatch(startSync(syncContext));
+  dispatch(sessionStarted(session));
+};
+
+const closeSession = endCode => async (dispatch, getState, extra) => {
+  extra.syncContext?.stopSync();
+  dispatch(sessionEnded(endCode));
+  dispatch(baseApi.util.resetApiState());
+  await deleteStoredSession(extra.adapters.secureStorage);
+  await dispatch(closeSyncContext({isQueueKept: endCode === 'invalid_session'}));
+};
 
 export const restoreSession =
   () =>
-  async (dispatch, getState, {adapters}) => {
-    // An entry that the keychain cannot decrypt leads to sign-in, which replaces it.
-    const storedSession = await readStoredSession(adapters.secureStorage).catch(() => null);
-    dispatch(storedSession ? sessionStarted(storedSession) : sessionEnded());
-  };
+  (dispatch, getState, {adapters, runSessionChange}) =>
+    runSessionChange(async () => {
+      try {
+        const storedSession = await readStoredSession(adapters.secureStorage);
+        await dispatch(storedSession ? openSession(storedSession) : sessionEnded());
+      } catch {
+        // An entry that the keychain cannot decrypt leads to sign-in, which replaces it.
+        dispatch(sessionEnded());
+      }
+    });
 
-/** Starts the session in the response of any sign-in call, and replaces the current session. */
+/** Starts the session in the response of any sign-in call. The member whom it replaces keeps their queue. */
 export const startSession =
   ({token, member, business}) =>
-  async (dispatch, getState, {adapters}) => {
-    await writeStoredSession(adapters.secureStorage, {token, member});
-    dispatch(sessionStarted({token, memberId: member.id, member, business}));
-    dispatch(baseApi.util.resetApiState());
-  };
+  (dispatch, getState, {adapters, runSessionChange}) =>
+    runSessionChange(async () => {
+      const session = {token, memberId: member.id, member, business};
+      await writeStoredSession(adapters.secureStorage, session);
+      if (getState().session.memberId === member.id) {
+        dispatch(sessionStarted(session));
+      } else {
+        await dispatch(closeSyncContext({isQueueKept: true}));
+        await dispatch(openSession(session));
+      }
+      dispatch(baseApi.util.resetApiState());
+    });
 
-/** Ends the session on this device. `endCode` is the server's 401 code, or undefined when the user ended it. */
+/** Ends the session on this device, and erases its cache and queue. */
 export const endSession =
-  endCode =>
-  async (dispatch, getState, {adapters}) => {
-    dispatch(sessionEnded(endCode));
-    dispatch(baseApi.util.resetApiState());
-    await deleteStoredSession(adapters.secureStorage);
-  };
+  () =>
+  (dispatch, getState, {runSessionChange}) =>
+    runSessionChange(() => dispatch(closeSession()));
 
-export const signOut = () => async dispatch => {
-  await dispatch(api.endpoints.signOut.initiate());
-  await dispatch(endSession());
+/** Ends the session after the server refused `token` with the 401 `code`, unless a newer session has replaced it. */
+export const endRefusedSession =
+  ({token, code}) =>
+  (dispatch, getState, {runSessionChange}) =>
+    runSessionChange(async () => {
+      if (getState().session.token === token) {
+        await dispatch(closeSession(code));
+      }
+    });
+
+/** Does not wait for the server, so it also works offline. */
+export const signOut = () => dispatch => {
+  dispatch(sendRequest({url: '/auth/logout', method: 'POST'}));
+  return dispatch(endSession());
 };

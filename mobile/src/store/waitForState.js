@@ -1,5 +1,8 @@
-/** Resolves with true once `predicate(state)` holds, or with false after `timeoutMs` or when `signal` aborts. */
-export const waitForState = (store, predicate, {timeoutMs, signal}) =>
+/**
+ * Resolves with true once `predicate(state)` holds. Resolves with false when `timeoutMs` elapses, `signal` aborts or
+ * the promise `cancellation` resolves first.
+ */
+export const waitForState = (store, predicate, {timeoutMs, signal, cancellation}) =>
   new Promise(resolve => {
     const finishWaiting = isMet => {
       unsubscribe();
@@ -17,5 +20,6 @@ export const waitForState = (store, predicate, {timeoutMs, signal}) =>
     const unsubscribe = store.subscribe(checkState);
     const timer = timeoutMs === undefined ? undefined : setTimeout(cancelWaiting, timeoutMs);
     signal.addEventListener('abort', cancelWaiting);
+    cancellation?.then(cancelWaiting);
     checkState();
   });

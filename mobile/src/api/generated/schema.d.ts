@@ -1666,6 +1666,43 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync/revisions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Revisions */
+        get: operations["getRevisions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/clients/{partition}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Partition Clients
+         * @description Return, in one page, the clients whose id starts with the digit partition.
+         */
+        get: operations["listPartitionClients"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/waitlist-entries": {
         parameters: {
             query?: never;
@@ -3607,6 +3644,26 @@ export interface components {
              * Format: date-time
              */
             startsAt: string;
+        };
+        /**
+         * RevisionsResponse
+         * @description A revision is an opaque value that changes when the records that it covers do.
+         */
+        RevisionsResponse: {
+            /**
+             * Clientpartitions
+             * @description By the first digit of the clients' ids.
+             */
+            clientPartitions: {
+                [key: string]: string;
+            };
+            /**
+             * Upcomingclients
+             * @description By client id. Covers their appointments and SOAP notes.
+             */
+            upcomingClients: {
+                [key: string]: string;
+            };
         };
         /** RowProblem */
         RowProblem: {
@@ -7828,6 +7885,66 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getRevisions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RevisionsResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listPartitionClients: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                partition: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_ClientResponse_"];
+                };
             };
             /** @description Client Error */
             "4XX": {

@@ -1,0 +1,88 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.actors import read_error, read_json
+from tests.support.factories import create_appointment, create_client, update_status
+from tests.support.times import build_instant
+
+
+async def get_revisions(actor):
+    return read_json(await actor.get("/sync/revisions"))
+
+
+async def list_changed_keys(actor, previous_revisions, field_name):
+    revisions = (await get_revisions(actor))[field_name]
+    return [key for key, revision in revisions.items() if previous_revisions[field_name].get(key) != revision]
+
+
+async def test_client_edit_changes_only_its_partition(owner):
+    client = await create_client(owner)
+    previous_revisions = await get_revisions(owner)
+
+    await owner.put(f"/clients/{client['id']}", client | {"medicalAlerts": "Warfarin"})
+
+    assert await list_changed_keys(owner, previous_revisions, "clientPartitions") == [client["id"][0]]
+
+
+async def test_client_deletion_changes_its_partition(owner):
+    client = await create_client(owner)
+    previous_revisions = await get_revisions(owner)
+
+    await owner.delete(f"/clients/{client['id']}")
+
+    assert await list_changed_keys(owner, previous_revisions, "clientPartitions") == [client["id"][0]]
+
+
+async def test_partition_has_the_same_record_as_the_detail(owner):
+    client = await create_client(owner)
+
+    assert await owner.list_items(f"/sync/clients/{client['id'][0]}") == [client]
+
+
+async def test_partition_omits_a_colleagues_client(owner, partial_member):
+    client = await create_client(owner)
+
+    assert await partial_member.list_items(f"/sync/clients/{client['id'][0]}") == []
+
+
+async def test_partition_omits_another_business(owner, other_owner):
+    client = await create_client(owner)
+
+    assert await other_owner.list_items(f"/sync/clients/{client['id'][0]}") == []
+
+
+@pytest.mark.parametrize("partition", ["g", "00", "%00"])
+async def test_invalid_partition_is_refused(owner, partition):
+    assert read_error(await owner.get(f"/sync/clients/{partition}")) == (422, "validation_failed")
+
+
+async def test_note_changes_only_its_clients_revision(owner, service):
+    appointment = await create_appointment(owner, service)
+    await create_appointment(owner, service, startsAt=build_instant("12:00"))
+    previous_revisions = await get_revisions(owner)
+
+    await owner.put(f"/soap-notes/{uuid4()}", {"appointmentId": appointment["id"], "version": 0, "plan": "Rest"})
+
+    assert await list_changed_keys(owner, previous_revisions, "upcomingClients") == [appointment["clientId"]]
+
+
+async def test_status_change_changes_its_clients_revision(owner, service):
+    appointment = await create_appointment(owner, service)
+    previous_revisions = await get_revisions(owner)
+
+    await update_status(owner, appointment, "checked_in")
+
+    assert await list_changed_keys(owner, previous_revisions, "upcomingClients") == [appointment["clientId"]]
+
+
+async def test_client_booked_in_two_weeks_is_not_upcoming(owner, service):
+    await create_appointment(owner, service, startsAt=build_instant("10:00", "2027-06-15"))
+
+    assert (await get_revisions(owner))["upcomingClients"] == {}
+
+
+async def test_colleagues_client_is_not_upcoming_for_a_partial_member(owner, service, partial_member):
+    await create_appointment(owner, service)
+
+    assert (await get_revisions(partial_member))["upcomingClients"] == {}

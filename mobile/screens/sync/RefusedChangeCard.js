@@ -1,0 +1,77 @@
+import {StyleSheet} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import ChangeResolution from './ChangeResolution';
+import {
+  CHANGE_ICONS,
+  formatChangeSubtitle,
+  formatNoteText,
+  formatRefusalReason,
+  getChangeLabel,
+  getChangeTitle,
+  listEnteredFields,
+} from './changeText';
+import LabeledText from './LabeledText';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import LinkButton from '../../components/LinkButton';
+import ListRow from '../../components/ListRow';
+import ConfirmDialog from '../../components/overlays/ConfirmDialog';
+import Row from '../../components/Row';
+import {useAdapters} from '../../src/adapters/adaptersContext';
+import {useAsyncAction} from '../../src/hooks/useAsyncAction';
+import {useDisclosure} from '../../src/hooks/useDisclosure';
+import {useSession} from '../../src/hooks/useSession';
+import {useSnackbar} from '../../src/hooks/useSnackbar';
+import {discardChange} from '../../src/offline/review';
+import {SPACING} from '../../src/theme/scales';
+
+const RefusedChangeCard = ({change}) => {
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const {clipboard} = useAdapters();
+  const {timeZone} = useSession().business;
+  const discardDialog = useDisclosure();
+  const isNote = change.kind === 'note';
+  const title = getChangeTitle(change);
+  const [copyNoteText] = useAsyncAction(async () => {
+    await clipboard.writeText(formatNoteText(change));
+    showSnackbar('Note copied');
+  });
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={CHANGE_ICONS[change.kind]}
+        title={title}
+        subtitle={isNote ? formatChangeSubtitle(change, timeZone) : getChangeLabel(change)}
+      />
+      <Banner tone="error" icon="alert-circle-outline" text={formatRefusalReason(change, timeZone)} />
+      {listEnteredFields(change, timeZone).map(([label, text]) => (
+        <LabeledText key={label} label={label} text={text} />
+      ))}
+      <ChangeResolution change={change} />
+      <Row gap="xl" isWrapping style={styles.links}>
+        {isNote && <LinkButton icon="content-copy" label="Copy text" onPress={copyNoteText} />}
+        <LinkButton icon="delete-outline" label="Discard" color="error" onPress={discardDialog.open} />
+      </Row>
+      <ConfirmDialog
+        isOpen={discardDialog.isOpen}
+        onClose={discardDialog.close}
+        title={`Discard this ${isNote ? 'note' : 'change'} for ${title}?`}
+        text="It exists only on this device, so you can’t get it back."
+        confirmLabel={isNote ? 'Discard note' : 'Discard change'}
+        cancelLabel="Keep it"
+        isDestructive
+        onConfirm={() => dispatch(discardChange(change))}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: SPACING.md, paddingVertical: SPACING.xs},
+  links: {justifyContent: 'center'},
+});
+
+export default RefusedChangeCard;
