@@ -12,6 +12,7 @@ from app.messaging.delivery import deliver_due_emails, deliver_due_pushes, deliv
 from app.payments.reconciliation import reconcile_payments
 from app.rate_limits.purge import purge_rate_limit_counters
 from app.sync.purge import purge_idempotency_records
+from app.waitlist.offers import BUSINESS_OFFER_INTERVAL, send_waitlist_offers
 
 Job = Callable[[ServerContext], Awaitable[None]]
 
@@ -23,6 +24,7 @@ INTERVAL_SECONDS_BY_JOB: dict[Job, float] = {
     purge_idempotency_records: 3600,
     purge_rate_limit_counters: 3600,
     purge_expired_credentials: 3600,
+    send_waitlist_offers: BUSINESS_OFFER_INTERVAL.total_seconds(),
 }
 
 logger = structlog.get_logger()

@@ -21,6 +21,7 @@ from dev.demo.series import create_series
 from dev.demo.soap_notes import create_soap_notes
 from dev.demo.support import create_support_conversation
 from dev.demo.time_off import create_time_off
+from dev.demo.waitlist import create_waitlist_entries
 
 
 async def create_demo_records(db_session: AsyncSession, current_time: datetime) -> None:
@@ -34,6 +35,7 @@ async def create_demo_records(db_session: AsyncSession, current_time: datetime) 
     await create_series(db_session, practice, appointments)
     await create_messages(db_session, practice, clients, appointments)
     await create_support_conversation(db_session, practice)
+    await create_waitlist_entries(db_session, practice)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:
