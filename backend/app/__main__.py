@@ -15,13 +15,11 @@ from app.core.database import create_database_engine
 from app.core.field_errors import build_field_errors
 from app.core.logs import configure_logging
 from app.core.migrations import upgrade_database
+from app.main import UVICORN_OPTIONS
 from app.production import create_production_adapters, load_settings
 from app.settings import DatabaseSettings, Settings
 from app.support.agents import create_support_agent
 from app.worker import run_worker
-
-GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS = 30
-MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 
@@ -63,12 +61,7 @@ def serve_api(
         host=host,
         port=port,
         workers=process_count,
-        log_config=None,
-        # Request paths can contain tokens. RequestLogMiddleware logs the route template instead.
-        access_log=False,
-        server_header=False,
-        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_SECONDS,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        **UVICORN_OPTIONS,
     )
 
 

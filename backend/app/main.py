@@ -1,5 +1,6 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -16,6 +17,17 @@ from app.pages.routing import register_page_error_handler
 from app.routers import ROUTERS
 from app.settings import Settings
 from app.sync.change_listener import run_change_listener
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    "log_config": None,
+    # Request paths can contain tokens. RequestLogMiddleware logs the route template instead.
+    "access_log": False,
+    "server_header": False,
+    "timeout_graceful_shutdown": 30,
+    # Longer than the idle timeout of proxies and phones, so that the server never closes a connection they reuse.
+    "timeout_keep_alive": 620,
+    "ws_max_size": 4096,
+}
 
 
 def get_operation_id(route: APIRoute) -> str:

@@ -12,6 +12,7 @@ import time_machine
 import typer
 import uvicorn
 
+from app.main import UVICORN_OPTIONS
 from app.worker import run_worker
 from dev.application import create_dev_app
 from dev.databases import create_temporary_database, prepare_database
@@ -22,8 +23,7 @@ from dev.settings import DevSettings
 async def serve_with_worker(settings: DevSettings) -> None:
     app = create_dev_app(settings)
     await seed_demo_practice(app.state.context)
-    # Request paths can contain tokens, so uvicorn's access log stays off.
-    server = uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, log_level="warning"))
+    server = uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, **UVICORN_OPTIONS))
     stop_event = asyncio.Event()
     worker_task = asyncio.create_task(run_worker(app.state.context, stop_event))
     try:

@@ -1,3 +1,5 @@
+import {setMaxListeners} from 'node:events';
+
 import {configure} from '@testing-library/react-native';
 import moment from 'moment-timezone';
 import {Platform, ReactNativeVersion} from 'react-native';
@@ -7,6 +9,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 // The preset reports version 1000.0, which makes React Navigation load an API that React Native has deprecated.
 Platform.constants.reactNativeVersion = ReactNativeVersion;
+
+// A session's requests share one AbortSignal, and Node warns above 10 listeners.
+setMaxListeners(100);
 
 configure({asyncUtilTimeout: 20_000});
 
