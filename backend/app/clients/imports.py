@@ -46,8 +46,10 @@ def add_search_columns(client: ClientValues) -> ClientValues:
 
 async def apply_plan(db_session: AsyncSession, current_member: Member, plan: ImportPlan) -> None:
     if new_clients := plan.new_clients.values():
-        await db_session.execute(
-            insert(Client).execution_options(render_nulls=True),
+        # The connection skips the ORM's per-row processing.
+        connection = await db_session.connection()
+        await connection.execute(
+            insert(Client),
             [add_search_columns(client) | {"business_id": current_member.business_id} for client in new_clients],
         )
     if changed_clients := plan.changed_clients.values():

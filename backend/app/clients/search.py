@@ -51,10 +51,11 @@ def select_page_ids(matches: Select[UUID, str], query: str, pagination: PageRequ
     """Select the ids of one page of matches, plus one.
 
     Under a small LIMIT the planner reads the name index in order, assuming evenly spread matches. Those of "zoe" are
-    all at the end. Under the larger inner LIMIT it prefers the trigram index unless the term is very common.
+    all at the end. Under the CTE's larger LIMIT it prefers the trigram index unless the term is very common.
     """
     inner_limit = MAX_PAGE_SIZE if TRIGRAM_PATTERN.search(query) else pagination.limit
-    sorted_matches = replace(pagination, limit=inner_limit).restrict_query(matches, SORT_COLUMNS).subquery()
+    inner_query = replace(pagination, limit=inner_limit).restrict_query(matches, SORT_COLUMNS)
+    sorted_matches = inner_query.cte().prefix_with("MATERIALIZED")
     return (
         select(sorted_matches.c.id)
         .order_by(sorted_matches.c.sort_name, sorted_matches.c.id)

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 
 import {api} from '../api/generated/endpoints';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 // The code generator emits no infinite queries.
 const {useListPagesInfiniteQuery} = api.injectEndpoints({
