@@ -558,7 +558,11 @@ def upgrade() -> None:
         op.f("ix_appointments_client_id_starts_at"), "appointments", ["client_id", "starts_at"], unique=False
     )
     op.create_index(
-        op.f("ix_appointments_member_id_starts_at"), "appointments", ["member_id", "starts_at"], unique=False
+        op.f("ix_appointments_member_id_starts_at"),
+        "appointments",
+        ["member_id", "starts_at"],
+        unique=False,
+        postgresql_include=["client_id", "status"],
     )
     op.create_index(op.f("ix_appointments_series_id"), "appointments", ["series_id"], unique=False)
     op.create_index(op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False)

@@ -22,32 +22,36 @@ const formatVisitHistory = ({visitCount, lastVisitAt, noShowCount}, timeZone) =>
 const ClientHeader = ({appointment, client}) => {
   const navigation = useNavigation();
   const {timeZone} = useSession().business;
-  const {clientId, clientName} = appointment;
+  const {clientId, clientName, status, isPendingSync} = appointment;
 
   return (
-    <Row>
-      <Touchable
-        accessibilityHint="Opens the client’s record"
-        onPress={() => navigation.navigate('ClientDetail', {clientId})}
-        style={styles.client}>
-        <InitialsAvatar name={clientName} size={SIZE.row} />
-        <View style={styles.text}>
-          <AppText variant="headlineSmall">{clientName}</AppText>
-          {client && (
-            <AppText variant="bodySmall" color="onSurfaceVariant">
-              {formatVisitHistory(client, timeZone)}
-            </AppText>
-          )}
-        </View>
-      </Touchable>
-      <AppointmentStatusPill appointment={appointment} />
-    </Row>
+    <Touchable
+      accessibilityHint="Opens the client’s record"
+      onPress={() => navigation.navigate('ClientDetail', {clientId})}
+      style={styles.header}>
+      <InitialsAvatar name={clientName} size={SIZE.row} />
+      <View style={styles.text}>
+        <Row gap="xs" isWrapping>
+          <AppText variant="headlineSmall" style={styles.name}>
+            {clientName}
+          </AppText>
+          <AppointmentStatusPill appointment={{status}} />
+          {isPendingSync && <AppointmentStatusPill appointment={appointment} />}
+        </Row>
+        {client && (
+          <AppText variant="bodySmall" color="onSurfaceVariant">
+            {formatVisitHistory(client, timeZone)}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
-  client: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
-  text: {flex: 1},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  text: {flex: 1, gap: SPACING.xxs},
+  name: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default ClientHeader;
