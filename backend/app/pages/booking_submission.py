@@ -68,7 +68,7 @@ async def submit_details_form(
 ) -> Response:
     details = {name: form_values[name] for name in DETAIL_FIELD_NAMES if name in form_values}
     try:
-        booking = validate_form(BookingRequest, form_values | flow.build_parameters())
+        booking = validate_form(BookingRequest, form_values | flow.choice.model_dump(by_alias=True))
         if booking.sms_opt_in and not booking.phone:
             raise ValidationFailedError({"phone": "Enter your mobile number to get a text reminder."})
         appointment = await submit_booking(context, db_session, flow.business, booking, flow.slot_search.current_time)
