@@ -132,6 +132,27 @@ test('shows the successful payment when the rebooking fails', async () => {
   expect(screen.getByText('Paid in full')).toBeOnTheScreen();
 });
 
+test('rebooks a client who has prepaid in full', async () => {
+  const visit = await createUnpaidVisit(STARTS_AT);
+  await payByCard(visit.owner, visit.appointment);
+  await openCheckout(visit);
+
+  await pressButton('Add a tip or book the next visit');
+  await pressRole('radio', /2 weeks/);
+  await pressButton('Book Jun 21');
+
+  expect(await screen.findByText('Next visit booked.')).toBeOnTheScreen();
+});
+
+test('ends by offering the SOAP note', async () => {
+  await openCheckout(await createUnpaidVisit(STARTS_AT));
+  await chargeCard(TEST_CARDS.approved);
+
+  await pressButton(/SOAP note/);
+
+  expect(await screen.findByLabelText('Subjective')).toBeOnTheScreen();
+});
+
 test('ends by offering the receipt', async () => {
   const visit = await createUnpaidVisit(STARTS_AT);
   await payByCard(visit.owner, visit.appointment);

@@ -13,6 +13,10 @@ from app.booking.appointment_columns import resolve_appointment_columns
 from app.booking.models import HeldBooking
 from app.booking.schemas import BookingRequest
 from app.businesses.models import Business
+from app.core.formatting import format_short_date_time
+from app.messaging.email_content import EmailContent, EmailLink
+from app.messaging.models import MessageKind
+from app.messaging.outbox import queue_email
 from app.payments.models import Payment
 from app.scheduling.conflicts import find_conflicts
 from app.scheduling.models import SlotHold
@@ -80,12 +84,31 @@ async def is_slot_still_free(
     )
 
 
+def queue_lost_slot_email(
+    db_session: AsyncSession, business: Business, booking: BookingRequest, current_time: datetime
+) -> None:
+    time_text = format_short_date_time(booking.starts_at.astimezone(business.zone_info))
+    content = EmailContent(
+        subject=f"We couldn’t complete your booking at {business.name}",
+        heading=f"Sorry, {booking.first_name}",
+        paragraphs=[
+            f"By the time your payment was confirmed, {time_text} was no longer available.",
+            "We’re refunding the whole payment to your card.",
+        ],
+        links=[EmailLink(label="Choose another time", path=f"/book/{business.slug}")],
+        sender_name=business.name,
+        reply_to=business.contact_email,
+    )
+    queue_email(db_session, MessageKind.CANCELLED, booking.email, content, current_time, business_id=business.id)
+
+
 async def confirm_held_booking(
     db_session: AsyncSession, business: Business, held_booking: HeldBooking, current_time: datetime
 ) -> Appointment | None:
-    """Create the appointment for a released held_booking. Return None when its slot is gone."""
+    """Create the appointment for a released held_booking. When its slot is gone, tell the customer instead."""
     booking = BookingRequest.model_validate(held_booking.request)
     if not await is_slot_still_free(db_session, business, held_booking, booking.starts_at, current_time):
+        queue_lost_slot_email(db_session, business, booking, current_time)
         return None
     service = await db_session.get_one(Service, booking.service_id)
     column_values = await resolve_appointment_columns(db_session, business.id, booking, held_booking.member_id)

@@ -5,7 +5,7 @@ from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import exists, func
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -38,12 +38,13 @@ async def count_appointments(
     """Return the counts by member id. Cancelled appointments never count."""
     later_appointment = aliased(Appointment)
     is_completed = Appointment.status == AppointmentStatus.COMPLETED
-    is_rebooked = exists().where(
+    # PostgreSQL plans an EXISTS here as a table scan per row when a business has few clients. min() uses the index.
+    first_rebooked_at = select(func.min(later_appointment.created_at)).where(
         later_appointment.client_id == Appointment.client_id,
         later_appointment.starts_at > Appointment.starts_at,
         later_appointment.status != AppointmentStatus.CANCELLED,
-        later_appointment.created_at <= Appointment.ends_at + REBOOKING_WINDOW,
     )
+    is_rebooked = first_rebooked_at.scalar_subquery() <= Appointment.ends_at + REBOOKING_WINDOW
     rows = await db_session.execute(
         select_visible_appointments(current_member)
         .where(

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.messaging.delivery import deliver_due_messages
 from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER, generate_card_token
 from tests.support.actors import read_error, read_json
@@ -24,6 +25,7 @@ from tests.support.payments import (
     raise_connection_error,
     reconcile_after,
 )
+from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
 
 
@@ -141,6 +143,17 @@ async def test_late_success_whose_slot_is_gone_is_refunded(context, clock, owner
     await reconcile_payments(context)
 
     assert (await list_payment_states(owner), await list_ledger_amounts(context, owner)) == (["unpaid"], [1600, -1600])
+
+
+async def test_customer_is_told_when_a_late_success_is_refunded(context, clock, smtp_server, owner, service):
+    await send_paid_booking(owner, service, TIMEOUT_CARD_NUMBER)
+    await create_appointment(owner, service, overrideConflict=True)
+
+    await reconcile_after(context, clock, timedelta(minutes=1))
+    await deliver_due_messages(context)
+
+    [message] = smtp_server.list_messages("jordan@example.com")
+    assert "refunding the whole payment" in get_text_body(message)
 
 
 @pytest.mark.parametrize(("elapsed_min", "expected_status"), [(9, "pending"), (10, "failed")])

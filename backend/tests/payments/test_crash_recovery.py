@@ -1,16 +1,13 @@
-import os
 import signal
-import subprocess
-import sys
 from datetime import timedelta
 
 import httpx
 import pytest
 
-from app.core.migrations import BACKEND_DIRECTORY
+from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, generate_card_token
-from dev.processes import find_free_port, wait_until_healthy
-from tests.support.factories import build_booking_body
+from dev.processes import find_free_port, run_python_process, wait_until_healthy
+from tests.support.factories import build_booking_body, create_appointment
 from tests.support.payments import connect_payment_account, list_ledger_amounts, reconcile_after
 from tests.support.times import INITIAL_TIME
 
@@ -20,18 +17,14 @@ def crashing_server(context):
     """The process and the URL of a server that is killed by its first charge."""
     port = find_free_port()
     server_url = f"http://127.0.0.1:{port}"
-    environment = os.environ | {
+    environment = {
         "DATABASE_URL": context.settings.database_url,
         "INITIAL_TIME": INITIAL_TIME.isoformat(),
         "PORT": str(port),
     }
-    command = [sys.executable, "-m", "tests.payments.crashing_server"]
-    with subprocess.Popen(command, cwd=BACKEND_DIRECTORY, env=environment) as process:
-        try:
-            wait_until_healthy(server_url, process)
-            yield process, server_url
-        finally:
-            process.kill()
+    with run_python_process(["-m", "tests.payments.crashing_server"], environment) as process:
+        wait_until_healthy(server_url, process)
+        yield process, server_url
 
 
 @pytest.fixture
@@ -53,3 +46,14 @@ async def test_worker_in_another_process_books_the_appointment_after_a_crash(con
 
     [appointment] = await owner.list_items("/appointments")
     assert (appointment["paymentState"], await list_ledger_amounts(context, owner)) == ("deposit_paid", [1600])
+
+
+@pytest.mark.usefixtures("interrupted_booking")
+async def test_worker_refunds_after_a_crash_when_the_slot_is_gone(context, clock, owner, service):
+    clock.shift(timedelta(minutes=15))
+    await create_appointment(owner, service)
+
+    await reconcile_payments(context)
+    await reconcile_payments(context)
+
+    assert await list_ledger_amounts(context, owner) == [1600, -1600]

@@ -55,23 +55,27 @@ const Checkout = ({appointment, checkout, account}) => {
   const showSnackbar = useSnackbar();
   const [pairedReader] = usePairedReader();
   const [rebooking, bookNextVisit] = useRebooking(appointment);
-  // Kept here so that the result shows even when `checkout` cannot be refetched.
   const [finalPayment, setFinalPayment] = useState(null);
   const [isReopened, setIsReopened] = useState(false);
   const form = useForm({
     defaultValues: {...EMPTY_PAYMENT_VALUES, method: chooseDefaultMethod(account, pairedReader), nextStartsAt: null},
   });
 
-  const handleSucceeded = (payment, remainingCents) => {
+  const finishCheckout = () => {
     const {method, nextStartsAt} = form.getValues();
-    form.reset({...EMPTY_PAYMENT_VALUES, method, nextStartsAt: remainingCents > 0 ? nextStartsAt : null});
-    if (remainingCents > 0) {
-      showSnackbar(`${formatAmount(payment.amountCents, business)} received`);
-      return;
-    }
-    setFinalPayment(payment);
+    form.reset({...EMPTY_PAYMENT_VALUES, method, nextStartsAt: null});
+    setIsReopened(false);
     if (nextStartsAt) {
       bookNextVisit(nextStartsAt);
+    }
+  };
+  const handleSucceeded = (payment, remainingCents) => {
+    if (remainingCents > 0) {
+      form.reset({...form.getValues(), ...EMPTY_PAYMENT_VALUES});
+      showSnackbar(`${formatAmount(payment.amountCents, business)} received`);
+    } else {
+      setFinalPayment(payment);
+      finishCheckout();
     }
   };
   const {openAttempt, isSending, startAttempt, retryAttempt} = usePaymentAttempt({
@@ -80,29 +84,24 @@ const Checkout = ({appointment, checkout, account}) => {
     onSucceeded: handleSucceeded,
     onFailed: message => form.setError('root.server', {message}),
   });
-  const reopenForm = () => {
-    setFinalPayment(null);
-    setIsReopened(true);
-  };
 
   const header = <ScreenHeader variant="modal" title={`Check out ${getFirstName(appointment.clientName)}`} />;
-  const isNothingDue = checkout.dueCents === 0 && !isReopened;
+  const payments = checkout.payments.filter(payment => payment.status === 'succeeded');
+  // The result must show even when `checkout` cannot be refetched.
+  const isCheckoutStale = finalPayment !== null && !payments.some(payment => payment.id === finalPayment.id);
 
-  if (openAttempt && !finalPayment) {
+  if (openAttempt && !isCheckoutStale) {
     const amountText = formatAmount(openAttempt.amountCents, business);
     return <PaymentProgress header={header} amountText={amountText} isSending={isSending} onRetry={retryAttempt} />;
   }
-  if (finalPayment || isNothingDue) {
-    const earlierPayments = checkout.payments.filter(
-      ({id, status}) => status === 'succeeded' && id !== finalPayment?.id,
-    );
+  if (isCheckoutStale || (checkout.dueCents === 0 && !isReopened)) {
     return (
       <CheckoutResult
         header={header}
         appointment={appointment}
-        payments={finalPayment ? [...earlierPayments, finalPayment] : earlierPayments}
+        payments={isCheckoutStale ? [...payments, finalPayment] : payments}
         rebooking={rebooking}
-        onReopen={reopenForm}
+        onReopen={() => setIsReopened(true)}
       />
     );
   }
@@ -113,7 +112,7 @@ const Checkout = ({appointment, checkout, account}) => {
       appointment={appointment}
       checkout={checkout}
       account={account}
-      onCollect={startAttempt}
+      onSubmit={attempt => (attempt.amountCents > 0 ? startAttempt(attempt) : finishCheckout())}
     />
   );
 };

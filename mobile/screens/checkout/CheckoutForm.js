@@ -10,6 +10,7 @@ import ReaderPromptSheet from './ReaderPromptSheet';
 import TipField from './TipField';
 import {useReaderPrompt} from './useReaderPrompt';
 import Banner from '../../components/Banner';
+import DiscardGuard from '../../components/forms/DiscardGuard';
 import FormAmountField from '../../components/forms/FormAmountField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import LinkButton from '../../components/LinkButton';
@@ -67,8 +68,8 @@ const BalanceCard = ({form, appointment, checkout}) => {
   );
 };
 
-/** Calls `onCollect({amountCents, tipCents, remainingCents, method, cardToken})` once any card has been tokenized. */
-const CheckoutForm = ({header, form, appointment, checkout, account, onCollect}) => {
+/** Calls `onSubmit({amountCents, tipCents, remainingCents, method, cardToken})` once any card has been tokenized. */
+const CheckoutForm = ({header, form, appointment, checkout, account, onSubmit}) => {
   const {business} = useSession();
   const {serverUrl} = useAdapters();
   const isOnline = useIsOnline();
@@ -78,8 +79,8 @@ const CheckoutForm = ({header, form, appointment, checkout, account, onCollect})
   const {control} = form;
   const values = useWatch({control});
   const {method, nextStartsAt} = values;
-  const {isCard} = PAYMENT_METHODS[method];
   const amounts = calculateAmounts(checkout, values);
+  const needsCard = PAYMENT_METHODS[method].isCard && amounts.amountCents > 0;
 
   const requestCardToken = () =>
     method === 'reader'
@@ -88,24 +89,26 @@ const CheckoutForm = ({header, form, appointment, checkout, account, onCollect})
 
   const [submitForm, isSubmitting] = useFormSubmit(form, async () => {
     await waitForSync(appointment.id);
-    const cardToken = isCard ? await requestCardToken() : undefined;
+    const cardToken = needsCard ? await requestCardToken() : undefined;
     if (cardToken !== null) {
-      await onCollect({...amounts, method, cardToken});
+      await onSubmit({...amounts, method, cardToken});
     }
   });
 
-  const isMethodReady = !isCard || (account.tokenizationUrl !== null && (method !== 'reader' || pairedReader !== null));
+  const isMethodReady =
+    !needsCard || (account.tokenizationUrl !== null && (method !== 'reader' || pairedReader !== null));
   const amountText = formatAmount(amounts.amountCents, business);
-  const bookingText =
-    nextStartsAt && amounts.remainingCents === 0 ? ` and book ${formatShortDate(nextStartsAt, business.timeZone)}` : '';
+  const nextDateText = nextStartsAt && amounts.remainingCents === 0 && formatShortDate(nextStartsAt, business.timeZone);
+  const paymentText = `${PAYMENT_METHODS[method].isCard ? 'Charge' : 'Record'} ${amountText}`;
+  const bookingText = amounts.amountCents > 0 ? `${paymentText} and book ${nextDateText}` : `Book ${nextDateText}`;
   const footer = (
     <>
       {!isOnline && <Banner icon="cloud-off-outline" title="You’re offline." text="Payments need a connection." />}
       <SubmitButton
         control={control}
-        label={`${isCard ? 'Charge' : 'Record'} ${amountText}${bookingText}`}
+        label={nextDateText ? bookingText : paymentText}
         isBusy={isSubmitting}
-        isDisabled={!isOnline || !isMethodReady || amounts.amountCents === 0}
+        isDisabled={!isOnline || !isMethodReady || (amounts.amountCents === 0 && !nextDateText)}
         onPress={submitForm}
       />
     </>
@@ -127,6 +130,7 @@ const CheckoutForm = ({header, form, appointment, checkout, account, onCollect})
       <MethodField form={form} account={account} />
       <NextVisitField control={control} appointment={appointment} />
       <ReaderPromptSheet readerPrompt={readerPrompt} amountText={amountText} onRetry={submitForm} />
+      <DiscardGuard hasChanges={Boolean(values.number || values.splitCents || values.customTipCents)} />
     </ScreenLayout>
   );
 };

@@ -26,6 +26,9 @@ const getResultPill = (appointment, payments, netCents) => {
   if (netCents === 0) {
     return {tone: 'neutral', label: payments.length > 0 ? 'Refunded' : 'Nothing to pay'};
   }
+  if (appointment.balanceCents < 0) {
+    return {tone: 'warning', label: 'Overpaid'};
+  }
   if (appointment.status === 'cancelled') {
     return {tone: 'warning', label: 'Prepayment not returned'};
   }
@@ -108,7 +111,12 @@ const CheckoutResult = ({header, appointment, payments, rebooking, onReopen}) =>
           </RowGroup>
         </>
       )}
-      {isAttended && <LinkButton label="Add a tip or edit the discount" onPress={onReopen} />}
+      {isAttended && (
+        <LinkButton
+          label={rebooking?.nextVisit ? 'Add a tip' : 'Add a tip or book the next visit'}
+          onPress={onReopen}
+        />
+      )}
     </ScreenLayout>
   );
 };

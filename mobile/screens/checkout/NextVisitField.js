@@ -1,10 +1,12 @@
 import {useController} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
 
 import ChoiceChip from '../../components/ChoiceChip';
 import Columns from '../../components/Columns';
 import SectionHeading from '../../components/SectionHeading';
 import {useCheckSlotQuery} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
+import {useThemedStyles} from '../../src/theme/useThemedStyles';
 import {formatCalendarDate, formatClockTime} from '../../src/utils/dateFormats';
 import {addDays, getCurrentInstant, getLocalDate, getMinuteOfDay, resolveLocalTime} from '../../src/utils/dates';
 
@@ -20,6 +22,7 @@ const describeConflict = ({kind, label}, clientName) => {
 
 const NextVisitChip = ({appointment, weekCount, selectedStart, onChange}) => {
   const {timeZone} = useSession().business;
+  const styles = useThemedStyles(createStyles);
   const {memberId, serviceId, durationMin, clientName} = appointment;
   const localDate = addDays(getLocalDate(appointment.startsAt, timeZone), weekCount * 7);
   const startsAt = resolveLocalTime(localDate, getMinuteOfDay(appointment.startsAt, timeZone), timeZone);
@@ -34,7 +37,9 @@ const NextVisitChip = ({appointment, weekCount, selectedStart, onChange}) => {
       label={`${weekCount} weeks`}
       caption={blockingText ?? formatCalendarDate(localDate, 'MMM D')}
       isSelected={isSelected}
-      isDisabled={!isSelected && (!slotQuery.currentData || Boolean(blockingText))}
+      // Unlike isDisabled, this does not dim the chip, whose caption gives the reason.
+      disabled={!isSelected && (!slotQuery.currentData || Boolean(blockingText))}
+      style={blockingText && styles.blocked}
       onPress={() => onChange(isSelected ? null : startsAt)}
     />
   );
@@ -63,5 +68,10 @@ const NextVisitField = ({control, appointment}) => {
     </>
   );
 };
+
+const createStyles = colors =>
+  StyleSheet.create({
+    blocked: {borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant},
+  });
 
 export default NextVisitField;

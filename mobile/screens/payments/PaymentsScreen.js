@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import PaymentRow from './PaymentRow';
 import PeriodSummary from './PeriodSummary';
 import {getPeriodEnd, resolvePeriod} from './reportPeriods';
+import {hasPayments} from './reportSections';
 import ReportTables from './ReportTables';
 import Divider from '../../components/Divider';
 import EmptyState from '../../components/EmptyState';
@@ -64,7 +65,7 @@ const PaymentsHeader = ({reportPeriod, onChangePeriod, onOpenSettings}) => {
         label="Period"
         options={PERIOD_OPTIONS}
         value={reportPeriod.period}
-        onChange={period => onChangePeriod(resolvePeriod(period, endDate < today ? endDate : today))}
+        onChange={period => onChangePeriod(resolvePeriod(period, today))}
         style={styles.periodControl}
       />
     </ScreenHeader>
@@ -90,7 +91,7 @@ const PaymentsScreen = ({navigation}) => {
   const listHeader = (
     <>
       {summary}
-      {reportQuery.currentData && (
+      {hasPayments(reportQuery.currentData) && (
         <RowGroup>
           <ListRow
             icon="chart-bar"

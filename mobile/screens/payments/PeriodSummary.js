@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import PeriodChart from './PeriodChart';
 import {formatPeriod, getPeriodEnd, shiftPeriod} from './reportPeriods';
-import {listAmountColumns} from './reportSections';
+import {hasPayments, listAmountColumns} from './reportSections';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -64,13 +64,13 @@ const PeriodSummary = ({reportPeriod, reportQuery, onChangePeriod}) => {
                 <ChangePill changePercent={report.changePercent} period={period} isUnfinished={isUnfinished} />
               )}
             </Row>
-            <PeriodChart period={period} buckets={report.buckets} />
+            {hasPayments(report) && <PeriodChart period={period} buckets={report.buckets} />}
           </>
         ) : (
           !reportQuery.isError && <SkeletonBlock height={SKELETON_HEIGHT} />
         )}
       </Card>
-      {report && (
+      {hasPayments(report) && (
         <StatSummary
           stats={listAmountColumns(report).map(({label, getCents}) => ({
             label,

@@ -20,6 +20,8 @@ export const RATE_EXPLANATION =
 
 export const formatRate = percent => (percent === null ? '–' : `${percent}%`);
 
+export const hasPayments = report => report?.byMethod.length > 0;
+
 /** Returns the parts of the net amount. A practice that charged no tax gets no tax column. */
 export const listAmountColumns = report =>
   AMOUNT_COLUMNS.filter(column => !column.isOptional || column.getCents(report.totals) !== 0);
