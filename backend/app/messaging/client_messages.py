@@ -60,7 +60,7 @@ def build_footnote(details: NoticeDetails, practice_phone: str, current_time: da
     if details.kind == MessageKind.CANCELLED or current_time > cutoff_time:
         return contact_text
     cutoff_text = format_short_date_time(cutoff_time.astimezone(details.business.zone_info))
-    return f"You can reschedule or cancel online until {cutoff_text}.\n{contact_text}"
+    return f"You can reschedule or cancel online until {cutoff_text}. {contact_text}"
 
 
 def list_detail_rows(details: NoticeDetails, values: PlaceholderValues) -> list[tuple[str, str]]:

@@ -34,7 +34,7 @@ const NotificationRow = ({notification, isNew}) => {
     <ListRow
       {...(ICON_PROPS_BY_KIND[kind] ?? DEFAULT_ICON_PROPS)}
       title={title}
-      subtitle={body}
+      subtitle={body.replace(' · ', '\n')}
       hasChevron={false}
       onPress={appointmentId ? () => navigation.navigate('AppointmentDetail', {appointmentId}) : undefined}
       trailing={

@@ -1,4 +1,4 @@
-import {StyleSheet, TextInput} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
 import AppIcon from '../../components/AppIcon';
@@ -9,10 +9,12 @@ import {useThemedStyles} from '../../src/theme/useThemedStyles';
 
 const MAX_TEXT_LENGTH = 4000;
 const MAX_INPUT_HEIGHT = 132;
+const MAX_FONT_SCALE = 2;
 
 const ChatComposer = ({text, onChangeText, onSend}) => {
   const styles = useThemedStyles(createStyles);
   const {colors, dark} = useTheme();
+  const singleLineHeight = SIZE.touchTarget * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <Row style={styles.composer}>
@@ -23,11 +25,10 @@ const ChatComposer = ({text, onChangeText, onSend}) => {
         keyboardAppearance={dark ? 'dark' : 'light'}
         multiline
         maxLength={MAX_TEXT_LENGTH}
-        maxFontSizeMultiplier={2}
-        rows={text ? undefined : 1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={text}
         onChangeText={onChangeText}
-        style={styles.input}
+        style={[styles.input, !text && {height: singleLineHeight}]}
       />
       <Touchable aria-label="Send" isDisabled={!text.trim()} onPress={onSend} style={styles.sendButton}>
         <AppIcon name="arrow-up" size={24} color="onPrimary" />

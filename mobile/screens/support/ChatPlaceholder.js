@@ -31,7 +31,7 @@ const ChatPlaceholder = ({messagesQuery, onEmail}) => {
         <EmptyState
           icon="chat-outline"
           title="How can we help?"
-          text="Ask us anything about Effleur. We can’t see your clients’ records, so please leave out their details."
+          text="Ask us anything about Effleur. Our team never sees your clients’ records."
         />
       )}
     </ScrollView>

@@ -6,7 +6,6 @@ import ChatPlaceholder from './ChatPlaceholder';
 import ChatTranscript from './ChatTranscript';
 import SupportEmailSheet from './SupportEmailSheet';
 import {useChatMessages} from './useChatMessages';
-import {useStoredState} from './useStoredState';
 import {useSupportStatus} from './useSupportStatus';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
@@ -17,6 +16,7 @@ import Row from '../../components/Row';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScreenLayout from '../../components/ScreenLayout';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
+import {useStoredState} from '../../src/offline/useStoredState';
 
 const ONLINE_DISPLAY = {label: 'Online now', color: 'success'};
 const AWAY_DISPLAY = {label: 'Away', color: 'onSurfaceMuted'};

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 
-import {useStoredState} from './useStoredState';
 import {
   useListSupportMessagesQuery,
   useMarkSupportMessagesReadMutation,
   useSendSupportMessageMutation,
 } from '../../src/api/generated/endpoints';
+import {useStoredState} from '../../src/offline/useStoredState';
 import {getCurrentInstant} from '../../src/utils/dates';
 import {useReadReceipt} from '../messaging/useReadReceipt';
 
