@@ -7,7 +7,7 @@ const {signIn} = require('../../test-support/records');
 const signInToDemo = (role = 'owner') => signIn(TEST_LOGINS[role].email, TEST_PASSWORD);
 
 /** Opens the app's deep link `path`, signed in as `actor` when given, with the test server's clock. */
-const openApp = async (page, {actor, path = ''} = {}) => {
+const openApp = async (page, {actor, path = '', appUrl = process.env.TEST_APP_URL} = {}) => {
   await page.addInitScript(
     ({clockOffsetMs, storedSession}) => {
       const getSystemTime = Date.now;
@@ -22,8 +22,11 @@ const openApp = async (page, {actor, path = ''} = {}) => {
     },
   );
   page.on('pageerror', error => expect.soft(error).toBeUndefined());
-  await page.goto(process.env.TEST_APP_URL + path);
+  await page.goto(appUrl + path);
 };
+
+/** Like openApp, for the production desktop build that the server serves. */
+const openDesktopApp = (page, options) => openApp(page, {...options, appUrl: `${process.env.TEST_SERVER_URL}/app/`});
 
 const matchApiPath = pathPrefix => url =>
   url.origin === process.env.TEST_SERVER_URL && url.pathname.startsWith(pathPrefix);
@@ -36,4 +39,4 @@ const failRequests = (page, pathPrefix) => page.route(matchApiPath(pathPrefix), 
 
 const clickButton = (page, name) => page.getByRole('button', {name, exact: true}).click();
 
-module.exports = {clickButton, failRequests, openApp, signInToDemo, stallRequests};
+module.exports = {clickButton, failRequests, openApp, openDesktopApp, signInToDemo, stallRequests};

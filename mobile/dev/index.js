@@ -3,7 +3,8 @@ import {AppRegistry, TurboModuleRegistry} from 'react-native';
 
 import App from '../App';
 import {name as appName} from '../app.json';
-import {addDevAdapters, getDevServerUrl} from './devAdapters';
+import {addDevAdapters} from './devAdapters';
+import {getDevServerUrl} from './devServerUrl';
 import {createNativeAdapters} from '../src/adapters/nativeAdapters';
 
 const {scriptURL} = TurboModuleRegistry.getEnforcing('SourceCode').getConstants();

@@ -1,0 +1,97 @@
+// The native libraries cannot run here, so these tests cover the adapters' own handling of their documented results.
+import {readFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {keepLocalCopy, pick} from '@react-native-documents/picker';
+import {launchImageLibrary} from 'react-native-image-picker';
+import {getGenericPassword} from 'react-native-keychain';
+import Share from 'react-native-share';
+
+import {getDevServerUrl} from '../dev/devServerUrl';
+import {filePicker} from '../src/adapters/filePicker';
+import {imagePicker} from '../src/adapters/imagePicker';
+import {secureStorage} from '../src/adapters/secureStorage';
+import {createSharing} from '../src/adapters/sharing';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/caches',
+  exists: jest.fn(async () => true),
+  mkdir: jest.fn(),
+  readFile: jest.fn(),
+  unlink: jest.fn(),
+  writeFile: jest.fn(),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(),
+}));
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+jest.mock('react-native-keychain', () => ({getGenericPassword: jest.fn()}));
+jest.mock('react-native-share', () => ({open: jest.fn()}));
+
+const SHARED_FILE = {fileName: 'José Muñoz #1/2.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(255, 0)};
+
+const readPickedBytes = async () => {
+  pick.mockResolvedValue([{uri: 'content://list', name: 'list.csv', size: 2}]);
+  keepLocalCopy.mockResolvedValue([{status: 'success', localUri: 'file:///caches/copy'}]);
+  readFile.mockResolvedValue('/wA=');
+  return (await filePicker.pickFile()).readBytes();
+};
+
+beforeEach(() => jest.clearAllMocks());
+
+test('a picked file is read as raw bytes', async () => {
+  expect([...(await readPickedBytes())]).toEqual([255, 0]);
+});
+
+test('the local copy of a picked file is deleted after reading', async () => {
+  await readPickedBytes();
+
+  expect(unlink).toHaveBeenCalledWith('file:///caches/copy');
+});
+
+test('a cancelled file picker resolves to null', async () => {
+  pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
+
+  expect(await filePicker.pickFile()).toBeNull();
+});
+
+test('a cancelled image picker resolves to null', async () => {
+  launchImageLibrary.mockResolvedValue({didCancel: true});
+
+  expect(await imagePicker.pickImage()).toBeNull();
+});
+
+test('an image picker error rejects', async () => {
+  launchImageLibrary.mockResolvedValue({errorCode: 'permission'});
+
+  await expect(imagePicker.pickImage()).rejects.toThrow('errorCode=permission');
+});
+
+test('a missing keychain entry is null', async () => {
+  getGenericPassword.mockResolvedValue(false);
+
+  expect(await secureStorage.getItem('session')).toBeNull();
+});
+
+test('a shared file is written and opened under a name that is valid in a URL', async () => {
+  const expectedPath = '/caches/shared-files/Jose-Munoz-1-2.pdf';
+
+  await createSharing().shareFile(SHARED_FILE);
+
+  expect(writeFile).toHaveBeenCalledWith(expectedPath, '/wA=', 'base64');
+  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({url: `file://${expectedPath}`}));
+});
+
+test('files that were shared earlier are deleted at launch', async () => {
+  await createSharing().shareFile(SHARED_FILE);
+
+  expect(unlink).toHaveBeenCalledWith('/caches/shared-files');
+});
+
+test.each([
+  ['http://localhost:8081/dev/index.bundle?platform=ios', 'http://localhost:8000'],
+  ['http://laptop.example.com:8081/dev/index.bundle', 'http://laptop.example.com:8000'],
+  ['file:///main.jsbundle', 'http://localhost:8000'],
+])('a debug build that was loaded from %s calls %s', (bundleUrl, expectedUrl) => {
+  expect(getDevServerUrl(bundleUrl)).toBe(expectedUrl);
+});
