@@ -93,6 +93,28 @@ test('submitting again after a lost response and a reload books once', async ({p
   expect(await practice.owner.listItems('/appointments')).toHaveLength(1);
 });
 
+test('going back from the confirmation and submitting again books once', async ({page}) => {
+  const practice = await createPractice();
+  await openFilledDetails(page, practice);
+  await confirmBooking(page);
+
+  await page.goBack();
+  await confirmBooking(page);
+
+  expect(await practice.owner.listItems('/appointments')).toHaveLength(1);
+});
+
+test('going back from the confirmation and changing the name is a separate booking', async ({page}) => {
+  await openFilledDetails(page, await createPractice());
+  await confirmBooking(page);
+
+  await page.goBack();
+  await page.getByLabel('First name').fill('Sam');
+  await clickButton(page, 'Confirm booking');
+
+  await expect(page.getByText('slot no longer available')).toBeVisible();
+});
+
 test('the embed books from another site without storage', async ({page}) => {
   const {owner} = await createPractice();
   await page.addInitScript(denyStorageAccess);

@@ -47,7 +47,7 @@ test('the card number goes only to the tokenization URL', async ({page}) => {
 
   await page.getByText('You’re booked').waitFor();
   const cardRequests = requests.filter(request =>
-    `${request.url()} ${request.postData()}`.includes(CARD_NUMBERS.approved),
+    `${request.url()} ${request.postData()}`.replace(/\D/g, '').includes(CARD_NUMBERS.approved),
   );
   expect(cardRequests.map(request => new URL(request.url()).pathname)).toEqual(['/dev/card-tokens']);
 });

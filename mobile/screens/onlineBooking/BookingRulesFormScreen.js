@@ -39,7 +39,7 @@ const BookingRulesFormScreen = () => {
         label="Contact message"
         type="multiline"
         placeholder="Please call us and we’ll do our best to help."
-        hint="Shown after the cutoff, and whenever a client can’t book online."
+        hint="Shown after the cutoff, and when you’re fully booked."
       />
     </FormScreen>
   );

@@ -244,6 +244,7 @@ main.column {
   justify-items: center;
   gap: 8px;
   padding-block: 28px 12px;
+  text-wrap: balance;
   text-align: center;
 }
 .badge {

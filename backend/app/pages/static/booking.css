@@ -168,3 +168,13 @@ html {
     rotate: 1turn;
   }
 }
+@media (min-width: 52.5rem) {
+  .action-bar {
+    bottom: 12px;
+    margin-block: 4px 0;
+    padding-inline: 14px;
+    border: 1px solid var(--outline-variant);
+    border-radius: 16px;
+    background: var(--surface);
+  }
+}

@@ -20,27 +20,37 @@ const accessStorage = operation => {
   }
 };
 
-const readDraft = () => accessStorage(storage => JSON.parse(storage.getItem(DRAFT_KEY)));
+/** Storage carries the draft between steps. A history entry keeps its own copy, which outlasts the confirmation. */
+const readDraft = () => accessStorage(storage => JSON.parse(storage.getItem(DRAFT_KEY))) ?? history.state;
 
-const writeDraft = form => {
-  const entries = [...new FormData(form)].filter(([name]) => DRAFT_FIELD_NAMES.includes(name));
-  accessStorage(storage => storage.setItem(DRAFT_KEY, JSON.stringify(Object.fromEntries(entries))));
-};
+const buildDraft = form =>
+  Object.fromEntries([...new FormData(form)].filter(([name]) => DRAFT_FIELD_NAMES.includes(name)));
 
-const restoreDraft = ({elements}, draft) => {
+const writeDraftToStorage = form =>
+  accessStorage(storage => storage.setItem(DRAFT_KEY, JSON.stringify(buildDraft(form))));
+
+/** This also turns a posted page's entry into a GET, so that Back and reload show the form instead of a warning. */
+const writeDraftToHistory = form => history.replaceState(buildDraft(form), '', form.action);
+
+const isSameBooking = (left, right) =>
+  left.serviceId === right.serviceId &&
+  Date.parse(left.startsAt) === Date.parse(right.startsAt) &&
+  left.firstName === right.firstName;
+
+const restoreDraft = (form, draft) => {
+  const {elements} = form;
   for (const name of CONTACT_FIELD_NAMES) {
     elements[name].value ||= draft[name] ?? '';
   }
   if (elements.smsOptIn) {
     elements.smsOptIn.checked = Boolean(draft.smsOptIn);
   }
-  // The same slot keeps its booking id, so that submitting again after a reload cannot book or charge twice.
-  if (
-    draft.serviceId === elements.serviceId.value &&
-    Date.parse(draft.startsAt) === Date.parse(elements.startsAt.value)
-  ) {
-    elements.id.value = draft.id;
-  }
+  // The same person and slot keep their booking id, so that submitting again cannot book or charge twice.
+  const updateBookingId = () => {
+    elements.id.value = isSameBooking(draft, buildDraft(form)) ? draft.id : form.dataset.bookingId;
+  };
+  updateBookingId();
+  elements.firstName.addEventListener('input', updateBookingId);
 };
 
 const setUpDraft = form => {
@@ -48,10 +58,11 @@ const setUpDraft = form => {
   if (draft && form.dataset.draft === 'restore') {
     restoreDraft(form, draft);
   }
-  writeDraft(form);
-  form.addEventListener('input', () => writeDraft(form));
-  // Turns a posted page's history entry into a GET, so that Back and reload show the form instead of a warning.
-  history.replaceState(null, '', form.action);
+  writeDraftToStorage(form);
+  writeDraftToHistory(form);
+  form.addEventListener('input', () => writeDraftToStorage(form));
+  // Browsers limit the rate of history updates, so this one does not run on each keystroke.
+  form.addEventListener('change', () => writeDraftToHistory(form));
 };
 
 /** The server does not name the client, whose stored record may differ from what the customer typed. */
@@ -108,7 +119,15 @@ const showCardErrors = (form, invalidInputs) => {
   invalidInputs[0]?.focus();
 };
 
+/** Shows the digits that `groupPattern` matches with `separator` between them, once the input loses focus. */
+const groupDigitsOnChange = (input, groupPattern, separator) =>
+  input.addEventListener('change', () => {
+    input.value = input.value.replace(/\D/g, '').replace(groupPattern, `$&${separator}`);
+  });
+
 const setUpPayment = form => {
+  groupDigitsOnChange(form.elements.cardNumber, /\d{4}(?=\d)/g, ' ');
+  groupDigitsOnChange(form.elements.cardExpiry, /^\d\d?(?=(?:20)?\d\d$)/, ' / ');
   const payButton = form.querySelector('.action-bar button');
   const setIsBusy = isBusy => Object.assign(payButton, {disabled: isBusy, ariaBusy: String(isBusy)});
 

@@ -22,6 +22,9 @@
   gap: 6px;
   padding: 16px;
 }
+.introduction .banner {
+  margin-bottom: 8px;
+}
 .byline {
   font-size: 0.875rem;
 }

@@ -4,7 +4,7 @@
 {% set back_path = flow.build_path("time") %}
 
 {% block content %}
-<form class="stack" method="post" action="{{ flow.build_path('details') }}" data-draft="{{ 'save' if picker or errors else 'restore' }}">
+<form class="stack" method="post" action="{{ flow.build_path('details') }}" data-draft="{{ 'save' if picker or errors else 'restore' }}" data-booking-id="{{ values.get('id', '') }}">
   {{ ui.hidden_fields({"id": values.get("id", "")}) }}
   {% if picker %}
   {{ ui.hidden_fields(flow.build_parameters("starts_at")) }}

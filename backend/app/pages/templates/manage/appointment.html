@@ -21,6 +21,7 @@
 
 <div class="stack"{{ " data-confirmation" if outcome == "booked" }}>
   {% if is_upcoming %}
+  {{ booking.contact_notice(business, "It’s too close to your visit to cancel or reschedule online.") if not is_changeable }}
   <a class="button tonal" href="{{ manage_path }}/appointment.ics">{{ ui.icon("calendar-plus-outline") }} Add to calendar</a>
   {% endif %}
   {% if is_changeable %}
@@ -29,9 +30,7 @@
     <a class="link-button" href="{{ manage_path }}/cancel">Cancel appointment</a>
   </div>
   <small class="footnote">You can make changes online until {{ cutoff_time.astimezone(business.zone_info) | short_date_time }}.</small>
-  {% elif is_upcoming %}
-  {{ booking.contact_notice(business, "It’s too close to your visit to cancel or reschedule online.") }}
-  {% elif business.is_published %}
+  {% elif business.is_published and not is_upcoming %}
   <a class="button" href="{{ business.booking_path }}">Book another visit</a>
   {% endif %}
 </div>
