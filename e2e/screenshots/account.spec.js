@@ -53,6 +53,10 @@ test('account of a person with two practices', async ({page}) => {
 
   await clickButton(page, 'Delete account');
   await captureScreen(page.getByText('Delete your practice first'), 'account-delete-owner');
+  await clickButton(page, 'Close');
+
+  await clickButton(page, /Willow Bodywork/);
+  await captureScreen(page.getByText('Add a service'), 'account-switched');
 });
 
 test('devices', async ({page}) => {

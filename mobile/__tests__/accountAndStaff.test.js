@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {renderApp} from './support/renderApp';
@@ -7,6 +7,7 @@ import {createInvite} from '../../test-support/invites';
 import {
   addMember,
   createAppointment,
+  createPractice,
   createService,
   generateEmail,
   PASSWORD,
@@ -93,6 +94,21 @@ describe('account', () => {
     await pressButton('Sign out now');
 
     expect(await findSignInScreen()).toBeOnTheScreen();
+  });
+
+  test('warns about unsynced work before signing out', async () => {
+    const {owner, service} = await createPractice();
+    const appointment = await createAppointment(owner, service, buildInstant('09:00'));
+    const {adapters} = await renderApp({actor: owner, path: `practice/appointments/${appointment.id}`});
+    await screen.findByText('Check in');
+    act(() => adapters.networkStatus.setIsConnected(false));
+    await pressButton('Check in');
+    await pressButton('Back');
+
+    await pressButton('Account and devices');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Lose 1 unsynced change?')).toBeOnTheScreen();
   });
 
   test('signs out a lost phone', async () => {

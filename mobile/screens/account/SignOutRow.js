@@ -9,7 +9,7 @@ import {formatCount} from '../../src/utils/text';
 
 const SYNCED_DIALOG_PROPS = {
   title: 'Sign out of this device?',
-  text: 'Everything is synced. Your calendar and clients are removed from this device until you sign in again.',
+  text: 'This practice is synced. Its calendar and clients are removed from this device until you sign in again.',
   confirmLabel: 'Sign out now',
 };
 
