@@ -31,6 +31,15 @@ test('calendar views', async ({page}) => {
   await captureScreen(page.getByText('You’re offline.'), 'calendar-list-offline');
 });
 
+test('dragging an appointment', async ({page}) => {
+  await openApp(page, {actor: await signInToDemo(), path: 'calendar?date=2027-01-13'});
+  await locateAppointments(page).first().hover();
+  await page.mouse.down();
+  await page.getByText('9:00 AM', {exact: true}).waitFor();
+  await page.mouse.move(220, 560, {steps: 4});
+  await captureScreen(page.getByText('Today'), 'calendar-drag', [page.viewportSize()]);
+});
+
 test('calendar in a wide window', async ({page}) => {
   await page.setViewportSize(WIDE_VIEWPORTS[0]);
   await openApp(page, {actor: await signInToDemo()});

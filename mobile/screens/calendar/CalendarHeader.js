@@ -7,9 +7,7 @@ import AppIcon from '../../components/AppIcon';
 import DatePickerSheet from '../../components/dates/DatePickerSheet';
 import WeekStrip from '../../components/dates/WeekStrip';
 import IconButton from '../../components/IconButton';
-import Row from '../../components/Row';
 import ScreenHeader from '../../components/ScreenHeader';
-import SegmentedControl from '../../components/SegmentedControl';
 import Touchable from '../../components/Touchable';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {SIZE, SPACING} from '../../src/theme/scales';
@@ -17,17 +15,10 @@ import {formatCalendarDate} from '../../src/utils/dateFormats';
 import {addDays} from '../../src/utils/dates';
 import ActivityButton from '../messaging/ActivityButton';
 
-const VIEW_OPTIONS = [
-  {value: 'day', label: 'Day'},
-  {value: 'week', label: 'Week'},
-  {value: 'list', label: 'List'},
-];
-
 const formatMonth = (localDate, today) =>
   formatCalendarDate(localDate, localDate.slice(0, 4) === today.slice(0, 4) ? 'MMMM' : 'MMM YYYY');
 
-/** `staffFilter` is absent for a member who sees only one calendar. */
-const CalendarHeader = ({localDate, today, onChangeDate, view, onChangeView, staffFilter}) => {
+const CalendarHeader = ({localDate, today, onChangeDate, hasWeekStrip, controls}) => {
   const navigation = useNavigation();
   const datePicker = useDisclosure();
   const monthText = formatMonth(localDate, today);
@@ -52,17 +43,8 @@ const CalendarHeader = ({localDate, today, onChangeDate, view, onChangeView, sta
 
   return (
     <ScreenHeader variant="tab" title={title} actions={actions}>
-      <Row style={styles.controls}>
-        {staffFilter}
-        <SegmentedControl
-          label="View"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={onChangeView}
-          style={!staffFilter && styles.wideControl}
-        />
-      </Row>
-      {view !== 'week' && (
+      {controls}
+      {hasWeekStrip && (
         <SwipeArea testID="week-strip-swipe" onSwipe={changeWeek} style={styles.strip}>
           <WeekStrip value={localDate} onChange={onChangeDate} />
         </SwipeArea>
@@ -82,8 +64,6 @@ const styles = StyleSheet.create({
   title: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs, minHeight: SIZE.touchTarget},
   month: {flexShrink: 1},
   actions: {flexDirection: 'row'},
-  controls: {justifyContent: 'space-between', marginTop: -SPACING.sm, marginBottom: -SPACING.xs},
-  wideControl: {flex: 1, maxWidth: 420},
   strip: {marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs},
 });
 

@@ -7,11 +7,11 @@ import DayView from './DayView';
 import DayList from './list/DayList';
 import ReassignmentBanner from './ReassignmentBanner';
 import SetupChecklist from './SetupChecklist';
-import StaffFilter from './StaffFilter';
 import TodayButton from './TodayButton';
 import {useCalendarWeek} from './useCalendarWeek';
 import {useClock} from './useClock';
 import {useSelectedDate} from './useSelectedDate';
+import ViewControls from './ViewControls';
 import WeekGrid from './WeekGrid';
 import WeekRoster from './WeekRoster';
 import FloatingAddButton from '../../components/FloatingAddButton';
@@ -60,8 +60,14 @@ const CalendarScreen = ({navigation, route}) => {
   };
   const addAppointment = () => navigation.navigate('AppointmentForm', {date: localDate, memberId: selectedMember?.id});
 
-  const staffFilter = selectableMembers.length > 1 && (
-    <StaffFilter members={selectableMembers} selectedMember={selectedMember} onChange={setSelectedMemberId} />
+  const controls = (
+    <ViewControls
+      view={view}
+      onChangeView={setView}
+      members={selectableMembers}
+      selectedMember={selectedMember}
+      onChangeMember={setSelectedMemberId}
+    />
   );
 
   return (
@@ -72,9 +78,8 @@ const CalendarScreen = ({navigation, route}) => {
           localDate={localDate}
           today={clock.today}
           onChangeDate={selectDate}
-          view={view}
-          onChangeView={setView}
-          staffFilter={staffFilter}
+          hasWeekStrip={!isWeekView}
+          controls={controls}
         />
       }
       floatingButton={<FloatingAddButton label="New appointment" onPress={addAppointment} />}>

@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 
 import GridText from './GridText';
@@ -56,4 +55,4 @@ const createStyles = colors =>
     label: {flexShrink: 1},
   });
 
-export default memo(StaffFilter);
+export default StaffFilter;

@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 
 const parseDateParam = params => (moment.utc(params?.date ?? '', 'YYYY-MM-DD', true).isValid() ? params.date : null);
 
@@ -7,6 +7,9 @@ const parseDateParam = params => (moment.utc(params?.date ?? '', 'YYYY-MM-DD', t
 export const useSelectedDate = (params, today) => {
   const [selection, setSelection] = useState({params, localDate: parseDateParam(params)});
   const requestedDate = selection.params === params ? null : parseDateParam(params);
-  const selectDate = localDate => setSelection({params, localDate: localDate === today ? null : localDate});
+  const selectDate = useCallback(
+    localDate => setSelection({params, localDate: localDate === today ? null : localDate}),
+    [params, today],
+  );
   return [requestedDate ?? selection.localDate ?? today, selectDate];
 };

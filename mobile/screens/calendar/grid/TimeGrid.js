@@ -40,7 +40,6 @@ const TimeGrid = ({columns, hourHeight, minColumnWidth, renderHeader, clock, ref
   const viewportSize = {width: width - gutterWidth, height};
   const columnWidth = calculateColumnWidth(viewportSize.width, columns.length, minColumnWidth);
   const contentSize = {width: columnWidth * columns.length, height: columns[0].scale.minuteCount * minuteHeight};
-  const isOverflowing = contentSize.width > viewportSize.width + 1;
   const layout = useMemo(
     () => ({columns, columnWidth, minuteHeight, fontScale}),
     [columns, columnWidth, minuteHeight, fontScale],
@@ -52,7 +51,7 @@ const TimeGrid = ({columns, hourHeight, minColumnWidth, renderHeader, clock, ref
   const handleLayout = ({nativeEvent}) => nativeEvent.layout.width > 0 && setMeasuredSize(nativeEvent.layout);
 
   return (
-    <SwipeArea isEnabled={!isOverflowing} onSwipe={onSwipe}>
+    <SwipeArea isEnabled={!scroll.isOverflowing} onSwipe={onSwipe}>
       <View style={[styles.header, {paddingLeft: gutterWidth}]}>
         <View style={styles.headerViewport}>
           <Animated.View style={[styles.row, {width: contentSize.width}, scroll.headerStyle]}>
@@ -72,7 +71,7 @@ const TimeGrid = ({columns, hourHeight, minColumnWidth, renderHeader, clock, ref
             {...scroll.horizontalProps}
             horizontal
             bounces={false}
-            scrollEnabled={isOverflowing}
+            scrollEnabled={scroll.isOverflowing}
             showsHorizontalScrollIndicator={false}>
             <DragLayer layout={layout} scroll={scroll} size={contentSize}>
               <GridBackground layout={layout} />

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {clamp, useAnimatedScrollHandler, useAnimatedStyle, useSharedValue} from 'react-native-reanimated';
 
 const EDGE_SIZE = 40;
@@ -22,6 +22,14 @@ export const useGridScroll = (viewportSize, contentSize) => {
   };
   const headerStyle = useAnimatedStyle(() => ({transform: [{translateX: -offsetX.get()}]}));
 
+  // A scroll view can keep its offset when its content shrinks, and scrolling is then disabled.
+  const isOverflowing = contentSize.width > viewportSize.width + 1;
+  useEffect(() => {
+    if (!isOverflowing) {
+      horizontalRef.current?.scrollTo({x: 0, animated: false});
+    }
+  }, [isOverflowing]);
+
   const getOffset = () => ({x: offsetX.get(), y: offsetYRef.current});
 
   const scrollToY = y => verticalRef.current?.scrollTo({y, animated: false});
@@ -35,6 +43,7 @@ export const useGridScroll = (viewportSize, contentSize) => {
   };
 
   return {
+    isOverflowing,
     verticalProps: {ref: verticalRef, onScroll: handleVerticalScroll, scrollEventThrottle: 16},
     horizontalProps: {ref: horizontalRef, onScroll: handleHorizontalScroll, scrollEventThrottle: 16},
     headerStyle,

@@ -33,6 +33,8 @@ const AppointmentListItem = ({appointment, member}) => {
   const {openAppointment} = useCalendarActions();
   const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
   const tone = appointment.isPendingSync ? 'warning' : APPOINTMENT_STATUSES[appointment.status].tone;
+  // The status pill already shows a pending sync.
+  const markers = listMarkers(appointment).filter(marker => marker.field !== 'isPendingSync');
   const paymentText = describePayment(appointment, business);
 
   return (
@@ -70,7 +72,7 @@ const AppointmentListItem = ({appointment, member}) => {
               style={[styles.name, isCancelled(appointment) && styles.struck]}>
               {appointment.clientName}
             </AppText>
-            {listMarkers(appointment).map(marker => (
+            {markers.map(marker => (
               <AppIcon key={marker.icon} name={marker.icon} size={15} color={marker.tone} />
             ))}
           </Row>
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
   memberDot: {width: 8, height: 8, borderRadius: RADIUS.full},
   memberName: {maxWidth: 54},
   details: {flex: 1},
-  name: {flexShrink: 1},
+  name: {flexShrink: 1, minWidth: 0},
   struck: {textDecorationLine: 'line-through'},
 });
 
