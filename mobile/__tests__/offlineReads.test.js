@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-
 import moment from 'moment-timezone';
 import {AppState} from 'react-native';
 
@@ -7,9 +5,10 @@ import {dumpStorage, startDevice, waitForPrefetch, waitUntil} from './support/de
 import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
 import {createAppointment, createClient, createPractice} from '../../test-support/records';
+import {createNote} from '../../test-support/soapNotes';
 import {FULL_PAGE} from '../src/hooks/practiceQueries';
 import {matchesClientQuery} from '../src/offline/clientSearch';
-import {selectIsOnline} from '../src/offline/connectionSlice';
+import {selectIsOnline, serverLost} from '../src/offline/connectionSlice';
 import {openEncryptedStorage} from '../src/offline/encryptedStorage';
 import {selectOperations} from '../src/offline/queueSelectors';
 import {createResponseCache} from '../src/offline/responseCache';
@@ -21,7 +20,7 @@ describe('a device that has synced', () => {
     ({owner, service} = await createPractice());
     client = await createClient(owner, {firstName: 'Zoë', lastName: 'Lindqvist', medicalAlerts: 'Warfarin'});
     appointment = await createAppointment(owner, service, buildInstant('10:00'), {clientId: client.id});
-    await owner.put(`/soap-notes/${randomUUID()}`, {appointmentId: appointment.id, version: 0, plan: 'Stretching'});
+    await createNote(owner, appointment, {plan: 'Stretching'});
     device = await startDevice(owner, {isLive: true});
     await waitForPrefetch(device.adapters);
   });
@@ -130,6 +129,25 @@ describe('an open calendar', () => {
 
     expect(await device.readWeek()).toEqual([]);
     expect(device.selectState(selectIsOnline)).toBe(false);
+  });
+
+  test('stops waiting for an uncached week once the server is unreachable', async () => {
+    const {device} = await openCalendar();
+    device.proxy.selectFault = () => 'hang';
+    const pendingWeek = device.readWeek('2028-01-10');
+
+    device.dispatch(serverLost());
+
+    await expect(pendingWeek).rejects.toMatchObject({code: 'not_cached'});
+  });
+
+  test('has an empty history for a client who was added offline', async () => {
+    const {device} = await openCalendar();
+    device.setIsConnected(false);
+
+    const {id: clientId} = await device.addClient();
+
+    expect(await device.readQuery('listAppointments', {clientId})).toMatchObject({items: []});
   });
 
   test('gets the booking that it missed while its socket was down', async () => {

@@ -1,5 +1,5 @@
-import {startDevice, waitUntil} from './support/devices';
-import {addMember, signIn, signUpOwner} from '../../test-support/records';
+import {dumpStorage, startDevice, waitForPrefetch, waitUntil} from './support/devices';
+import {addMember, createClient, signIn, signUpOwner} from '../../test-support/records';
 import {selectUnsyncedCount} from '../src/offline/queueSelectors';
 import {endRefusedSession, signOut, startSession} from '../src/store/sessionThunks';
 
@@ -64,6 +64,21 @@ test('a revoked session erases the cache and the queue', async () => {
   await waitForSessionEnd(device);
 
   await waitUntil(async () => (await device.adapters.offlineStorage.getAllKeys()).length === 0);
+});
+
+test("a change to partial access erases colleagues' records from the cache", async () => {
+  const owner = await signUpOwner();
+  const {id: clientId} = await createClient(owner);
+  const colleague = await addMember(owner, 'full');
+  const device = await startDevice(colleague, {isLive: true});
+  await device.readQuery('getClient', {clientId});
+  await waitForPrefetch(device.adapters);
+  device.stopApp();
+
+  await owner.put(`/members/${colleague.member.id}`, {...colleague.member, role: 'partial'});
+  await device.restartApp();
+
+  await waitUntil(async () => !(await dumpStorage(device.adapters)).includes(clientId));
 });
 
 test('signing out on a silent network erases the stored data and its key', async () => {

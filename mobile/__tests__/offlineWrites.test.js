@@ -3,6 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {startDevice} from './support/devices';
 import {buildInstant} from './support/times';
 import {createAppointment, createClient, createPractice, updateStatus} from '../../test-support/records';
+import {createSignedNote} from '../../test-support/soapNotes';
 import {selectOperations, selectUnsyncedCount} from '../src/offline/queueSelectors';
 import {discardChange, resubmitChange} from '../src/offline/review';
 
@@ -127,6 +128,16 @@ test("keeps a note's text after its refused appointment is discarded", async () 
   await device.syncQueue();
 
   expect(device.listRefusedChanges()).toMatchObject([{kind: 'note', record: {plan: 'Stretch daily'}}]);
+});
+
+test("an editor's repeated refusals leave one change with its latest text", async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('10:00'));
+  const note = await createSignedNote(owner, appointment);
+  await Promise.allSettled([saveDraft(note.id, appointment, '', 'Ice')]);
+
+  await Promise.allSettled([saveDraft(note.id, appointment, '', 'Ice and rest')]);
+
+  expect(device.listRefusedChanges()).toMatchObject([{error: {code: 'note_signed'}, record: {plan: 'Ice and rest'}}]);
 });
 
 describe('note drafts', () => {

@@ -23,6 +23,7 @@ TRIGGERS = [
     ("auth_sessions", "notify_user_row_change", "account"),
     ("availability_rules", "notify_business_row_change", "availability"),
     ("businesses", "notify_business_change", "businesses"),
+    ("calendar_feeds", "notify_member_row_change", "account"),
     ("clients", "notify_business_row_change", "clients"),
     ("members", "notify_business_row_change", "members"),
     ("message_logs", "notify_business_row_change", "message_logs"),
@@ -35,10 +36,14 @@ TRIGGERS = [
     ("support_messages", "notify_business_row_change", "support"),
     ("time_off", "notify_business_row_change", "availability"),
     ("users", "notify_user_change", "account"),
+    ("waitlist_entries", "notify_business_row_change", "waitlist"),
 ]
 
 # Every launch of the app renews its session, which writes these.
-IGNORED_COLUMNS_BY_TABLE = {"auth_sessions": ["renewed_at", "expires_at"], "members": ["last_selected_at"]}
+IGNORED_COLUMNS_BY_TABLE = {
+    "auth_sessions": ["device_name", "renewed_at", "expires_at"],
+    "members": ["last_selected_at"],
+}
 
 
 def build_update_condition(table_name: str) -> str:

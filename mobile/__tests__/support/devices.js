@@ -54,7 +54,7 @@ export const startDevice = async (actor, {isLive = false} = {}) => {
   };
 
   const saveRecord = (kind, recordId, body) =>
-    store.dispatch(submitWrite({memberId: actor.member.id, kind, recordId, body, isInputKept: () => true}));
+    store.dispatch(submitWrite({memberId: actor.member.id, kind, recordId, body, isWriterMounted: () => true}));
 
   stopFunctions.push(() => stopApp(), proxy.stop);
   await launchApp();
@@ -64,6 +64,7 @@ export const startDevice = async (actor, {isLive = false} = {}) => {
     readQuery,
     saveRecord,
     restartApp: launchApp,
+    stopApp: () => stopApp(),
     dispatch: action => store.dispatch(action),
     selectState: selector => selector(store.getState()),
     setIsConnected: adapters.networkStatus.setIsConnected,

@@ -10,7 +10,7 @@ import {isConnectionError, OFFLINE_ERROR} from '../api/apiErrors';
 import {sendRequest} from '../api/sendRequest';
 
 // An outdated answer to these would offer a time that is taken, or an amount that is no longer due.
-const UNCACHED_URL_PATTERN = /^\/(slots|series|bulk-reassignments)\b|\/checkout$/;
+const UNCACHED_URL_PATTERN = /^\/(slots|series|bulk-reassignments)\b|\/(checkout|following)\b/;
 const NOT_CACHED_ERROR = {status: null, code: 'not_cached', message: 'the request has no cached response'};
 
 // How long a screen without data waits for the server before it shows the cache.
@@ -36,13 +36,12 @@ const fetchIntoCache =
     return {data, error, requestedAt};
   };
 
-const answerOffline = request => async dispatch => {
-  const data = await dispatch(readOffline(request));
-  if (data !== undefined) {
-    return {data};
-  }
-  return {error: isCacheable(request) ? NOT_CACHED_ERROR : OFFLINE_ERROR};
+const buildOfflineResult = (request, cachedData) => {
+  const error = isCacheable(request) ? NOT_CACHED_ERROR : OFFLINE_ERROR;
+  return cachedData === undefined ? {error} : {data: cachedData};
 };
+
+const answerOffline = request => async dispatch => buildOfflineResult(request, await dispatch(readOffline(request)));
 
 const answerFromResponse = (request, response, hasData) => async (dispatch, getState) => {
   const {error} = response;
@@ -58,7 +57,7 @@ const answerFromResponse = (request, response, hasData) => async (dispatch, getS
   return data === undefined ? {error} : {data};
 };
 
-/** After `cachedData` was shown: goes offline when no response follows, and refetches when the response differs. */
+/** After the cache answered: goes offline when no response follows, and refetches when the response differs. */
 const watchLateResponse = (pendingResponse, cachedData, queryCacheKey) => async dispatch => {
   const timer = setTimeout(() => dispatch(serverLost()), UNREACHABLE_AFTER_MS);
   const {data, error} = await pendingResponse;
@@ -87,9 +86,9 @@ export const readWithCache =
     const timeoutMs = hasData ? undefined : selectServerWaitMs(getState());
     await syncContext.waitForState(selectIsOffline, {timeoutMs, cancellation: pendingResponse});
     const cachedData = hasResponded ? undefined : await dispatch(readOffline(request));
-    if (cachedData === undefined || hasResponded) {
+    if (hasResponded || (cachedData === undefined && !selectIsOffline(getState()))) {
       return dispatch(answerFromResponse(request, await pendingResponse, hasData));
     }
     dispatch(watchLateResponse(pendingResponse, cachedData, queryCacheKey));
-    return {data: cachedData};
+    return buildOfflineResult(request, cachedData);
   };

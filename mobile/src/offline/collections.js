@@ -3,6 +3,7 @@ import {getSortName, matchesClientQuery} from './clientSearch';
 export const APPOINTMENTS_URL = '/appointments';
 export const CLIENTS_URL = '/clients';
 export const NOTES_URL = '/soap-notes';
+export const UNWRITTEN_SESSIONS_URL = '/soap-notes/unwritten';
 
 const RECORD_URL_PATTERN = /^(\/[a-z-]+)\/([0-9a-f-]{36})$/;
 

@@ -1,7 +1,9 @@
 import {buildPartitionRequest, searchCachedClients} from './clientSearch';
-import {CLIENTS_URL, parseRecordUrl} from './collections';
+import {CLIENTS_URL, COLLECTIONS, parseRecordUrl} from './collections';
 import {overlayOperations} from './queueOverlay';
 import {selectOperations} from './queueSelectors';
+
+const EMPTY_LIST_ENTRY = {data: {items: [], nextCursor: null}, requestedAt: 0};
 
 const extractRecord = (listEntries, recordId) =>
   listEntries
@@ -27,10 +29,15 @@ const findEntry = async (cache, request) => {
   return (isClientSearch && (await searchCachedClients(cache, {url, params}))) || cache.readEntry(request);
 };
 
+// A client who has not reached the server has no history there.
+const isListOfQueuedClient = ({url, params}, operations) =>
+  url in COLLECTIONS && operations.some(({record}) => record.id === params?.clientId && record.version === 0);
+
 /** Resolves with the answer to the GET `request` from the cache and the queue, or with undefined when there is none. */
 export const readOffline =
   request =>
   async (dispatch, getState, {syncContext}) => {
     const entry = syncContext ? await findEntry(syncContext.cache, request) : undefined;
-    return overlayOperations(request, entry, selectOperations(getState()));
+    const operations = selectOperations(getState());
+    return overlayOperations(request, isListOfQueuedClient(request, operations) ? EMPTY_LIST_ENTRY : entry, operations);
   };

@@ -39,7 +39,8 @@ const cacheResponses =
 /** Resolves with whether the cache now has everything that `changedResources` affected. */
 const prefetchChanges = (changedResources, syncContext) => async (dispatch, getState) => {
   const {cache, signal, storage} = syncContext;
-  const {business, member} = getState().session;
+  const {session} = getState();
+  const {business, member} = session;
   const scope = {localDate: getToday(business.timeZone), timeZone: business.timeZone, role: member.role};
   const storedCheckpoint = await storage.readItem(CHECKPOINT_ITEM_NAME);
   if (storedCheckpoint && storedCheckpoint.scope.role !== scope.role) {
@@ -54,7 +55,7 @@ const prefetchChanges = (changedResources, syncContext) => async (dispatch, getS
     return false;
   }
   const requests = [
-    ...listResourceRequests(checkpoint ? changedResources : ALL_RESOURCES, business.timeZone),
+    ...listResourceRequests(checkpoint ? changedResources : ALL_RESOURCES, session),
     ...listRevisionRequests(revisions, checkpoint?.revisions),
   ];
   if (!(await dispatch(cacheResponses(requests, syncContext)))) {

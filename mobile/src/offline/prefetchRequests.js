@@ -1,6 +1,7 @@
 import {buildPartitionRequest} from './clientSearch';
-import {APPOINTMENTS_URL, NOTES_URL} from './collections';
+import {APPOINTMENTS_URL, NOTES_URL, UNWRITTEN_SESSIONS_URL} from './collections';
 import {FULL_PAGE} from '../hooks/practiceQueries';
+import {PAGE_SIZE} from '../hooks/usePagedQuery';
 import {addDays, getToday, getWeekRange} from '../utils/dates';
 
 // The parameters here equal those of the screens' queries, because a cache key is the URL with its parameters.
@@ -8,7 +9,7 @@ import {addDays, getToday, getWeekRange} from '../utils/dates';
 const WEEK_OFFSETS = [0, 1, -1, 2, 3, 4, 5, 6, 7, 8];
 
 /** Returns the requests whose responses depend on `changedResources`. */
-export const listResourceRequests = (changedResources, timeZone) => {
+export const listResourceRequests = (changedResources, {memberId, business: {timeZone}}) => {
   const weekRanges = WEEK_OFFSETS.map(offset => getWeekRange(addDays(getToday(timeZone), 7 * offset), timeZone));
   const listWeekRequests = url => weekRanges.map(range => ({url, params: {...range, ...FULL_PAGE}}));
   const groups = [
@@ -18,6 +19,13 @@ export const listResourceRequests = (changedResources, timeZone) => {
     {resources: ['appointments', 'clients', 'members', 'services'], requests: listWeekRequests(APPOINTMENTS_URL)},
     {resources: ['availability'], requests: [{url: '/availability'}, ...listWeekRequests('/time-off')]},
     {resources: ['clients'], requests: [{url: '/clients/counts'}]},
+    {
+      resources: ['appointments', 'soap_notes'],
+      requests: [
+        {url: UNWRITTEN_SESSIONS_URL, params: {memberId, limit: PAGE_SIZE}},
+        {url: NOTES_URL, params: {memberId, status: 'draft', limit: PAGE_SIZE}},
+      ],
+    },
   ];
   return groups
     .filter(({resources}) => resources.some(resource => changedResources.includes(resource)))

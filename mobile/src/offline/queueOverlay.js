@@ -1,7 +1,5 @@
-import {COLLECTIONS, NOTES_URL, parseRecordUrl} from './collections';
+import {COLLECTIONS, NOTES_URL, parseRecordUrl, UNWRITTEN_SESSIONS_URL} from './collections';
 import {OPERATION_KINDS} from './operationKinds';
-
-const UNWRITTEN_SESSIONS_URL = `${NOTES_URL}/unwritten`;
 
 /** Returns the latest record, by id, of the operations that a response requested at `requestedAt` may lack. */
 const collectRecords = (operations, collectionUrl, requestedAt) =>

@@ -64,10 +64,10 @@ const waitForOutcome = (operation, syncContext) => async (dispatch, getState) =>
  * Queues a write by `memberId`. Resolves with the server's record, or with the expected record when the server does
  * not answer promptly. Rejects with the server's error when it refuses promptly.
  *
- * That refusal also stays in the review list, unless `isInputKept()` says that the caller still shows what was typed.
+ * That refusal also stays in the review list, unless a form that is still mounted shows what was typed.
  */
 export const submitWrite =
-  ({memberId, isInputKept, ...write}) =>
+  ({memberId, isWriterMounted, ...write}) =>
   async (dispatch, getState, {syncContext}) => {
     if (syncContext?.memberId !== memberId) {
       throw SESSION_ENDED_ERROR;
@@ -78,7 +78,8 @@ export const submitWrite =
       return operation.record;
     }
     if (isRefused(operation)) {
-      if (isInputKept()) {
+      // The note editor closes without asking, so only the review list keeps a refused draft.
+      if (isWriterMounted() && operation.kind !== 'note') {
         dispatch(operationsDiscarded([operation.id]));
       }
       throw operation.error;

@@ -22,11 +22,8 @@ const useWrite = kind => {
   }, []);
 
   return useCallback(
-    (recordId, body) => {
-      // The note editor closes without asking, so only the review list keeps a refused draft.
-      const isInputKept = () => isMountedRef.current && kind !== 'note';
-      return dispatch(submitWrite({memberId, writerId, kind, recordId, body, isInputKept}));
-    },
+    (recordId, body) =>
+      dispatch(submitWrite({memberId, writerId, kind, recordId, body, isWriterMounted: () => isMountedRef.current})),
     [dispatch, memberId, writerId, kind],
   );
 };

@@ -1,0 +1,159 @@
+import {NavigationIndependentTree} from '@react-navigation/native';
+import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+
+import {startDevice, waitForPrefetch} from './support/devices';
+import {fillField, pressButton, pressRole} from './support/interactions';
+import {renderApp} from './support/renderApp';
+import {createTestAdapters} from './support/testAdapters';
+import {buildInstant} from './support/times';
+import {createLiveWebSocket} from './support/webSockets';
+import {createAppointment, createClient, createPractice} from '../../test-support/records';
+import {createNote} from '../../test-support/soapNotes';
+import App from '../App';
+import {writeStoredSession} from '../src/store/storedSession';
+
+let owner, service, client;
+
+beforeEach(async () => {
+  ({owner, service} = await createPractice());
+  client = await createClient(owner, {firstName: 'Jordan', lastName: 'Park', medicalAlerts: 'Takes warfarin.'});
+});
+
+const setIsConnected = (adapters, isConnected) => act(async () => adapters.networkStatus.setIsConnected(isConnected));
+
+const expectServerItems = (path, expectedItems) =>
+  waitFor(async () => expect(await owner.listItems(path)).toMatchObject(expectedItems));
+
+/** Returns the adapters of a phone that synced, lost its connection, ran `queueWrites(device)` and was closed. */
+const prepareOfflinePhone = async queueWrites => {
+  const device = await startDevice(owner, {isLive: true});
+  await waitForPrefetch(device.adapters);
+  device.setIsConnected(false);
+  const result = await queueWrites?.(device);
+  device.stopApp();
+  return {adapters: device.adapters, result};
+};
+
+const reconnectAndReview = async adapters => {
+  await setIsConnected(adapters, true);
+  await renderApp({adapters, path: 'sync'});
+};
+
+const writeNoteAndQuit = async (adapters, appointment, plan) => {
+  const {unmount} = await renderApp({adapters, path: `notes/soap-note/${appointment.id}`});
+  await fillField('Plan', plan);
+  await screen.findByText('Saved on this device');
+  unmount();
+};
+
+const renderSecondDevice = async () => {
+  const adapters = createTestAdapters({createWebSocket: createLiveWebSocket});
+  await writeStoredSession(adapters.secureStorage, owner);
+  Linking.getInitialURL.mockResolvedValue(null);
+  const view = render(<App adapters={adapters} />, {wrapper: NavigationIndependentTree});
+  await view.findByRole('button', {name: 'New appointment'});
+  return view;
+};
+
+test('acceptance check 12: an appointment created offline syncs and appears on a second device', async () => {
+  const {adapters} = await prepareOfflinePhone();
+  const secondDevice = await renderSecondDevice();
+  await renderApp({adapters, path: `appointment-form?clientId=${client.id}&startsAt=${buildInstant('10:00')}`});
+  await pressButton('Book appointment');
+  await screen.findByLabelText(/Jordan Park.*Waiting to sync/);
+  await screen.findByText(/Showing your calendar as of 8:\d\d AM\. 1 change is waiting to sync\./);
+
+  await setIsConnected(adapters, true);
+
+  expect(await secondDevice.findByLabelText(/Jordan Park.*Booked/)).toBeTruthy();
+  await waitFor(() => expect(screen.queryByLabelText(/Waiting to sync/)).toBeNull());
+});
+
+test('starts offline, searches the clients and shows a medical alert', async () => {
+  await createClient(owner);
+  const {adapters} = await prepareOfflinePhone();
+  await renderApp({adapters, path: 'clients'});
+  await screen.findByText('Elena Ruiz');
+
+  await fillField('Search clients', 'park');
+  await waitFor(() => expect(screen.queryByText('Elena Ruiz')).toBeNull());
+  await pressButton(/Jordan Park/);
+
+  expect(await screen.findByText('Takes warfarin.')).toBeOnTheScreen();
+});
+
+test('warns offline of an overlap with a queued appointment', async () => {
+  const {adapters} = await prepareOfflinePhone(device => device.bookAppointment(client, service, '10:00'));
+
+  await renderApp({adapters, path: `appointment-form?clientId=${client.id}&startsAt=${buildInstant('10:30')}`});
+
+  expect(await screen.findByText('Maya is blocked until 11:00 AM')).toBeOnTheScreen();
+});
+
+test('three notes written offline survive restarts and a booking conflict', async () => {
+  const firstVisit = await createAppointment(owner, service, buildInstant('09:00'));
+  const secondVisit = await createAppointment(owner, service, buildInstant('10:00'));
+  const {adapters, result: walkIn} = await prepareOfflinePhone(device =>
+    device.bookAppointment(client, service, '12:00'),
+  );
+  await writeNoteAndQuit(adapters, firstVisit, 'Ice.');
+  await writeNoteAndQuit(adapters, walkIn, 'Stretch.');
+  await writeNoteAndQuit(adapters, secondVisit, 'Rest.');
+  await createAppointment(owner, service, buildInstant('12:00'));
+
+  await reconnectAndReview(adapters);
+  await screen.findByText('On hold');
+  await pressButton('Book anyway');
+
+  await expectServerItems('/soap-notes', [{plan: 'Stretch.'}, {plan: 'Rest.'}, {plan: 'Ice.'}]);
+});
+
+describe('a booking whose time was taken', () => {
+  beforeEach(async () => {
+    const {adapters} = await prepareOfflinePhone(device => device.bookAppointment(client, service, '09:00'));
+    await createAppointment(owner, service, buildInstant('09:00'));
+    await setIsConnected(adapters, true);
+    await renderApp({adapters, path: 'clients'});
+    await pressButton(/1 change didn’t sync/);
+    await screen.findByText('Maya is blocked until 10:00 AM by Elena Ruiz’s 9:00 AM session.');
+  });
+
+  test('syncs at another time', async () => {
+    await pressButton('Change time');
+    await pressRole('radio', '10:00 AM');
+    await pressButton('Save and sync');
+
+    await expectServerItems(`/appointments?clientId=${client.id}`, [{startsAt: buildInstant('10:00')}]);
+  });
+
+  test('can be discarded', async () => {
+    await pressButton('Discard');
+    await pressButton('Discard change');
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+});
+
+test("shows another device's edit before replacing it", async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('10:00'));
+  const {adapters} = await prepareOfflinePhone(device => device.editAppointment(appointment, {note: 'Room 2'}));
+  await owner.put(`/appointments/${appointment.id}`, {...appointment, note: 'Room 1'});
+  await reconnectAndReview(adapters);
+
+  await screen.findByText(/“Room 1”/);
+  await pressButton('Use my change');
+
+  await expectServerItems('/appointments', [{note: 'Room 2'}]);
+});
+
+test('adds a draft as an addendum when its note was signed meanwhile', async () => {
+  const note = await createNote(owner, await createAppointment(owner, service, buildInstant('10:00')));
+  const {adapters} = await prepareOfflinePhone(device => device.saveRecord('note', note.id, {...note, plan: 'Rest.'}));
+  await owner.post(`/soap-notes/${note.id}/sign`, {version: note.version});
+  await reconnectAndReview(adapters);
+
+  await pressButton('Add as addendum');
+
+  await expectServerItems('/soap-notes', [{addenda: [{text: 'Subjective: Stiff neck.\n\nPlan: Rest.'}]}]);
+});
