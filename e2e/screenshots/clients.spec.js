@@ -2,7 +2,7 @@ const {test} = require('@playwright/test');
 
 const {createAppointment, createClient, createPractice, signUpOwner} = require('../../test-support/records');
 const {clickButton, failRequests, openApp, signInToDemo, stallRequests} = require('../support/app');
-const {captureScreen} = require('../support/capture');
+const {captureScreen, WIDE_VIEWPORTS} = require('../support/capture');
 
 const IMPORT_LINES = [
   'Client list',
@@ -36,6 +36,12 @@ test('client list and detail', async ({page}) => {
 
   await clickButton(page, 'Export as PDF');
   await captureScreen(page.getByText('Drafts are left out'), 'clients-export-notes');
+});
+
+test('client beside the list', async ({page}) => {
+  await openApp(page, {actor: await signInToDemo(), path: 'clients'});
+  await clickButton(page, /Aisha Khan/);
+  await captureScreen(page.getByText('Completed'), 'clients-detail-wide', WIDE_VIEWPORTS);
 });
 
 test('long name, edit conflict and deletion', async ({page}) => {

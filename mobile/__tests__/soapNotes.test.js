@@ -130,6 +130,32 @@ test("shares a client's signed notes as a PDF", async () => {
   expect(Buffer.from(adapters.sharing.shareFile.mock.calls[0][0].bytes).toString()).toMatch(/^%PDF/);
 });
 
+test('deletes a draft together with its unsaved edit', async () => {
+  const {owner, appointment} = await createSession();
+  await createNote(owner, appointment);
+  await openNote(owner, appointment);
+  await fillField('Plan', 'Rest.');
+
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+
+  await screen.findByText('Draft deleted');
+  expect(await owner.listItems('/soap-notes')).toEqual([]);
+});
+
+test('does not sign text from another device that the author has not seen', async () => {
+  const {owner, appointment} = await createSession();
+  const note = await createNote(owner, appointment);
+  await openNote(owner, appointment);
+  await pressButton('Sign note');
+  await owner.put(`/soap-notes/${note.id}`, {...note, plan: 'Rest.'});
+
+  await pressButton('Sign and lock');
+
+  expect(await screen.findByText(/Review it, then sign/)).toBeOnTheScreen();
+  expect(await screen.findByDisplayValue('Rest.')).toBeOnTheScreen();
+});
+
 test("shows a colleague's draft read-only", async () => {
   const {owner, appointment} = await createSession();
   await createNote(owner, appointment);

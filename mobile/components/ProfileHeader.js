@@ -7,6 +7,8 @@ import {RADIUS, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
 const AVATAR_SIZE = 80;
+// The band extends past the content column, so that it spans a wide pane. The scroll view clips the excess.
+const BAND_OVERHANG = 1000;
 
 /** A person's avatar on a band of their color, as the first child of a ScreenLayout. `children` go under `subtitle`. */
 const ProfileHeader = ({name, color = getAvatarColor(name), subtitle, children}) => {
@@ -36,8 +38,8 @@ const createStyles = colors =>
     band: {
       position: 'absolute',
       top: -SPACING.card,
-      left: -SPACING.page,
-      right: -SPACING.page,
+      left: -BAND_OVERHANG,
+      right: -BAND_OVERHANG,
       height: SPACING.card + SPACING.xs + AVATAR_SIZE / 2,
       opacity: 0.18,
     },

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, bindparam, func, true
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -19,8 +19,9 @@ from app.payments.balances import OPEN_STATUSES
 
 
 def aggregate_latest_value(column: InstrumentedAttribute[UUID]) -> ColumnElement[UUID]:
-    values = array_agg(aggregate_order_by(column, Appointment.starts_at.desc()))
-    return values.filter(Appointment.status != AppointmentStatus.CANCELLED)[1]
+    values = func.array_agg(aggregate_order_by(column, Appointment.starts_at.desc()))
+    latest_value: ColumnElement[UUID] = values.filter(Appointment.status != AppointmentStatus.CANCELLED)[1]
+    return latest_value
 
 
 IS_COMPLETED = Appointment.status == AppointmentStatus.COMPLETED

@@ -39,11 +39,11 @@ async def save_client(
     client = client or build_new_client(current_member, client_id)
     check_version(client.version, client_upsert.version)
 
-    column_values = client_upsert.model_dump(exclude_unset=True) | {"version": client.version + 1}
+    column_values = client_upsert.model_dump(exclude_unset=True)
     await assign_owner(db_session, current_member, client, column_values.pop("owner_member_id", client.owner_member_id))
     if column_values.get("phone", client.phone) != client.phone:
         column_values["phone"] = validate_phone(client_upsert.phone, current_member.business.country_code)
-    assign_columns(client, column_values)
+    assign_columns(client, column_values | {"version": client.version + 1})
     db_session.add(client)
     await db_session.flush()
     return client

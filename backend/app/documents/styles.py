@@ -4,19 +4,20 @@ from pathlib import Path
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import getFont, registerFont
+from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 REGULAR_FONT = "Roboto-Regular"
 BOLD_FONT = "Roboto-Bold"
 
-registerFont(TTFont(REGULAR_FONT, FONT_DIRECTORY / f"{REGULAR_FONT}.ttf"))
+REGULAR_TYPEFACE = TTFont(REGULAR_FONT, FONT_DIRECTORY / f"{REGULAR_FONT}.ttf")
+registerFont(REGULAR_TYPEFACE)
 registerFont(TTFont(BOLD_FONT, FONT_DIRECTORY / f"{BOLD_FONT}.ttf"))
 
 # Arrows are common charting shorthand. Roboto lacks them, and PDF's built-in Symbol font has them.
 ARROWS = "←↑→↓↔"
-PRINTABLE_CHARACTERS = {*map(chr, getFont(REGULAR_FONT).face.charToGlyph), *ARROWS}
+PRINTABLE_CHARACTERS = {*map(chr, REGULAR_TYPEFACE.face.charToGlyph), *ARROWS}
 
 TEXT_COLOR = HexColor("#1A1A1A")
 MUTED_COLOR = HexColor("#55555E")
