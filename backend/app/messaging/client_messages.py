@@ -3,6 +3,7 @@
 from datetime import datetime, timedelta
 
 from app.core.formatting import format_amount, format_short_date_time
+from app.intake_forms.emails import build_form_link
 from app.messaging.calendar_attachments import build_calendar_attachment
 from app.messaging.email_content import EmailContent, EmailLink
 from app.messaging.message_templates import PlaceholderValues, build_placeholder_values, fill_template
@@ -51,7 +52,8 @@ def list_links(details: NoticeDetails, current_time: datetime) -> list[EmailLink
         rebooking_link = EmailLink(label="Book another time", path=f"/book/{details.business.slug}")
         return [rebooking_link] if details.business.is_published else []
     label = "Reschedule or cancel" if current_time <= get_cutoff_time(details) else "View appointment"
-    return [EmailLink(label=label, path=get_manage_path(details))]
+    form_links = [] if details.client.intake_submitted_at else [build_form_link(details.appointment.manage_token)]
+    return [EmailLink(label=label, path=get_manage_path(details)), *form_links]
 
 
 def build_footnote(details: NoticeDetails, practice_phone: str, current_time: datetime) -> str:

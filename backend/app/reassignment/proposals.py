@@ -8,6 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.schemas import AppointmentResponse
+from app.booking_blocks.matching import load_block_list, load_client_identities
+from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.time_zones import get_local_date
 from app.members.models import Member
@@ -79,6 +81,22 @@ async def load_candidate_schedules(
     }
 
 
+async def filter_permitted_schedules(
+    db_session: AsyncSession, business: Business, schedules_by_appointment: dict[UUID, list[MemberSchedule]]
+) -> dict[UUID, list[MemberSchedule]]:
+    """Remove, for each appointment id, the schedules of the members for whom its client is blocked."""
+    block_list = await load_block_list(db_session, business)
+    identities = await load_client_identities(db_session, list(schedules_by_appointment))
+    return {
+        appointment_id: [
+            schedule
+            for schedule in schedules
+            if not block_list.is_blocked(identities[appointment_id], schedule.member_id)
+        ]
+        for appointment_id, schedules in schedules_by_appointment.items()
+    }
+
+
 async def build_proposals(
     db_session: AsyncSession, current_member: Member, absence: Absence, current_time: datetime
 ) -> list[ReassignmentProposal]:
@@ -87,7 +105,8 @@ async def build_proposals(
     appointments = await list_affected_appointments(db_session, current_member, absence, current_time)
     if not appointments:
         return []
-    candidate_schedules = await load_candidate_schedules(db_session, current_member, appointments, current_time)
+    free_schedules = await load_candidate_schedules(db_session, current_member, appointments, current_time)
+    candidate_schedules = await filter_permitted_schedules(db_session, current_member.business, free_schedules)
     client_ids = {appointment.client_id for appointment in appointments}
     client_ids_with_email = set(
         await db_session.scalars(select(Client.id).where(Client.id.in_(client_ids), Client.email.is_not(None)))
@@ -97,6 +116,7 @@ async def build_proposals(
             appointment=appointment,
             proposed_member_id=reserve_colleague(candidate_schedules[appointment.id], appointment),
             free_member_ids=[schedule.member_id for schedule in candidate_schedules[appointment.id]],
+            is_limited_by_block=len(candidate_schedules[appointment.id]) < len(free_schedules[appointment.id]),
             has_client_email=appointment.client_id in client_ids_with_email,
         )
         for appointment in appointments

@@ -11,6 +11,7 @@ class ReassignmentProposal(ApiSchema):
     appointment: AppointmentResponse
     proposed_member_id: UUID | None = Field(description="Null proposes a cancellation.")
     free_member_ids: list[UUID] = Field(description="The colleagues who offer the service and are free at that time.")
+    is_limited_by_block: bool = Field(description="Whether a booking block removed a colleague from freeMemberIds.")
     has_client_email: bool
 
 

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, cast, func
+from sqlalchemy import ColumnElement, Select, Text, cast, func
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -43,18 +43,37 @@ async def load_partition_revisions(db_session: AsyncSession, current_member: Mem
     return dict.fromkeys(PARTITIONS, "") | {row[0]: row[1] for row in rows}
 
 
-async def load_upcoming_client_revisions(
-    db_session: AsyncSession, current_member: Member, current_time: datetime
-) -> dict[UUID, str]:
-    appointments = select_visible_appointments(current_member)
-    client_ids = (
-        appointments.with_only_columns(Appointment.client_id)
+def select_upcoming_client_ids(current_member: Member, current_time: datetime) -> Select[UUID]:
+    return (
+        select_visible_appointments(current_member)
+        .with_only_columns(Appointment.client_id)
         .where(
             Appointment.starts_at.between(current_time - LOOKBACK, current_time + LOOKAHEAD),
             Appointment.status != AppointmentStatus.CANCELLED,
         )
         .correlate(None)
     )
+
+
+async def load_intake_form_revisions(
+    db_session: AsyncSession, current_member: Member, current_time: datetime
+) -> dict[UUID, str]:
+    rows = await db_session.execute(
+        select_visible_clients(current_member)
+        .with_only_columns(Client.id, Client.version, Client.intake_submitted_at)
+        .where(
+            Client.id.in_(select_upcoming_client_ids(current_member, current_time)),
+            Client.intake_submitted_at.is_not(None),
+        )
+    )
+    return {client_id: f"{version}/{submitted_at}" for client_id, version, submitted_at in rows}
+
+
+async def load_upcoming_client_revisions(
+    db_session: AsyncSession, current_member: Member, current_time: datetime
+) -> dict[UUID, str]:
+    appointments = select_visible_appointments(current_member)
+    client_ids = select_upcoming_client_ids(current_member, current_time)
     history_rows = await db_session.execute(
         appointments.with_only_columns(
             Appointment.client_id, aggregate_revision(Appointment.version, Appointment.updated_at)

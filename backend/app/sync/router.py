@@ -12,6 +12,7 @@ from app.core.resources import Resource
 from app.sync.revisions import (
     PARTITIONS,
     build_partition_condition,
+    load_intake_form_revisions,
     load_partition_revisions,
     load_upcoming_client_revisions,
 )
@@ -20,13 +21,14 @@ from app.sync.schemas import RevisionsResponse
 router = APIRouter(prefix="/sync", tags=[Resource.APPOINTMENTS, Resource.CLIENTS])
 
 
-@router.get("/revisions", tags=[Resource.SOAP_NOTES])
+@router.get("/revisions", tags=[Resource.INTAKE_FORMS, Resource.SOAP_NOTES])
 async def get_revisions(
     db_session: DbSession, current_member: CurrentMember, current_time: CurrentTime
 ) -> RevisionsResponse:
     return RevisionsResponse(
         client_partitions=await load_partition_revisions(db_session, current_member),
         upcoming_clients=await load_upcoming_client_revisions(db_session, current_member, current_time),
+        intake_forms=await load_intake_form_revisions(db_session, current_member, current_time),
     )
 
 

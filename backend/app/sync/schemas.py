@@ -21,3 +21,4 @@ class RevisionsResponse(ApiSchema):
 
     client_partitions: dict[str, str] = Field(description="By the first digit of the clients' ids.")
     upcoming_clients: dict[UUID, str] = Field(description="By client id. Covers their appointments and SOAP notes.")
+    intake_forms: dict[UUID, str] = Field(description="By the id of each upcoming client who has a form.")

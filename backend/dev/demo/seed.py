@@ -11,7 +11,9 @@ from app.core.context import ServerContext
 from app.core.tokens import hash_token
 from app.members.models import Member
 from dev.demo.appointments import create_appointments
+from dev.demo.booking_blocks import create_booking_block
 from dev.demo.clients import create_clients
+from dev.demo.intake_forms import create_intake_forms
 from dev.demo.invites import create_invite
 from dev.demo.logins import OWNER_EMAIL, OWNER_SESSION_TOKEN
 from dev.demo.messages import create_messages
@@ -36,6 +38,8 @@ async def create_demo_records(db_session: AsyncSession, current_time: datetime) 
     await create_messages(db_session, practice, clients, appointments)
     await create_support_conversation(db_session, practice)
     await create_waitlist_entries(db_session, practice)
+    await create_intake_forms(db_session, practice, clients)
+    await create_booking_block(db_session, practice)
 
 
 async def renew_fixed_session(db_session: AsyncSession, current_time: datetime) -> None:

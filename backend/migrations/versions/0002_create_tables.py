@@ -567,6 +567,58 @@ def upgrade() -> None:
     op.create_index(op.f("ix_appointments_series_id"), "appointments", ["series_id"], unique=False)
     op.create_index(op.f("ix_appointments_service_id"), "appointments", ["service_id"], unique=False)
     op.create_table(
+        "booking_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("author_member_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_member_id"], ["members.id"], name=op.f("fk_booking_blocks_author_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_booking_blocks_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_booking_blocks_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_booking_blocks_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booking_blocks")),
+    )
+    op.create_index(op.f("ix_booking_blocks_author_member_id"), "booking_blocks", ["author_member_id"], unique=False)
+    op.create_index(
+        op.f("ix_booking_blocks_business_id_created_at"), "booking_blocks", ["business_id", "created_at"], unique=False
+    )
+    op.create_index(op.f("ix_booking_blocks_client_id"), "booking_blocks", ["client_id"], unique=False)
+    op.create_index(op.f("ix_booking_blocks_member_id"), "booking_blocks", ["member_id"], unique=False)
+    op.create_table(
+        "intake_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_intake_links_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_intake_links_client_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_intake_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_intake_links_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_intake_links_business_id_expires_at"), "intake_links", ["business_id", "expires_at"], unique=False
+    )
+    op.create_index(op.f("ix_intake_links_client_id"), "intake_links", ["client_id"], unique=False)
+    op.create_table(
         "support_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -593,6 +645,52 @@ def upgrade() -> None:
         "support_messages",
         ["conversation_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "intake_forms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=True),
+        sa.Column("conditions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("health_notes", sa.Text(), nullable=False),
+        sa.Column("medications", sa.Text(), nullable=False),
+        sa.Column("allergies", sa.Text(), nullable=False),
+        sa.Column(
+            "pregnancy",
+            sa.Enum("no", "yes", "possibly", name="pregnancy", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("focus_areas", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("avoided_areas", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "pressure",
+            sa.Enum("light", "medium", "firm", "deep", name="pressure", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("session_notes", sa.Text(), nullable=False),
+        sa.Column("emergency_name", sa.Text(), nullable=False),
+        sa.Column("emergency_phone", sa.Text(), nullable=True),
+        sa.Column("consent_text", sa.Text(), nullable=False),
+        sa.Column("signature", sa.Text(), nullable=False),
+        sa.Column("shows_alerts", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["appointment_id"], ["appointments.id"], name=op.f("fk_intake_forms_appointment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_intake_forms_business_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_intake_forms_client_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_intake_forms")),
+    )
+    op.create_index(op.f("ix_intake_forms_appointment_id"), "intake_forms", ["appointment_id"], unique=False)
+    op.create_index(op.f("ix_intake_forms_business_id"), "intake_forms", ["business_id"], unique=False)
+    op.create_index(
+        op.f("ix_intake_forms_client_id_created_at"), "intake_forms", ["client_id", "created_at"], unique=False
     )
     op.create_table(
         "message_logs",

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.actors import read_error, read_json
 from tests.support.factories import create_appointment, create_client, update_status
+from tests.support.intake_forms import create_form
 from tests.support.times import build_instant
 
 
@@ -65,6 +66,18 @@ async def test_note_changes_only_its_clients_revision(owner, service):
     await owner.put(f"/soap-notes/{uuid4()}", {"appointmentId": appointment["id"], "version": 0, "plan": "Rest"})
 
     assert await list_changed_keys(owner, previous_revisions, "upcomingClients") == [appointment["clientId"]]
+
+
+async def test_intake_form_changes_only_its_clients_revision(owner, service):
+    client = await create_client(owner)
+    await create_appointment(owner, service, clientId=client["id"])
+    await create_appointment(owner, service, startsAt=build_instant("12:00"))
+    await create_form(owner, client)
+    previous_revisions = await get_revisions(owner)
+
+    await create_form(owner, client, allergies="Latex")
+
+    assert await list_changed_keys(owner, previous_revisions, "intakeForms") == [client["id"]]
 
 
 async def test_status_change_changes_its_clients_revision(owner, service):

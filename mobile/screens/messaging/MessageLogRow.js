@@ -18,7 +18,7 @@ const KIND_LABELS = {
   cancelled: 'about the cancellation',
   reminder: 'reminder',
   receipt: 'receipt',
-  intake_request: 'with the intake form',
+  intake_request: 'with the health form',
 };
 
 const getStatusDisplay = ({status, kind, attemptCount}) => {

@@ -17,7 +17,7 @@ import {formatRelativeDateTime} from '../../src/utils/dateFormats';
 import {formatCompactAmount} from '../../src/utils/money';
 import {getFirstName, joinDetails} from '../../src/utils/text';
 
-const listOptions = ({appointment, freeMemberIds}, members, business) => [
+const listOptions = ({appointment, freeMemberIds, isLimitedByBlock}, members, business) => [
   ...members
     .filter(member => freeMemberIds.includes(member.id))
     .map(member => ({
@@ -32,12 +32,21 @@ const listOptions = ({appointment, freeMemberIds}, members, business) => [
       appointment.paidCents > 0
         ? `Cancel and refund ${formatCompactAmount(appointment.paidCents, business)}`
         : 'Cancel and invite to rebook',
-    subtitle: freeMemberIds.length === 0 && 'Nobody else who offers this is free then',
+    subtitle: freeMemberIds.length === 0 && !isLimitedByBlock && 'Nobody else who offers this is free then',
     icon: 'cancel',
     tone: 'error',
   },
   {value: KEEP, label: 'Leave as booked', subtitle: 'Decide later', icon: 'clock-outline', tone: 'neutral'},
 ];
+
+const Caution = ({icon, text}) => (
+  <Row gap="xs">
+    <AppIcon name={icon} size={16} color="warning" />
+    <AppText variant="bodySmall" color="warning" style={styles.text}>
+      {text}
+    </AppText>
+  </Row>
+);
 
 /** One affected appointment, with a button that shows and changes its `choice`. */
 const ProposalCard = ({proposal, members, choice, onChange}) => {
@@ -68,12 +77,10 @@ const ProposalCard = ({proposal, members, choice, onChange}) => {
         <AppIcon name="chevron-down" color={tone} />
       </Touchable>
       {!proposal.hasClientEmail && choice !== KEEP && (
-        <Row gap="xs">
-          <AppIcon name="phone-outline" size={16} color="warning" />
-          <AppText variant="bodySmall" color="warning" style={styles.text}>
-            {`No email on file. Tell ${getFirstName(clientName)} yourself.`}
-          </AppText>
-        </Row>
+        <Caution icon="phone-outline" text={`No email on file. Tell ${getFirstName(clientName)} yourself.`} />
+      )}
+      {proposal.isLimitedByBlock && (
+        <Caution icon="account-cancel-outline" text="A free colleague isn’t offered, because this client is blocked." />
       )}
       <OptionSheet
         title={clientName}

@@ -19,6 +19,7 @@ export const listResourceRequests = (changedResources, {memberId, business: {tim
     {resources: ['appointments', 'clients', 'members', 'services'], requests: listWeekRequests(APPOINTMENTS_URL)},
     {resources: ['availability'], requests: [{url: '/availability'}, ...listWeekRequests('/time-off')]},
     {resources: ['clients'], requests: [{url: '/clients/counts'}]},
+    {resources: ['appointments', 'clients', 'members'], requests: [{url: '/booking-blocks', params: FULL_PAGE}]},
     {
       resources: ['appointments', 'soap_notes'],
       requests: [
@@ -42,4 +43,8 @@ export const listRevisionRequests = (revisions, previousRevisions) => [
     {url: NOTES_URL, params: {clientId, ...FULL_PAGE}},
     {url: APPOINTMENTS_URL, params: {clientId, isDescending: true, ...FULL_PAGE}},
   ]),
+  ...listChangedKeys(revisions.intakeForms, previousRevisions?.intakeForms).map(clientId => ({
+    url: '/intake-forms',
+    params: {clientId, ...FULL_PAGE},
+  })),
 ];

@@ -16,8 +16,10 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScreenLayout from '../../../components/ScreenLayout';
 import SectionHeading from '../../../components/SectionHeading';
 import {useGetClientQuery} from '../../../src/api/generated/endpoints';
+import BookingBlockBanner from '../../bookingBlocks/BookingBlockBanner';
 import ContactTile from '../../clients/ContactTile';
 import MedicalAlertBanner from '../../clients/MedicalAlertBanner';
+import MissingFormBanner from '../../intakeForms/MissingFormBanner';
 import AppointmentMessages from '../../messaging/AppointmentMessages';
 import PreviousPlanSection from '../../notes/PreviousPlanSection';
 
@@ -51,7 +53,13 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
           onPress={openForm}
         />
       )}
-      {client && <MedicalAlertBanner client={client} />}
+      {client && (
+        <>
+          <BookingBlockBanner client={client} />
+          <MedicalAlertBanner client={client} />
+          <MissingFormBanner appointment={appointment} client={client} />
+        </>
+      )}
       {!client && isClientUnavailable && appointment.hasMedicalAlerts && (
         <Banner
           title="This client has medical alerts."

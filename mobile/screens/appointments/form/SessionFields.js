@@ -5,6 +5,7 @@ import ClientRow from './ClientRow';
 import {findUsualChoices, getServiceValues, suggestMemberId} from './formValues';
 import FieldFrame from '../../../components/forms/FieldFrame';
 import RowGroup from '../../../components/RowGroup';
+import BookingBlockBanner from '../../bookingBlocks/BookingBlockBanner';
 import MemberRow from '../MemberRow';
 import ServiceRow from '../ServiceRow';
 
@@ -71,6 +72,7 @@ const SessionFields = ({editor, catalog, prefill}) => {
           onChange={selectMember}
         />
       </RowGroup>
+      {selectedClient && <BookingBlockBanner client={selectedClient} />}
     </FieldFrame>
   );
 };

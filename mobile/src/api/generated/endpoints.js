@@ -9,6 +9,7 @@ export const addTagTypes = [
     "services",
     "payments",
     "availability",
+    "intake_forms",
     "message_logs",
     "reminder_settings",
     "notifications",
@@ -278,6 +279,31 @@ const injectedRtkApi = api
             query: () => ({ url: `/auth/logout`, method: "POST" }),
             invalidatesTags: [],
         }),
+        listBookingBlocks: build.query({
+            query: (queryArg) => ({
+                url: `/booking-blocks`,
+                params: {
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["clients", "appointments", "members"],
+        }),
+        upsertBookingBlock: build.mutation({
+            query: (queryArg) => ({
+                url: `/booking-blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+                method: "PUT",
+                body: queryArg.bookingBlockUpsert,
+            }),
+            invalidatesTags: ["clients"],
+        }),
+        deleteBookingBlock: build.mutation({
+            query: (queryArg) => ({
+                url: `/booking-blocks/${encodeURIComponent(String(queryArg.blockId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["clients"],
+        }),
         getBookingPage: build.query({
             query: () => ({ url: `/booking-page` }),
             providesTags: [
@@ -383,6 +409,37 @@ const injectedRtkApi = api
         checkHealth: build.query({
             query: () => ({ url: `/health` }),
             providesTags: [],
+        }),
+        listIntakeForms: build.query({
+            query: (queryArg) => ({
+                url: `/intake-forms`,
+                params: {
+                    clientId: queryArg.clientId,
+                    cursor: queryArg.cursor,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["intake_forms"],
+        }),
+        updateAlertVisibility: build.mutation({
+            query: (queryArg) => ({
+                url: `/intake-forms/${encodeURIComponent(String(queryArg.formId))}/alert-visibility`,
+                method: "PUT",
+                body: queryArg.alertVisibility,
+            }),
+            invalidatesTags: ["intake_forms", "clients"],
+        }),
+        createIntakeLink: build.mutation({
+            query: (queryArg) => ({
+                url: `/intake-links`,
+                method: "POST",
+                body: queryArg.intakeLinkRequest,
+            }),
+            invalidatesTags: ["message_logs"],
+        }),
+        getIntakeSettings: build.query({
+            query: () => ({ url: `/intake-settings` }),
+            providesTags: ["businesses"],
         }),
         listMembers: build.query({
             query: (queryArg) => ({
@@ -919,7 +976,7 @@ const injectedRtkApi = api
         }),
         getRevisions: build.query({
             query: () => ({ url: `/sync/revisions` }),
-            providesTags: ["appointments", "clients", "soap_notes"],
+            providesTags: ["appointments", "clients", "intake_forms", "soap_notes"],
         }),
         listPartitionClients: build.query({
             query: (queryArg) => ({
@@ -956,4 +1013,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useGetReceiptQuery, useEmailReceiptMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useGetPaymentReportQuery, useExportPaymentsQuery, useListMemberRatesQuery, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, useGetRevisionsQuery, useListPartitionClientsQuery, useListWaitlistEntriesQuery, useUpsertWaitlistEntryMutation, useDeleteWaitlistEntryMutation, } = injectedRtkApi;
+export const { useDeleteBusinessMutation, useUpdateBusinessMutation, useListDevicesQuery, useSignOutDeviceMutation, useGetAccountQuery, useUpdatePasswordMutation, useCorrectEmailMutation, useRequestVerificationCodeMutation, useVerifyEmailMutation, useDeleteAccountMutation, useListAppointmentsQuery, useGetAppointmentQuery, useUpsertAppointmentMutation, useUpdateAppointmentStatusMutation, useCheckSlotQuery, useListOpeningsQuery, useSignUpMutation, useSignInMutation, useRequestSignInCodeMutation, useSignInWithCodeMutation, useRequestPasswordResetMutation, useResetPasswordMutation, usePreviewInviteMutation, useAcceptInviteMutation, useGetSessionQuery, useRenewSessionMutation, useSwitchMembershipMutation, useAcceptInviteWithSessionMutation, useSignOutMutation, useListBookingBlocksQuery, useUpsertBookingBlockMutation, useDeleteBookingBlockMutation, useGetBookingPageQuery, useUpdateBookingPagePhotoMutation, useDeleteBookingPagePhotoMutation, useListBusinessesQuery, useGetCalendarFeedQuery, useCreateCalendarFeedMutation, useDeleteCalendarFeedMutation, useListClientsQuery, useGetClientCountsQuery, useExportClientsQuery, useImportClientsMutation, useGetClientQuery, useUpsertClientMutation, useDeleteClientMutation, useRestoreClientMutation, useCheckHealthQuery, useListIntakeFormsQuery, useUpdateAlertVisibilityMutation, useCreateIntakeLinkMutation, useGetIntakeSettingsQuery, useListMembersQuery, useGetMemberWorkloadQuery, useUpsertMemberMutation, useResendInviteMutation, useRevokeInviteMutation, useListMessageLogsQuery, useResendMessageMutation, useGetReminderSettingsQuery, useUpdateReminderSettingsMutation, useListNotificationsQuery, useMarkNotificationsReadMutation, useGetPaymentAccountQuery, useConnectPaymentAccountMutation, useListReadersQuery, useGetCheckoutQuery, useUpdateDiscountMutation, useGetReceiptQuery, useEmailReceiptMutation, useListPaymentsQuery, useCreatePaymentMutation, useGetPaymentQuery, useRefundPaymentMutation, useListReassignmentProposalsQuery, useApplyBulkReassignmentMutation, useGetPaymentReportQuery, useExportPaymentsQuery, useListMemberRatesQuery, useListAvailabilityQuery, useGetAvailabilityQuery, useUpdateAvailabilityMutation, useListTimeOffQuery, useGetTimeOffQuery, useUpsertTimeOffMutation, useDeleteTimeOffMutation, useUpsertClosureMutation, useDeleteClosureMutation, usePreviewSeriesQuery, useCreateSeriesMutation, useGetFollowingVisitsQuery, useUpdateFollowingVisitsMutation, usePreviewFollowingVisitsQuery, useCancelFollowingVisitsMutation, useListServicesQuery, useUpsertServiceMutation, useListSoapNotesQuery, useListUnwrittenSessionsQuery, useGetSoapNoteCountsQuery, useExportSoapNotesQuery, useGetSoapNoteQuery, useUpsertSoapNoteMutation, useDeleteSoapNoteMutation, useSignSoapNoteMutation, useAddSoapNoteAddendumMutation, useGetSupportStatusQuery, useListSupportMessagesQuery, useSendSupportMessageMutation, useMarkSupportMessagesReadMutation, useSendSupportEmailMutation, useGetRevisionsQuery, useListPartitionClientsQuery, useListWaitlistEntriesQuery, useUpsertWaitlistEntryMutation, useDeleteWaitlistEntryMutation, } = injectedRtkApi;

@@ -573,6 +573,47 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/booking-blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Booking Blocks
+         * @description Return the blocks, latest first, including those of deleted clients.
+         */
+        get: operations["listBookingBlocks"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/booking-blocks/{block_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Upsert Booking Block
+         * @description A partial member can block a client only for themselves. Existing appointments are kept.
+         */
+        put: operations["upsertBookingBlock"];
+        post?: never;
+        /** Delete Booking Block */
+        delete: operations["deleteBookingBlock"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/booking-page": {
         parameters: {
             query?: never;
@@ -786,6 +827,80 @@ export interface paths {
         };
         /** Check Health */
         get: operations["checkHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/intake-forms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Intake Forms
+         * @description Return the client's forms, latest first.
+         */
+        get: operations["listIntakeForms"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/intake-forms/{form_id}/alert-visibility": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /**
+         * Update Alert Visibility
+         * @description Add the form's alerts to the client's reportedAlerts, or remove them. Its answers never change.
+         */
+        put: operations["updateAlertVisibility"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/intake-links": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Intake Link */
+        post: operations["createIntakeLink"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/intake-settings": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Intake Settings */
+        get: operations["getIntakeSettings"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1789,6 +1904,11 @@ export interface components {
             /** Text */
             text: string;
         };
+        /** AlertVisibility */
+        AlertVisibility: {
+            /** Showsalerts */
+            showsAlerts: boolean;
+        };
         /**
          * AppointmentAction
          * @enum {string}
@@ -1960,6 +2080,61 @@ export interface components {
         AvailabilityUpdate: {
             /** Rules */
             rules: components["schemas"]["WorkHoursRange"][];
+        };
+        /** BookingBlockResponse */
+        BookingBlockResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /** Clientname */
+            clientName: string;
+            /** Isclientdeleted */
+            isClientDeleted: boolean;
+            /** Memberid */
+            memberId: string | null;
+            /** Membername */
+            memberName: string | null;
+            /** Authorname */
+            authorName: string;
+            /** Email */
+            email: string | null;
+            /** Phone */
+            phone: string | null;
+            /** Reason */
+            reason: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Canlift */
+            canLift: boolean;
+        };
+        /** BookingBlockUpsert */
+        BookingBlockUpsert: {
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Memberid
+             * @description Null blocks the client for the whole practice.
+             */
+            memberId?: string | null;
+            /**
+             * Reason
+             * @description Never shown to the client.
+             * @default
+             */
+            reason: string;
         };
         /** BookingPageResponse */
         BookingPageResponse: {
@@ -2769,6 +2944,100 @@ export interface components {
              */
             isDistinctClient?: boolean | null;
         };
+        /** IntakeFormResponse */
+        IntakeFormResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Conditions */
+            conditions: string[];
+            /** Healthnotes */
+            healthNotes: string;
+            /** Medications */
+            medications: string;
+            /** Allergies */
+            allergies: string;
+            pregnancy: components["schemas"]["Pregnancy"];
+            /** Duedate */
+            dueDate: string | null;
+            /** Focusareas */
+            focusAreas: string[];
+            /** Avoidedareas */
+            avoidedAreas: string[];
+            pressure: components["schemas"]["Pressure"] | null;
+            /** Sessionnotes */
+            sessionNotes: string;
+            /** Emergencyname */
+            emergencyName: string;
+            /** Emergencyphone */
+            emergencyPhone: string | null;
+            /**
+             * Consenttext
+             * @description The text that was signed.
+             */
+            consentText: string;
+            /** Signature */
+            signature: string;
+            /**
+             * Alerts
+             * @description The flagged answers.
+             */
+            alerts: string[];
+            /**
+             * Showsalerts
+             * @description Whether the client's reportedAlerts includes alerts.
+             */
+            showsAlerts: boolean;
+            /** Isfromappointmentlink */
+            isFromAppointmentLink: boolean;
+        };
+        /** IntakeLinkRequest */
+        IntakeLinkRequest: {
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Sendsemail
+             * @default false
+             */
+            sendsEmail: boolean;
+            /**
+             * Appointmentid
+             * @description Lists the email among its messages.
+             */
+            appointmentId?: string | null;
+        };
+        /** IntakeLinkResponse */
+        IntakeLinkResponse: {
+            /** Url */
+            url: string;
+        };
+        /** IntakeSettingsResponse */
+        IntakeSettingsResponse: {
+            /**
+             * Consenttext
+             * @description The business's consentText, or defaultConsentText when that is blank.
+             */
+            consentText: string;
+            /** Defaultconsenttext */
+            defaultConsentText: string;
+            /** Previewpath */
+            previewPath: string;
+        };
         /** InviteAcceptRequest */
         InviteAcceptRequest: {
             /** Invitetoken */
@@ -3066,6 +3335,13 @@ export interface components {
             /** Nextcursor */
             nextCursor?: string | null;
         };
+        /** Page[BookingBlockResponse] */
+        Page_BookingBlockResponse_: {
+            /** Items */
+            items: components["schemas"]["BookingBlockResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
         /** Page[BusinessResponse] */
         Page_BusinessResponse_: {
             /** Items */
@@ -3091,6 +3367,13 @@ export interface components {
         Page_DeviceResponse_: {
             /** Items */
             items: components["schemas"]["DeviceResponse"][];
+            /** Nextcursor */
+            nextCursor?: string | null;
+        };
+        /** Page[IntakeFormResponse] */
+        Page_IntakeFormResponse_: {
+            /** Items */
+            items: components["schemas"]["IntakeFormResponse"][];
             /** Nextcursor */
             nextCursor?: string | null;
         };
@@ -3472,6 +3755,11 @@ export interface components {
             base64: string;
         };
         /**
+         * Pregnancy
+         * @enum {string}
+         */
+        Pregnancy: "no" | "yes" | "possibly";
+        /**
          * Pressure
          * @enum {string}
          */
@@ -3538,6 +3826,11 @@ export interface components {
              * @description The colleagues who offer the service and are free at that time.
              */
             freeMemberIds: string[];
+            /**
+             * Islimitedbyblock
+             * @description Whether a booking block removed a colleague from freeMemberIds.
+             */
+            isLimitedByBlock: boolean;
             /** Hasclientemail */
             hasClientEmail: boolean;
         };
@@ -3662,6 +3955,13 @@ export interface components {
              * @description By client id. Covers their appointments and SOAP notes.
              */
             upcomingClients: {
+                [key: string]: string;
+            };
+            /**
+             * Intakeforms
+             * @description By the id of each upcoming client who has a form.
+             */
+            intakeForms: {
                 [key: string]: string;
             };
         };
@@ -5486,6 +5786,102 @@ export interface operations {
             };
         };
     };
+    listBookingBlocks: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_BookingBlockResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    upsertBookingBlock: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                block_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BookingBlockUpsert"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BookingBlockResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteBookingBlock: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                block_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     getBookingPage: {
         parameters: {
             query?: never;
@@ -5993,6 +6389,136 @@ export interface operations {
                     "application/json": {
                         [key: string]: string;
                     };
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listIntakeForms: {
+        parameters: {
+            query: {
+                clientId: string;
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_IntakeFormResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateAlertVisibility: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                form_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AlertVisibility"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IntakeFormResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    createIntakeLink: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["IntakeLinkRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IntakeLinkResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getIntakeSettings: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["IntakeSettingsResponse"];
                 };
             };
             /** @description Client Error */

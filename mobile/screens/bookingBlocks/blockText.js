@@ -1,0 +1,1 @@
+export const formatBlockScope = ({memberName}) => (memberName ? `With ${memberName}` : 'Whole practice');
