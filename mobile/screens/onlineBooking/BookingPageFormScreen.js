@@ -32,7 +32,7 @@ const BookingPageFormScreen = () => {
         label="Description"
         type="multiline"
         placeholder="Who you help, and what a visit is like"
-        hint="Shown on your page, in the directory and in link previews."
+        hint="Shown on your page and in link previews."
       />
     </FormScreen>
   );

@@ -15,6 +15,7 @@ import {useRecordId} from '../../src/hooks/useRecordId';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {addDays, getToday} from '../../src/utils/dates';
+import {formatPhone} from '../../src/utils/text';
 import ClientPickerSheet from '../clients/ClientPickerSheet';
 
 const EMPTY_CONTACT = {firstName: '', lastName: '', email: '', phone: ''};
@@ -27,6 +28,11 @@ const buildNewEntry = (services, today) => ({
   startDate: today,
   endDate: addDays(today, DEFAULT_RANGE_DAYS),
   partOfDay: null,
+});
+
+const buildFormValues = (entry, countryCode) => ({
+  ...entry,
+  phone: entry.phone ? formatPhone(entry.phone, countryCode) : '',
 });
 
 const ContactFields = ({form: {control, setValue}}) => {
@@ -64,7 +70,9 @@ const WaitlistForm = ({title, entry, services, members}) => {
   const showSnackbar = useSnackbar();
   const entryId = useRecordId(entry?.id);
   const [upsertEntry] = useUpsertWaitlistEntryMutation();
-  const form = useForm({defaultValues: entry ?? buildNewEntry(services, getToday(business.timeZone))});
+  const form = useForm({
+    defaultValues: buildFormValues(entry ?? buildNewEntry(services, getToday(business.timeZone)), business.countryCode),
+  });
   const {control} = form;
 
   const saveEntry = async waitlistEntryUpsert => {
