@@ -127,7 +127,7 @@ const CheckoutForm = ({header, form, appointment, checkout, account, onSubmit}) 
         />
       )}
       <TipField control={control} tipOptions={checkout.tipOptions} />
-      <MethodField form={form} account={account} />
+      {(checkout.dueCents > 0 || amounts.tipCents > 0) && <MethodField form={form} account={account} />}
       <NextVisitField control={control} appointment={appointment} />
       <ReaderPromptSheet readerPrompt={readerPrompt} amountText={amountText} onRetry={submitForm} />
       <DiscardGuard hasChanges={Boolean(values.number || values.splitCents || values.customTipCents)} />
