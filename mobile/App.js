@@ -6,6 +6,7 @@ import {Provider as StoreProvider} from 'react-redux';
 
 import AppearanceProvider from './components/AppearanceProvider';
 import AppErrorBoundary from './components/AppErrorBoundary';
+import OverlayHost from './components/overlays/OverlayHost';
 import SnackbarProvider from './components/SnackbarProvider';
 import AppNavigator from './navigation/AppNavigator';
 import {AdaptersContext} from './src/adapters/adaptersContext';
@@ -27,7 +28,9 @@ const App = ({adapters}) => {
               <AppearanceProvider>
                 <AppErrorBoundary>
                   <SnackbarProvider>
-                    <AppNavigator />
+                    <OverlayHost>
+                      <AppNavigator />
+                    </OverlayHost>
                   </SnackbarProvider>
                 </AppErrorBoundary>
               </AppearanceProvider>

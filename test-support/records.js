@@ -98,6 +98,12 @@ const createAppointment = async (actor, service, startsAt, fields) =>
     ...fields,
   });
 
+/** Like createPractice, with one appointment of the owner at `startsAt`. */
+const createBookedPractice = async (startsAt, practiceOptions) => {
+  const {owner, service} = await createPractice(practiceOptions);
+  return {owner, service, appointment: await createAppointment(owner, service, startsAt)};
+};
+
 const updateStatus = (actor, appointment, status) =>
   actor.post(`/appointments/${appointment.id}/status`, {status, version: appointment.version});
 
@@ -112,6 +118,7 @@ module.exports = {
   addMember,
   callApi,
   createAppointment,
+  createBookedPractice,
   createClient,
   createPractice,
   createService,

@@ -1,13 +1,13 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
-import {fillField, pressButton, pressRole} from './support/interactions';
+import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
 import {createInvite} from '../../test-support/invites';
 import {
   addMember,
   createAppointment,
-  createPractice,
+  createBookedPractice,
   createService,
   generateEmail,
   PASSWORD,
@@ -97,11 +97,10 @@ describe('account', () => {
   });
 
   test('warns about unsynced work before signing out', async () => {
-    const {owner, service} = await createPractice();
-    const appointment = await createAppointment(owner, service, buildInstant('09:00'));
+    const {owner, appointment} = await createBookedPractice(buildInstant('09:00'));
     const {adapters} = await renderApp({actor: owner, path: `practice/appointments/${appointment.id}`});
     await screen.findByText('Check in');
-    act(() => adapters.networkStatus.setIsConnected(false));
+    await setIsConnected(adapters, false);
     await pressButton('Check in');
     await pressButton('Back');
 

@@ -5,14 +5,18 @@ import {screen} from '@testing-library/react-native';
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
-import {addMember, createAppointment, createClient, createPractice, updateStatus} from '../../test-support/records';
+import {
+  addMember,
+  createAppointment,
+  createBookedPractice,
+  createClient,
+  createPractice,
+  updateStatus,
+} from '../../test-support/records';
+
+const STARTS_AT = buildInstant('10:00');
 
 const renderDetail = (actor, appointment) => renderApp({actor, path: `practice/appointments/${appointment.id}`});
-
-const createBookedPractice = async () => {
-  const {owner, service} = await createPractice();
-  return {owner, service, appointment: await createAppointment(owner, service, buildInstant('10:00'))};
-};
 
 const payDeposit = (actor, appointment) =>
   actor.post('/payments', {id: randomUUID(), appointmentId: appointment.id, amountCents: 1600, method: 'cash'});
@@ -31,7 +35,7 @@ test("shows the time in the business's zone", async () => {
 });
 
 test('leads from check-in through completion to the checkout', async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   await renderDetail(owner, appointment);
 
   await pressButton('Check in');
@@ -41,7 +45,7 @@ test('leads from check-in through completion to the checkout', async () => {
 });
 
 test('undoes a status change from the snackbar', async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   await renderDetail(owner, appointment);
   await pressButton('Check in');
 
@@ -52,7 +56,7 @@ test('undoes a status change from the snackbar', async () => {
 });
 
 test('cancels with a reason and refunds the prepayment', async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   await payDeposit(owner, appointment);
   await renderDetail(owner, appointment);
 
@@ -81,7 +85,7 @@ test('keeps the prepayment when a partial member cancels', async () => {
 });
 
 test("copies the client's manage link", async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   const {adapters} = await renderDetail(owner, appointment);
 
   await chooseMenuAction(/Copy the client’s link/);
@@ -90,7 +94,7 @@ test("copies the client's manage link", async () => {
 });
 
 test('warns before restoring a cancellation whose slot was taken', async () => {
-  const {owner, service, appointment} = await createBookedPractice();
+  const {owner, service, appointment} = await createBookedPractice(STARTS_AT);
   await updateStatus(owner, appointment, 'cancelled');
   await createAppointment(owner, service, buildInstant('10:00'));
   await renderDetail(owner, appointment);
@@ -116,7 +120,7 @@ test('shows an appointment whose client the member may no longer see', async () 
 });
 
 test('cancels a visit together with the following ones', async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   const recurrence = {startsAt: buildInstant('14:00'), intervalWeeks: 2, visitCount: 3};
   await owner.put(`/series/${randomUUID()}`, {...appointment, ...recurrence});
   await renderDetail(owner, (await owner.listItems('/appointments'))[2]);

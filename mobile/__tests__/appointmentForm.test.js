@@ -1,13 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton, pressRole} from './support/interactions';
+import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
 import {
   addMember,
   createAppointment,
+  createBookedPractice,
   createClient,
   createPractice,
   createService,
@@ -22,10 +23,8 @@ const renderNewForm = async (actor, clockTime) => {
   return renderApp({actor, path: `appointment-form?clientId=${client.id}&startsAt=${buildInstant(clockTime)}`});
 };
 
-const createPracticeWithBookingAtTen = async () => {
-  const {owner, service} = await createPractice({serviceFields: {bufferMin: 15}});
-  return {owner, service, appointment: await createAppointment(owner, service, buildInstant('10:00'))};
-};
+const createPracticeWithBookingAtTen = () =>
+  createBookedPractice(buildInstant('10:00'), {serviceFields: {bufferMin: 15}});
 
 const listStarts = async actor => (await actor.listItems('/appointments')).map(({startsAt}) => startsAt);
 
@@ -149,7 +148,7 @@ test('says that repeating visits need a connection', async () => {
   const {adapters} = await renderNewForm(owner, '10:00');
   await screen.findByText('Show all 29 free times');
 
-  await act(async () => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
 
   expect(await screen.findByText('Repeating visits need a connection')).toBeOnTheScreen();
 });

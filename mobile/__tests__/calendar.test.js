@@ -1,24 +1,20 @@
-import {randomUUID} from 'node:crypto';
-
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 
-import {pressButton, pressRole} from './support/interactions';
+import {pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
-import {addMember, callApi, createAppointment, createPractice, generateEmail} from '../../test-support/records';
+import {bookAsCustomer} from '../../test-support/messages';
+import {addMember, createAppointment, createBookedPractice, createPractice} from '../../test-support/records';
 
 // The grid's measurements in Jest's window, which is 750 points wide and has a font scale of 2.
 const HOUR_HEIGHT = 104;
 const FIRST_COLUMN_X = 50;
 const COLUMN_WIDTH = 345;
 
-const findAppointment = name => screen.findByRole('button', {name});
+const STARTS_AT = buildInstant('10:00');
 
-const createBookedPractice = async (startsAt = buildInstant('10:00'), businessFields = {}) => {
-  const {owner, service} = await createPractice({businessFields});
-  return {owner, service, appointment: await createAppointment(owner, service, startsAt)};
-};
+const findAppointment = name => screen.findByRole('button', {name});
 
 const performPan = (testID, startPoint, translation) =>
   act(async () => {
@@ -34,9 +30,7 @@ const dragFromTenOClock = translation =>
 
 test('shows a public booking in the day view', async () => {
   const {owner, service} = await createPractice();
-  const customer = {firstName: 'Jordan', lastName: 'Park', email: generateEmail(), phone: '+12025550123'};
-  const booking = {id: randomUUID(), serviceId: service.id, startsAt: buildInstant('14:00'), ...customer};
-  await callApi('POST', `/public/businesses/${owner.business.slug}/bookings`, booking);
+  await bookAsCustomer(owner, service, buildInstant('14:00'));
 
   await renderApp({actor: owner});
 
@@ -44,7 +38,7 @@ test('shows a public booking in the day view', async () => {
 });
 
 test('shows a partial member only their own appointments in the calendar for all staff', async () => {
-  const {owner, service} = await createBookedPractice();
+  const {owner, service} = await createBookedPractice(STARTS_AT);
   const partialMember = await addMember(owner, 'partial', 'Priya Shah');
   await createAppointment(partialMember, service, buildInstant('11:00'));
 
@@ -58,7 +52,7 @@ test.each([
   ['Europe/Berlin', '2027-06-08', '08:00'],
   ['America/Vancouver', '2027-01-18', '17:00'],
 ])('shows %s on %s at %sZ as 10:00 on a New York phone', async (timeZone, localDate, utcTime) => {
-  const {owner} = await createBookedPractice(`${localDate}T${utcTime}:00Z`, {timeZone});
+  const {owner} = await createBookedPractice(`${localDate}T${utcTime}:00Z`, {businessFields: {timeZone}});
 
   await renderApp({actor: owner, path: `calendar?date=${localDate}`});
 
@@ -87,7 +81,7 @@ test("shows the next week's appointments for all staff", async () => {
 });
 
 test('remembers the view and the staff filter after a restart', async () => {
-  const {owner} = await createBookedPractice();
+  const {owner} = await createBookedPractice(STARTS_AT);
   await addMember(owner, 'full');
   const {adapters, unmount} = await renderApp({actor: owner});
   await pressRole('radio', 'List');
@@ -112,7 +106,7 @@ test('opens the form at the tapped quarter-hour', async () => {
 });
 
 test('moves a dragged appointment to another time and member after confirmation', async () => {
-  const {owner, appointment} = await createBookedPractice();
+  const {owner, appointment} = await createBookedPractice(STARTS_AT);
   const colleague = await addMember(owner, 'full');
   await renderApp({actor: owner});
   await findAppointment(/Elena Ruiz/);
@@ -128,10 +122,10 @@ test('moves a dragged appointment to another time and member after confirmation'
 });
 
 test('ignores a drag while offline', async () => {
-  const {owner} = await createBookedPractice();
+  const {owner} = await createBookedPractice(STARTS_AT);
   const {adapters} = await renderApp({actor: owner});
   await findAppointment(/Elena Ruiz/);
-  await act(async () => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
 
   await dragFromTenOClock({translationX: 0, translationY: HOUR_HEIGHT});
 
@@ -142,7 +136,7 @@ test('does not show an uncached week as free while offline', async () => {
   const {owner} = await createPractice();
   const {adapters} = await renderApp({actor: owner, path: 'calendar?date=2028-01-10'});
   await screen.findByLabelText(/^Book with/);
-  await act(async () => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
 
   await pressButton('Next week');
 

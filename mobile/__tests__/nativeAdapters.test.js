@@ -1,14 +1,17 @@
 // The native libraries cannot run here, so these tests cover the adapters' own handling of their documented results.
 import {readFile, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import notifee, {EventType} from '@notifee/react-native';
 import {keepLocalCopy, pick} from '@react-native-documents/picker';
 import {launchImageLibrary} from 'react-native-image-picker';
-import {getGenericPassword} from 'react-native-keychain';
+import {getAllGenericPasswordServices, getGenericPassword, resetGenericPassword} from 'react-native-keychain';
 import Share from 'react-native-share';
 
 import {getDevServerUrl} from '../dev/devServerUrl';
 import {filePicker} from '../src/adapters/filePicker';
 import {imagePicker} from '../src/adapters/imagePicker';
-import {secureStorage} from '../src/adapters/secureStorage';
+import {createMemoryStorage} from '../src/adapters/memoryStorage';
+import {createNotifications} from '../src/adapters/notifications';
+import {createSecureStorage} from '../src/adapters/secureStorage';
 import {createSharing} from '../src/adapters/sharing';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
@@ -25,7 +28,17 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
 }));
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
-jest.mock('react-native-keychain', () => ({getGenericPassword: jest.fn()}));
+jest.mock('react-native-keychain', () => ({
+  getAllGenericPasswordServices: jest.fn(),
+  getGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+}));
+jest.mock('@notifee/react-native', () => ({
+  AndroidImportance: {},
+  EventType: {PRESS: 1},
+  onBackgroundEvent: jest.fn(),
+  onForegroundEvent: jest.fn(),
+}));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
 const SHARED_FILE = {fileName: 'José Muñoz #1/2.pdf', mimeType: 'application/pdf', bytes: Uint8Array.of(255, 0)};
@@ -70,7 +83,28 @@ test('an image picker error rejects', async () => {
 test('a missing keychain entry is null', async () => {
   getGenericPassword.mockResolvedValue(false);
 
-  expect(await secureStorage.getItem('session')).toBeNull();
+  expect(await createSecureStorage(createMemoryStorage()).getItem('session')).toBeNull();
+});
+
+test("a previous installation's keychain entries are deleted at the first launch only", async () => {
+  const preferenceStorage = createMemoryStorage();
+  getAllGenericPasswordServices.mockResolvedValue(['com.effleur.app.session']);
+
+  await createSecureStorage(preferenceStorage).getItem('session');
+  await createSecureStorage(preferenceStorage).getItem('session');
+
+  expect(resetGenericPassword.mock.calls).toEqual([[{service: 'com.effleur.app.session'}]]);
+});
+
+test('the notification press that launched the app reaches a later subscriber', async () => {
+  const notifications = createNotifications();
+  const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
+  const listener = jest.fn();
+  await handleEvent({type: EventType.PRESS, detail: {notification: {id: 'support'}}});
+
+  notifications.subscribeToPresses(listener);
+
+  expect(listener.mock.calls).toEqual([['support']]);
 });
 
 test('a shared file is written and opened under a name that is valid in a URL', async () => {

@@ -1,14 +1,14 @@
 import {NavigationIndependentTree} from '@react-navigation/native';
-import {act, render, screen, waitFor} from '@testing-library/react-native';
+import {render, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {startDevice, waitForPrefetch} from './support/devices';
-import {fillField, pressButton, pressRole} from './support/interactions';
+import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
 import {createLiveWebSocket} from './support/webSockets';
-import {createAppointment, createClient, createPractice} from '../../test-support/records';
+import {createAppointment, createClient, createPractice, signIn} from '../../test-support/records';
 import {createNote} from '../../test-support/soapNotes';
 import App from '../App';
 import {writeStoredSession} from '../src/store/storedSession';
@@ -19,8 +19,6 @@ beforeEach(async () => {
   ({owner, service} = await createPractice());
   client = await createClient(owner, {firstName: 'Jordan', lastName: 'Park', medicalAlerts: 'Takes warfarin.'});
 });
-
-const setIsConnected = (adapters, isConnected) => act(async () => adapters.networkStatus.setIsConnected(isConnected));
 
 const expectServerItems = (path, expectedItems) =>
   waitFor(async () => expect(await owner.listItems(path)).toMatchObject(expectedItems));
@@ -156,4 +154,44 @@ test('adds a draft as an addendum when its note was signed meanwhile', async () 
   await pressButton('Add as addendum');
 
   await expectServerItems('/soap-notes', [{addenda: [{text: 'Subjective: Stiff neck.\n\nPlan: Rest.'}]}]);
+});
+
+test('syncs an appointment that was edited in the form while offline', async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('10:00'));
+  const {adapters} = await prepareOfflinePhone();
+  await renderApp({adapters, path: `appointment-form/${appointment.id}`});
+  await fillField('Note', 'Room 2');
+  await pressButton('Save changes');
+  await screen.findByText(/Saved on this device/);
+
+  await setIsConnected(adapters, true);
+
+  await expectServerItems('/appointments', [{note: 'Room 2'}]);
+});
+
+test('syncs a refused client after their phone number is corrected', async () => {
+  const {adapters} = await prepareOfflinePhone(device => device.addClient({phone: '12'}));
+  await reconnectAndReview(adapters);
+
+  await pressButton('Fix details');
+  await fillField('Phone', '202 555 0123');
+  await pressButton('Save and sync');
+
+  await expectServerItems('/clients?query=Carter', [{phone: '+12025550123'}]);
+});
+
+test('keeps the last keystrokes of a note when the sign-in expires', async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('10:00'));
+  const {adapters} = await prepareOfflinePhone();
+  const {unmount} = await renderApp({adapters, path: `notes/soap-note/${appointment.id}`});
+  await owner.post('/auth/logout');
+  await fillField('Plan', 'Rest.');
+  await setIsConnected(adapters, true);
+  await screen.findByText('Welcome to Effleur');
+  unmount();
+
+  owner = await signIn(owner.member.email);
+  await renderApp({actor: owner, adapters, path: 'notes'});
+
+  await expectServerItems('/soap-notes', [{plan: 'Rest.'}]);
 });

@@ -1,7 +1,8 @@
 import {dumpStorage, startDevice, waitForPrefetch, waitUntil} from './support/devices';
 import {addMember, createClient, signIn, signUpOwner} from '../../test-support/records';
 import {selectUnsyncedCount} from '../src/offline/queueSelectors';
-import {endRefusedSession, signOut, startSession} from '../src/store/sessionThunks';
+import {createStore} from '../src/store/createStore';
+import {endRefusedSession, restoreSession, signOut, startSession} from '../src/store/sessionThunks';
 
 const startWithQueuedClient = async actor => {
   const device = await startDevice(actor, {isLive: true});
@@ -109,4 +110,48 @@ test("a write by the previous member cannot enter the next member's queue", asyn
   await device.dispatch(startSession(await signUpOwner()));
 
   await expect(device.addClient()).rejects.toMatchObject({code: 'invalid_session'});
+});
+
+test("the exit guard stays enabled until an expired session's queue has synced", async () => {
+  const owner = await signUpOwner();
+  const device = await startWithQueuedClient(owner);
+  device.adapters.exitGuard = {setIsEnabled: jest.fn()};
+
+  await expireSession(device, owner);
+  await device.dispatch(startSession(await signIn(owner.member.email)));
+  await device.syncQueue();
+
+  expect(device.adapters.exitGuard.setIsEnabled.mock.calls).toEqual([[false]]);
+});
+
+describe('a keychain that cannot read the encryption key', () => {
+  let owner, device, failingRead;
+
+  beforeEach(async () => {
+    owner = await signUpOwner();
+    device = await startWithQueuedClient(owner);
+    device.stopApp();
+    const {secureStorage} = device.adapters;
+    const {getItem} = secureStorage;
+    const encryptionKey = await getItem(`offlineKey.${owner.member.id}`);
+    const rejectKey = value => (value === encryptionKey ? Promise.reject(new Error('decryption failed')) : value);
+    failingRead = jest.spyOn(secureStorage, 'getItem').mockImplementation(key => getItem(key).then(rejectKey));
+  });
+
+  test('keeps the queue for the next launch', async () => {
+    await createStore(device.adapters).dispatch(restoreSession());
+    failingRead.mockRestore();
+
+    await device.restartApp();
+
+    expect(device.selectState(selectUnsyncedCount)).toBe(1);
+  });
+
+  test('does not prevent a sign-in', async () => {
+    await device.dispatch(restoreSession());
+
+    await device.dispatch(startSession(owner));
+
+    expect(device.selectState(state => state.session.token)).toBe(owner.token);
+  });
 });

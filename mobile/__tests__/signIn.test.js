@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {screen, waitFor} from '@testing-library/react-native';
 import axios from 'axios';
 
@@ -139,5 +141,11 @@ test('returns to sign-in when the session has ended', async () => {
 
   await renderApp({actor: owner});
 
-  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your sign-in has expired/)).toBeOnTheScreen();
+});
+
+test('shows sign-in for a link to a record while signed out', async () => {
+  await renderApp({path: `calendar/appointments/${randomUUID()}`});
+
+  expect(screen.getByText('Welcome to Effleur')).toBeOnTheScreen();
 });

@@ -6,8 +6,9 @@ import Touchable from './Touchable';
 import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
-/** A selectable option. `isStacked` puts `icon` above the label; `caption` goes under it. */
+/** An option, or with `role="button"` an action. `isStacked` puts `icon` above the label; `caption` goes under it. */
 const ChoiceChip = ({
+  role = 'radio',
   label,
   caption,
   icon,
@@ -21,8 +22,8 @@ const ChoiceChip = ({
 
   return (
     <Touchable
-      role="radio"
-      aria-checked={isSelected}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
       style={[styles.chip, isStacked && styles.stacked, isSelected && styles.selected, style]}
       {...touchableProps}>
       {icon && <AppIcon name={icon} size={isStacked ? 22 : 18} color={color} />}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import Banner from './Banner';
+import OfflineNotice from './OfflineNotice';
 import {useSession} from '../src/hooks/useSession';
 import {selectLastSyncedAt} from '../src/offline/connectionSlice';
 import {selectQueuedCount, selectRefusedCount} from '../src/offline/queueSelectors';
@@ -25,9 +26,7 @@ const DisconnectedBanner = ({subject, queuedCount, onReview}) => {
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const cacheText = `Showing ${subject}${lastSyncedAt ? ` as of ${formatSyncTime(lastSyncedAt, timeZone)}` : ''}.`;
   return (
-    <Banner
-      icon="cloud-off-outline"
-      title="You’re offline."
+    <OfflineNotice
       text={queuedCount > 0 ? `${cacheText} ${formatQueuedText(queuedCount)}` : cacheText}
       onPress={queuedCount > 0 ? onReview : undefined}
     />

@@ -1,11 +1,12 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {RefreshControl, StyleSheet, View} from 'react-native';
-import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {BottomGapContext} from './bottomGapContext';
 import OfflineBanner from './OfflineBanner';
 import {usePullToRefresh} from '../src/hooks/usePullToRefresh';
-import {SIZE, SPACING} from '../src/theme/scales';
+import {CONTENT_COLUMN, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
 /**
@@ -18,6 +19,8 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const bottomGap = useContext(BottomGapContext);
+  const coveredGap = useKeyboardState(keyboard => Math.min(keyboard.height, bottomGap));
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom) + (floatingButton ? SIZE.floatingButton : 0);
 
   return (
@@ -27,6 +30,7 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           style={styles.body}
@@ -38,7 +42,9 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
       )}
       {floatingButton}
       {footer ? (
-        <KeyboardStickyView offset={{opened: insets.bottom}} style={[styles.footer, {paddingBottom: insets.bottom}]}>
+        <KeyboardStickyView
+          offset={{opened: insets.bottom + coveredGap}}
+          style={[styles.footer, {paddingBottom: insets.bottom}]}>
           <View
             style={[styles.column, styles.footerContent]}
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
@@ -54,8 +60,8 @@ const createStyles = colors =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.background},
     body: {flex: 1},
-    column: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', paddingHorizontal: SPACING.page},
-    banner: {paddingTop: SPACING.lg},
+    column: CONTENT_COLUMN,
+    banner: {paddingVertical: SPACING.sm},
     scrollContent: {flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.card},
     footer: {borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface},
     footerContent: {gap: SPACING.sm, paddingVertical: SPACING.lg},

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Row from './Row';
 import RowGroup from './RowGroup';
 import SkeletonBlock from './SkeletonBlock';
-import {SIZE, SPACING} from '../src/theme/scales';
+import {CONTENT_COLUMN, SIZE, SPACING} from '../src/theme/scales';
 
 const TITLE_WIDTHS = ['55%', '70%', '45%'];
 
@@ -25,7 +25,7 @@ const SkeletonList = ({rowCount = 5, isPadded}) => (
 );
 
 const styles = StyleSheet.create({
-  padded: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', padding: SPACING.page},
+  padded: {...CONTENT_COLUMN, paddingVertical: SPACING.page},
   row: {minHeight: SIZE.row},
   lines: {flex: 1, gap: SPACING.sm},
 });

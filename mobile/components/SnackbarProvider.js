@@ -1,7 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
-import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from './AppText';
@@ -43,7 +42,7 @@ const Snackbar = ({message, onDismiss}) => {
   );
 };
 
-/** Provides `useSnackbar`. Sheets and dialogs render in its portal host, so the snackbar stays above them. */
+/** Provides `useSnackbar`, and renders the snackbar above `children`. */
 const SnackbarProvider = ({children}) => {
   const [message, setMessage] = useState(null);
   const showSnackbar = useCallback((text, action) => setMessage({text, action}), []);
@@ -51,7 +50,7 @@ const SnackbarProvider = ({children}) => {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <Portal.Host>{children}</Portal.Host>
+      {children}
       {message && <Snackbar message={message} onDismiss={hideSnackbar} />}
     </SnackbarContext>
   );

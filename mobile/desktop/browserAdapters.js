@@ -27,6 +27,9 @@ const deviceSettings = {
     countryCode: new Intl.Locale(navigator.language).maximize().region,
   }),
   getDeviceName: () => 'Web browser',
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+  },
 };
 
 const shareText = async ({title, text}) => {

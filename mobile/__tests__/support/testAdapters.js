@@ -29,7 +29,11 @@ export const createTestAdapters = overrides => ({
   offlineStorage: createMemoryStorage(),
   networkStatus: createNetworkStatus(),
   createWebSocket: createIdleWebSocket,
-  deviceSettings: {getRegion: () => ({timeZone: TIME_ZONE, countryCode: 'US'}), getDeviceName: () => 'Test phone'},
+  deviceSettings: {
+    getRegion: () => ({timeZone: TIME_ZONE, countryCode: 'US'}),
+    getDeviceName: () => 'Test phone',
+    setAppearance: jest.fn(),
+  },
   filePicker: {pickFile: jest.fn(async () => null)},
   imagePicker: {pickImage: jest.fn(async () => null)},
   sharing: {shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {})},

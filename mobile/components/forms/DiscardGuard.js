@@ -1,6 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 
 import ConfirmDialog from '../overlays/ConfirmDialog';
 
@@ -9,10 +8,7 @@ const DiscardGuard = ({hasChanges}) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(hasChanges, ({data}) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({data}) => setBlockedAction(data.action));
 
   return (
     <ConfirmDialog

@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useFormState} from 'react-hook-form';
 
-import {useFormSubmit} from '../../src/hooks/useFormSubmit';
-import {useIsOnline} from '../../src/offline/useIsOnline';
-import Banner from '../Banner';
-import ScreenHeader from '../ScreenHeader';
-import ScreenLayout from '../ScreenLayout';
 import DiscardGuard from './DiscardGuard';
 import SubmitButton from './SubmitButton';
+import {useFormSubmit} from '../../src/hooks/useFormSubmit';
+import {useIsOnline} from '../../src/offline/useIsOnline';
+import OfflineNotice from '../OfflineNotice';
+import ScreenHeader from '../ScreenHeader';
+import ScreenLayout from '../ScreenLayout';
 
 const renderDefaultSubmitButton = buttonProps => <SubmitButton {...buttonProps} />;
 
@@ -49,7 +49,7 @@ const FormScreen = ({
       header={<ScreenHeader variant="modal" title={title} actions={actions} />}
       footer={
         <>
-          {isBlockedOffline && <Banner icon="cloud-off-outline" title="You’re offline." text="Connect to save this." />}
+          {isBlockedOffline && <OfflineNotice text="Connect to save this." />}
           {renderSubmitButton({
             control: form.control,
             label: submitLabel,

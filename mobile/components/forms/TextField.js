@@ -29,7 +29,7 @@ const NEXT_FIELD_PROPS = {
 /** `type` is a key of INPUT_PROPS_BY_TYPE. With `hasNextField`, the return key moves to the next input. */
 const TextField = ({label, hint, errorText, type, prefix, suffix, hasNextField, onBlur, ...inputProps}) => {
   const styles = useThemedStyles(createStyles);
-  const {colors, dark} = useTheme();
+  const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -45,7 +45,7 @@ const TextField = ({label, hint, errorText, type, prefix, suffix, hasNextField, 
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.onSurfaceMuted}
-          keyboardAppearance={dark ? 'dark' : 'light'}
+
           maxFontSizeMultiplier={2}
           secureTextEntry={type === 'password' && !isRevealed}
           onFocus={() => setIsFocused(true)}

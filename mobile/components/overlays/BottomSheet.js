@@ -1,9 +1,10 @@
-import {useEffect, useLayoutEffect, useState} from 'react';
-import {Animated, Easing, Keyboard, ScrollView, StyleSheet, View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
-import {Modal, Portal} from 'react-native-paper';
+import {useEffect, useState} from 'react';
+import {Animated, Easing, Keyboard, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {KeyboardController, useKeyboardState} from 'react-native-keyboard-controller';
+import {Modal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import Overlay from './Overlay';
 import SheetHeader from './SheetHeader';
 import {RADIUS, SPACING} from '../../src/theme/scales';
 import {useThemedStyles} from '../../src/theme/useThemedStyles';
@@ -45,36 +46,32 @@ const SheetPanel = ({title, onClose, footer, isScrollable = true, children}) => 
   );
 };
 
-/**
- * A modal panel, which Android's back button closes. With `isScrollable` false it has full height, for a virtualized
- * list. Its children render in a portal, outside the navigation context.
- */
+/** A modal panel, which Android's back button closes. With `isScrollable` false it has full height, for a list. */
 const BottomSheet = ({isOpen, onClose, ...panelProps}) => {
   const styles = useThemedStyles(createStyles);
 
-  // This runs before the portal mounts the panel, so an input in the sheet can still take focus.
-  useLayoutEffect(() => {
-    if (isOpen) {
-      Keyboard.dismiss();
-    }
-  }, [isOpen]);
+  // On iOS, Paper applies maxWidth to an inner layer only, which would not be centered.
+  const width = Math.min(useWindowDimensions().width, MAX_SHEET_WIDTH);
+
+  // An iOS number pad has no return key, so users close it with a tap outside, which must not discard their input.
+  const handleDismiss = () => (KeyboardController.isVisible() ? Keyboard.dismiss() : onClose());
 
   if (!isOpen) {
     return null;
   }
   return (
-    <Portal>
-      <Modal visible onDismiss={onClose} style={styles.modal} contentContainerStyle={styles.container}>
+    <Overlay>
+      <Modal visible onDismiss={handleDismiss} style={styles.modal} contentContainerStyle={[styles.container, {width}]}>
         <SheetPanel onClose={onClose} {...panelProps} />
       </Modal>
-    </Portal>
+    </Overlay>
   );
 };
 
 const createStyles = colors =>
   StyleSheet.create({
     modal: {justifyContent: 'flex-end', marginTop: 0, marginBottom: 0},
-    container: {alignSelf: 'center', width: '100%', maxWidth: MAX_SHEET_WIDTH, borderRadius: RADIUS.sheet},
+    container: {alignSelf: 'center', borderRadius: RADIUS.sheet},
     panel: {borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, backgroundColor: colors.surface},
     section: {gap: SPACING.lg, paddingHorizontal: SPACING.page, paddingBottom: SPACING.page},
   });

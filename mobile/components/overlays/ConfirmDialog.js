@@ -1,11 +1,15 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {Dialog, Portal} from 'react-native-paper';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Dialog} from 'react-native-paper';
 
+import Overlay from './Overlay';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {RADIUS, SPACING} from '../../src/theme/scales';
 import {useThemedStyles} from '../../src/theme/useThemedStyles';
 import AppText from '../AppText';
 import PrimaryButton from '../PrimaryButton';
+
+// Paper's dialog has no height limit, so large text would push the buttons off a small screen.
+const MAX_HEIGHT_FRACTION = 0.75;
 
 /** Shows progress while `onConfirm` runs, then closes. When it rejects, the dialog stays open and shows a snackbar. */
 const ConfirmDialog = ({
@@ -19,6 +23,7 @@ const ConfirmDialog = ({
   onConfirm,
 }) => {
   const styles = useThemedStyles(createStyles);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const [confirmAction, isConfirming] = useAsyncAction(async () => {
     await onConfirm();
     onClose();
@@ -28,9 +33,9 @@ const ConfirmDialog = ({
     return null;
   }
   return (
-    <Portal>
+    <Overlay>
       <Dialog visible onDismiss={onClose} style={styles.dialog}>
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <ScrollView role="alertdialog" aria-label={title} style={{maxHeight}} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="titleLarge">
             {title}
           </AppText>
@@ -46,7 +51,7 @@ const ConfirmDialog = ({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 };
 

@@ -5,6 +5,7 @@ import {useDispatch} from 'react-redux';
 import DeletionWarning from './DeletionWarning';
 import EmptyState from '../../components/EmptyState';
 import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import PrimaryButton from '../../components/PrimaryButton';
 import QueryScreen from '../../components/QueryScreen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -13,7 +14,6 @@ import {useDeleteAccountMutation, useGetAccountQuery} from '../../src/api/genera
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {endSession} from '../../src/store/sessionThunks';
-import PasswordField from '../auth/PasswordField';
 
 const TITLE = 'Delete account';
 const CONSEQUENCES = [

@@ -1,11 +1,11 @@
 import {useForm} from 'react-hook-form';
 
+import EmailField from '../../components/forms/EmailField';
 import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import {useCorrectEmailMutation} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
-import EmailField from '../auth/EmailField';
-import PasswordField from '../auth/PasswordField';
 
 const EmailFormScreen = () => {
   const showSnackbar = useSnackbar();

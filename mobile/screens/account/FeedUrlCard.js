@@ -4,12 +4,12 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import PrimaryButton from '../../components/PrimaryButton';
+import {useCopyText} from '../../src/hooks/useCopyText';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
-import {useLinkActions} from '../onlineBooking/useLinkActions';
 
 const FeedUrlCard = ({url}) => {
   const showSnackbar = useSnackbar();
-  const {copyText} = useLinkActions();
+  const copyText = useCopyText();
 
   const openCalendarApp = () =>
     Linking.openURL(url.replace(/^https?:/, 'webcal:')).catch(() =>

@@ -2,11 +2,11 @@ import {useForm} from 'react-hook-form';
 
 import Banner from '../../components/Banner';
 import FormScreen from '../../components/forms/FormScreen';
+import PasswordField from '../../components/forms/PasswordField';
 import LinkButton from '../../components/LinkButton';
 import QueryScreen from '../../components/QueryScreen';
 import {useGetAccountQuery, useUpdatePasswordMutation} from '../../src/api/generated/endpoints';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
-import PasswordField from '../auth/PasswordField';
 
 const TITLE = 'Password';
 

@@ -1,5 +1,5 @@
 import OptionRow from './OptionRow';
-import InitialsAvatar from '../../components/InitialsAvatar';
+import {buildMemberOption} from '../../components/memberOptions';
 
 const ANY_MEMBER_OPTION = {value: null, icon: 'account-multiple-outline', label: 'Any therapist'};
 
@@ -16,9 +16,7 @@ const describeMember = (member, service, usualMemberId) => {
 /** Chooses the id of one of `members` for `service`. With `allowsAnyMember`, null is a choice too. */
 const MemberRow = ({members, service, usualMemberId, allowsAnyMember, ...rowProps}) => {
   const memberOptions = members.map(member => ({
-    value: member.id,
-    label: member.displayName,
-    leading: <InitialsAvatar name={member.displayName} color={member.color} />,
+    ...buildMemberOption(member),
     subtitle: describeMember(member, service, usualMemberId),
   }));
   const options = allowsAnyMember ? [ANY_MEMBER_OPTION, ...memberOptions] : memberOptions;

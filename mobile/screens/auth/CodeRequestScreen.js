@@ -1,7 +1,7 @@
 import {useForm} from 'react-hook-form';
 
 import AuthLayout from './AuthLayout';
-import EmailField from './EmailField';
+import EmailField from '../../components/forms/EmailField';
 import {api} from '../../src/api/generated/endpoints';
 import {useFormSubmit} from '../../src/hooks/useFormSubmit';
 

@@ -3,10 +3,10 @@ import {useForm} from 'react-hook-form';
 
 import {INVALID_INVITE_ERRORS} from './authErrors';
 import AuthLayout from './AuthLayout';
-import PasswordField from './PasswordField';
 import {useCompleteSignIn} from './useCompleteSignIn';
 import Banner from '../../components/Banner';
 import FormTextField from '../../components/forms/FormTextField';
+import PasswordField from '../../components/forms/PasswordField';
 import LinkButton from '../../components/LinkButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';

@@ -1,12 +1,12 @@
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
-import EmailField from './EmailField';
-import PasswordField from './PasswordField';
 import {useCompleteSignIn} from './useCompleteSignIn';
 import WelcomeCard from './WelcomeCard';
 import Banner from '../../components/Banner';
 import Columns from '../../components/Columns';
+import EmailField from '../../components/forms/EmailField';
+import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import LinkButton from '../../components/LinkButton';
 import Row from '../../components/Row';

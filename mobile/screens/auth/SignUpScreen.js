@@ -1,11 +1,11 @@
 import {useForm} from 'react-hook-form';
 
 import AuthLayout from './AuthLayout';
-import EmailField from './EmailField';
-import PasswordField from './PasswordField';
 import {useCompleteSignIn} from './useCompleteSignIn';
 import DiscardGuard from '../../components/forms/DiscardGuard';
+import EmailField from '../../components/forms/EmailField';
 import FormTextField from '../../components/forms/FormTextField';
+import PasswordField from '../../components/forms/PasswordField';
 import RegionFields from '../../components/forms/RegionFields';
 import SectionHeading from '../../components/SectionHeading';
 import {useAdapters} from '../../src/adapters/adaptersContext';

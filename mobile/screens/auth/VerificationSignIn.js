@@ -1,10 +1,10 @@
 import {useForm} from 'react-hook-form';
 
 import AuthLayout from './AuthLayout';
-import EmailField from './EmailField';
-import PasswordField from './PasswordField';
 import {useCompleteSignIn} from './useCompleteSignIn';
 import {useEmailVerification} from './useEmailVerification';
+import EmailField from '../../components/forms/EmailField';
+import PasswordField from '../../components/forms/PasswordField';
 import {useSignInMutation} from '../../src/api/generated/endpoints';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {useFormSubmit} from '../../src/hooks/useFormSubmit';

@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {useForm, useWatch} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 
 import PeriodFields from './PeriodFields';
 import RemoveTimeOffButton from './RemoveTimeOffButton';
 import {convertValuesToPeriod} from './timeOffFormValues';
 import Banner from '../../components/Banner';
-import ChoiceChip from '../../components/ChoiceChip';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
-import FormTextField from '../../components/forms/FormTextField';
-import Row from '../../components/Row';
+import ReasonField from '../../components/forms/ReasonField';
+import {buildMemberOption} from '../../components/memberOptions';
 import {useUpsertClosureMutation, useUpsertTimeOffMutation} from '../../src/api/generated/endpoints';
 import {useRecordId} from '../../src/hooks/useRecordId';
 import {useSession} from '../../src/hooks/useSession';
@@ -38,11 +37,10 @@ const TimeOffForm = ({timeOff, isClosure, defaultValues, members}) => {
   const [upsertClosure] = useUpsertClosureMutation();
   const form = useForm({defaultValues});
   const {control} = form;
-  const currentReason = useWatch({control, name: 'reason'});
   const {title, submitLabel, savedText, reasons} = isClosure ? CLOSURE_TEXTS : TIME_OFF_TEXTS;
   const memberOptions = members
     .filter(member => member.status !== 'deactivated' || member.id === defaultValues.memberId)
-    .map(member => ({value: member.id, label: member.displayName}));
+    .map(buildMemberOption);
 
   const saveTimeOff = ({memberId, reason, ...periodValues}) => {
     const period = {reason, ...convertValuesToPeriod(periodValues, timeZone)};
@@ -67,23 +65,13 @@ const TimeOffForm = ({timeOff, isClosure, defaultValues, members}) => {
         <FormSelectField control={control} name="memberId" label="Who" options={memberOptions} />
       )}
       <PeriodFields form={form} />
-      <FormTextField
+      <ReasonField
         control={control}
         name="reason"
-        label="Reason"
+        suggestions={reasons}
         placeholder="Optional"
         hint="Clients never see this."
       />
-      <Row isWrapping role="radiogroup" aria-label="Common reasons">
-        {reasons.map(reason => (
-          <ChoiceChip
-            key={reason}
-            label={reason}
-            isSelected={reason === currentReason}
-            onPress={() => form.setValue('reason', reason, {shouldDirty: true})}
-          />
-        ))}
-      </Row>
       <Banner
         tone="info"
         icon="information-outline"

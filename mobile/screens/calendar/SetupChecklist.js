@@ -9,7 +9,7 @@ import RowGroup from '../../components/RowGroup';
 import {useServicesQuery} from '../../src/hooks/practiceQueries';
 import {usePreference} from '../../src/hooks/usePreference';
 import {useSession} from '../../src/hooks/useSession';
-import {SIZE, SPACING} from '../../src/theme/scales';
+import {CONTENT_COLUMN, SPACING} from '../../src/theme/scales';
 
 /** The steps to a first online booking. It renders nothing once they are done or the owner has hidden it. */
 const SetupChecklist = ({hasWorkHours}) => {
@@ -77,7 +77,7 @@ const SetupChecklist = ({hasWorkHours}) => {
 
 const styles = StyleSheet.create({
   container: {flexGrow: 0},
-  content: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', padding: SPACING.page},
+  content: {...CONTENT_COLUMN, paddingVertical: SPACING.page},
   heading: {marginRight: -SPACING.md, paddingVertical: SPACING.lg},
   headingText: {flex: 1},
 });

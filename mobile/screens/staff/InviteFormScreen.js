@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import InviteShareCard from './InviteShareCard';
 import RoleField from './RoleField';
 import EmptyState from '../../components/EmptyState';
+import EmailField from '../../components/forms/EmailField';
 import FormScreen from '../../components/forms/FormScreen';
 import FormTextField from '../../components/forms/FormTextField';
 import PrimaryButton from '../../components/PrimaryButton';
@@ -11,7 +12,6 @@ import ScreenHeader from '../../components/ScreenHeader';
 import ScreenLayout from '../../components/ScreenLayout';
 import {useUpsertMemberMutation} from '../../src/api/generated/endpoints';
 import {useRecordId} from '../../src/hooks/useRecordId';
-import EmailField from '../auth/EmailField';
 
 const TITLE = 'Invite staff';
 

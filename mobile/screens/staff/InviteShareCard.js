@@ -6,13 +6,13 @@ import Columns from '../../components/Columns';
 import PrimaryButton from '../../components/PrimaryButton';
 import {useAdapters} from '../../src/adapters/adaptersContext';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
+import {useCopyText} from '../../src/hooks/useCopyText';
 import {useSession} from '../../src/hooks/useSession';
 import {SPACING} from '../../src/theme/scales';
-import {useLinkActions} from '../onlineBooking/useLinkActions';
 
 const InviteShareCard = ({inviteToken}) => {
   const {serverUrl, sharing} = useAdapters();
-  const {copyText} = useLinkActions();
+  const copyText = useCopyText();
   const title = `Join ${useSession().business.name} on Effleur`;
   const inviteUrl = `${serverUrl}/invite?code=${inviteToken}`;
   const [shareInvite] = useAsyncAction(() => sharing.shareText({title, text: `${title}: ${inviteUrl}`}));

@@ -4,13 +4,14 @@ import ColorField from './ColorField';
 import {listDailyLimitOptions} from './dailyLimits';
 import MemberQueryScreen from './MemberQueryScreen';
 import RoleField from './RoleField';
+import EmailField from '../../components/forms/EmailField';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
 import FormTextField from '../../components/forms/FormTextField';
 import {useUpsertMemberMutation} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
-import EmailField from '../auth/EmailField';
+import {pickChangedFields} from '../../src/utils/objects';
 
 const TITLE = 'Edit profile';
 
@@ -23,10 +24,8 @@ const MemberForm = ({member}) => {
 
   const saveMember = async values => {
     // Sending only the edited fields keeps a role or status that a colleague changed meanwhile.
-    const editedEntries = Object.entries(values).filter(
-      ([name, value]) => value !== form.formState.defaultValues[name],
-    );
-    await upsertMember({memberId: member.id, memberUpsert: Object.fromEntries(editedEntries)}).unwrap();
+    const memberUpsert = pickChangedFields(form.formState.defaultValues, values);
+    await upsertMember({memberId: member.id, memberUpsert}).unwrap();
     showSnackbar('Profile saved');
   };
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch} from 'react-redux';
 
-import {formatAppointmentSummary, formatNoteText} from './changeText';
+import {formatAppointmentSummary, formatNoteText} from './changeTexts';
 import LabeledText from './LabeledText';
 import AppText from '../../components/AppText';
 import Columns from '../../components/Columns';

@@ -10,7 +10,7 @@ import {
   getChangeLabel,
   getChangeTitle,
   listEnteredFields,
-} from './changeText';
+} from './changeTexts';
 import LabeledText from './LabeledText';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -18,27 +18,19 @@ import LinkButton from '../../components/LinkButton';
 import ListRow from '../../components/ListRow';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import Row from '../../components/Row';
-import {useAdapters} from '../../src/adapters/adaptersContext';
-import {useAsyncAction} from '../../src/hooks/useAsyncAction';
+import {useCopyText} from '../../src/hooks/useCopyText';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {useSession} from '../../src/hooks/useSession';
-import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {discardChange} from '../../src/offline/review';
 import {SPACING} from '../../src/theme/scales';
 
 const RefusedChangeCard = ({change}) => {
   const dispatch = useDispatch();
-  const showSnackbar = useSnackbar();
-  const {clipboard} = useAdapters();
+  const copyText = useCopyText();
   const {timeZone} = useSession().business;
   const discardDialog = useDisclosure();
   const isNote = change.kind === 'note';
   const title = getChangeTitle(change);
-  const [copyNoteText] = useAsyncAction(async () => {
-    await clipboard.writeText(formatNoteText(change));
-    showSnackbar('Note copied');
-  });
-
   return (
     <Card style={styles.card}>
       <ListRow
@@ -52,7 +44,9 @@ const RefusedChangeCard = ({change}) => {
       ))}
       <ChangeResolution change={change} />
       <Row gap="xl" isWrapping style={styles.links}>
-        {isNote && <LinkButton icon="content-copy" label="Copy text" onPress={copyNoteText} />}
+        {isNote && (
+          <LinkButton icon="content-copy" label="Copy text" onPress={() => copyText(formatNoteText(change), 'Note')} />
+        )}
         <LinkButton icon="delete-outline" label="Discard" color="error" onPress={discardDialog.open} />
       </Row>
       <ConfirmDialog

@@ -2,11 +2,12 @@ import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {formatRefusalReason, getChangeTitle} from './changeText';
+import {formatRefusalReason, getChangeTitle} from './changeTexts';
 import Banner from '../../components/Banner';
 import ErrorState from '../../components/ErrorState';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
+import {buildMemberOption} from '../../components/memberOptions';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScreenLayout from '../../components/ScreenLayout';
 import {useSession} from '../../src/hooks/useSession';
@@ -49,7 +50,6 @@ const AppointmentCorrection = ({change, services, members}) => {
   const {control} = form;
   const {serviceId, memberId, startsAt} = useWatch({control});
   const serviceOptions = services.map(({id, name}) => ({value: id, label: name}));
-  const memberOptions = members.map(({id, displayName}) => ({value: id, label: displayName}));
 
   return (
     <CorrectionForm change={change} form={form}>
@@ -64,7 +64,7 @@ const AppointmentCorrection = ({change, services, members}) => {
         onChange={instant => form.setValue('startsAt', instant, {shouldDirty: true})}
       />
       <FormSelectField control={control} name="serviceId" label="Service" options={serviceOptions} />
-      <FormSelectField control={control} name="memberId" label="Staff member" options={memberOptions} />
+      <FormSelectField control={control} name="memberId" label="Therapist" options={members.map(buildMemberOption)} />
     </CorrectionForm>
   );
 };

@@ -1,6 +1,6 @@
 import {useSelector} from 'react-redux';
 
-import {CHANGE_ICONS, formatChangeSubtitle, getChangeTitle} from './changeText';
+import {CHANGE_ICONS, formatChangeSubtitle, getChangeTitle} from './changeTexts';
 import RefusedChangeCard from './RefusedChangeCard';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';

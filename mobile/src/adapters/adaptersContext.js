@@ -18,7 +18,11 @@ import {createContext, useContext} from 'react';
  * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
  * @property {{subscribe: (listener: (isConnected: boolean) => void) => () => void}} networkStatus
  * @property {(url: string) => WebSocket} createWebSocket
- * @property {{getRegion: () => {timeZone: string, countryCode?: string}, getDeviceName: () => string}} deviceSettings
+ * @property {object} deviceSettings
+ * @property {() => {timeZone: string, countryCode?: string}} deviceSettings.getRegion
+ * @property {() => string} deviceSettings.getDeviceName
+ * @property {(appearance: 'system' | 'light' | 'dark') => void} deviceSettings.setAppearance
+ *   Sets the color scheme of what the system draws: keyboard, pickers, share sheet and scroll bars.
  * @property {{pickFile: () => Promise<{name: string, byteCount: number, readBytes: () => Promise<Uint8Array>} | null>}} filePicker
  * @property {{pickImage: () => Promise<{base64: string} | null>}} imagePicker
  * @property {object} sharing

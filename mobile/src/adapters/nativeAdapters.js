@@ -8,14 +8,16 @@ import {imagePicker} from './imagePicker';
 import InAppBrowser from './InAppBrowser';
 import {networkStatus} from './networkStatus';
 import {createNotifications} from './notifications';
-import {secureStorage} from './secureStorage';
+import {createSecureStorage} from './secureStorage';
 import {createSharing} from './sharing';
+
+const preferenceStorage = createAsyncStorage('preferences');
 
 /** @returns {import('./adaptersContext').Adapters} */
 export const createNativeAdapters = serverUrl => ({
   serverUrl,
-  secureStorage,
-  preferenceStorage: createAsyncStorage('preferences'),
+  secureStorage: createSecureStorage(preferenceStorage),
+  preferenceStorage,
   offlineStorage: createAsyncStorage('offline'),
   networkStatus,
   createWebSocket: url => new WebSocket(url),

@@ -5,10 +5,20 @@ import {LIGHT_COLORS} from '../theme/colors';
 const ANDROID_CHANNEL = {id: 'appointments', name: 'Appointments', importance: AndroidImportance.HIGH};
 
 export const createNotifications = () => {
-  const pressListeners = new Set();
+  let pressListener = null;
+  // The press that launches the app arrives before a screen has subscribed.
+  let pendingNotificationId = null;
+
+  const deliverPendingPress = () => {
+    if (pressListener && pendingNotificationId) {
+      pressListener(pendingNotificationId);
+      pendingNotificationId = null;
+    }
+  };
   const handleEvent = async ({type, detail}) => {
     if (type === EventType.PRESS) {
-      pressListeners.forEach(listener => listener(detail.notification?.id));
+      pendingNotificationId = detail.notification?.id;
+      deliverPendingPress();
     }
   };
   notifee.onForegroundEvent(handleEvent);
@@ -30,8 +40,11 @@ export const createNotifications = () => {
       await notifee.displayNotification({id, title, body, android});
     },
     subscribeToPresses(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
+      pressListener = listener;
+      deliverPendingPress();
+      return () => {
+        pressListener = null;
+      };
     },
   };
 };

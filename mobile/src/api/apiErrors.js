@@ -4,13 +4,16 @@
  * @typedef {import('./generated/schema').components['schemas']['ErrorResponse'] & {status: number | null}} ApiError
  */
 
+// A 401 ends the session, and the request can succeed in the member's next one.
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
 const DEFAULT_ERROR_TEXT = 'Something went wrong on our side. Please try again.';
 
 const ERROR_TEXT_BY_CODE = {
   access_denied: 'Your role doesn’t have access to this. Ask the practice owner if you need it.',
   gateway_unavailable: 'The card processor isn’t answering. Try again in a moment.',
   invalid_credentials: 'That email and password don’t match. Check them and try again.',
-  invalid_session: 'Your session has ended. Please sign in again.',
+  invalid_session: 'Your sign-in has expired. Please sign in again.',
   invalid_transition: 'That’s no longer possible, because the status has changed.',
   network_error: 'We can’t reach Effleur. Check your connection and try again.',
   not_cached: 'This isn’t saved on this device yet. Connect to the internet to see it.',
@@ -43,6 +46,10 @@ export const convertAxiosError = axiosError => {
 
 /** @param {ApiError} error */
 export const isConnectionError = error => error?.status === null;
+
+/** Whether the server has finally refused a write. After any other error, it may have applied an earlier attempt. */
+export const isFinalRefusal = ({status}) =>
+  status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 
 /** Returns `error` in the user's words. */
 export const getErrorText = error =>

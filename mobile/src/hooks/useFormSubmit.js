@@ -1,3 +1,5 @@
+import {AccessibilityInfo} from 'react-native';
+
 import {useAsyncAction} from './useAsyncAction';
 import {getErrorText} from '../api/apiErrors';
 
@@ -20,6 +22,7 @@ export const useFormSubmit = (form, onSubmit) =>
         await onSubmit(values);
       } catch (error) {
         setServerErrors(form, error);
+        AccessibilityInfo.announceForAccessibility(getErrorText(error));
       }
     })(),
   );

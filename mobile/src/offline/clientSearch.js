@@ -1,18 +1,12 @@
 import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 
+import {compareCodeUnits, foldText} from '../utils/text';
+
 // The client list is cached in parts, by the first digit of the id, so one edit downloads and encrypts only its part.
 const PARTITIONS = [...'0123456789abcdef'];
-const UNDECOMPOSED_CHARACTERS = {ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', '’': "'"};
 
 /** `idPrefix` is a client's id, or its first digit. */
 export const buildPartitionRequest = idPrefix => ({url: `/sync/clients/${idPrefix[0]}`});
-
-const foldText = text =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđıß’]/g, character => UNDECOMPOSED_CHARACTERS[character]);
 
 const getSearchFields = weakMapMemoize(client => {
   const sortName = foldText(client.fullName);
@@ -36,7 +30,7 @@ export const matchesClientQuery = (client, query) => createMatcher(query)(getSea
 const buildSearchIndex = lruMemoize((...pages) =>
   pages
     .flatMap(page => page.items.map(client => getSearchFields(client)))
-    .sort((left, right) => (left.sortName > right.sortName) - (left.sortName < right.sortName)),
+    .sort((left, right) => compareCodeUnits(left.sortName, right.sortName)),
 );
 
 const readCompleteList = async (cache, {url, params}) => {

@@ -10,9 +10,14 @@ import {createTaskQueue} from '../utils/taskQueue';
 const FORMAT_VERSION = 1;
 const KEY_BYTE_COUNT = 32;
 
+const getKeyName = memberId => `offlineKey.${memberId}`;
+
+/** Removes a key that the keychain cannot decrypt. That loses the member's queue, so only a sign-in may call this. */
+export const removeUnreadableKey = (secureStorage, memberId) =>
+  secureStorage.getItem(getKeyName(memberId)).catch(() => secureStorage.removeItem(getKeyName(memberId)));
+
 const loadKeyMaterial = async (secureStorage, keyName) => {
-  // Items under a key that the keychain cannot decrypt are unreadable, so a new key loses nothing more.
-  const storedKey = await secureStorage.getItem(keyName).catch(() => null);
+  const storedKey = await secureStorage.getItem(keyName);
   if (storedKey) {
     return fromBase64(storedKey);
   }
@@ -23,7 +28,7 @@ const loadKeyMaterial = async (secureStorage, keyName) => {
 
 /** Opens the JSON items of one member, which are encrypted with that member's key from the keychain. */
 export const openEncryptedStorage = async ({secureStorage, offlineStorage}, memberId) => {
-  const keyName = `offlineKey.${memberId}`;
+  const keyName = getKeyName(memberId);
   const keyMaterial = await loadKeyMaterial(secureStorage, keyName);
   const encryptionKey = keyMaterial.slice(0, KEY_BYTE_COUNT);
   const hashKey = keyMaterial.slice(KEY_BYTE_COUNT);

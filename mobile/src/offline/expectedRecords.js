@@ -1,6 +1,7 @@
 import {APPOINTMENTS_URL, CLIENTS_URL} from './collections';
 import {FULL_PAGE} from '../hooks/practiceQueries';
 import {addMinutes, getCurrentInstant} from '../utils/dates';
+import {joinFullName} from '../utils/names';
 
 // Each function predicts the server's response to a write, for screens to show until it has synced. `previous` is the
 // record before the write, and `readData(request)` reads the cache and the queue.
@@ -31,7 +32,7 @@ const NEW_APPOINTMENT = {
   seriesIntervalWeeks: null,
   clientName: 'Client',
   serviceName: 'Service',
-  memberName: 'Staff member',
+  memberName: 'Therapist',
   hasMedicalAlerts: false,
   needsReassignment: false,
   allowedActions: ACTIONS_BY_STATUS.booked,
@@ -119,8 +120,7 @@ const buildStatusChange = ({body: {status, cancelReason = null}, previous = NEW_
 
 const buildClient = ({body, previous = NEW_CLIENT}) => {
   const client = {createdAt: getCurrentInstant(), ...previous, ...body};
-  const fullName = `${client.firstName} ${client.lastName}`.trim();
-  return {...client, fullName, email: client.email || null, phone: client.phone || null};
+  return {...client, fullName: joinFullName(client), email: client.email || null, phone: client.phone || null};
 };
 
 const buildNote = async ({body, previous = NEW_NOTE, member, readData}) => {

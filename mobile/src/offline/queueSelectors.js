@@ -47,3 +47,6 @@ export const selectQueuedCount = createCountSelector(operation => operation.stat
 export const selectRefusedCount = createCountSelector(isRefused);
 
 export const selectUnsyncedCount = createCountSelector(operation => !isSynced(operation));
+
+export const selectHasUnsyncedWork = state =>
+  selectUnsyncedCount(state) > 0 || state.queue.suspendedMemberIds.length > 0;

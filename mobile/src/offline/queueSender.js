@@ -6,23 +6,22 @@ import {invalidateOperation} from './invalidation';
 import {OPERATION_KINDS} from './operationKinds';
 import {selectNextOperation, selectOperation} from './queueSelectors';
 import {operationDeferred, operationRefused, operationSynced, serverErrorCounted} from './queueSlice';
+import {isFinalRefusal} from '../api/apiErrors';
 import {sendRequest} from '../api/sendRequest';
 
 const MAX_SERVER_ERROR_COUNT = 5;
-// A 401 ends the session, and the operation waits for the member's next one.
-const RETRIED_CLIENT_STATUSES = [401, 408, 429];
 
 const buildRequest = ({id, kind, recordId, body}) => {
   const {collectionUrl, urlSuffix, method} = OPERATION_KINDS[kind];
   return {url: `${collectionUrl}/${recordId}${urlSuffix}`, method, body, headers: {'Idempotency-Key': id}};
 };
 
-const isRefusal = ({status}, operation) => {
-  if (status === 500) {
+const isRefusal = (error, operation) => {
+  if (error.status === 500) {
     const isFormWaiting = operation.status === 'awaited' && operation.kind !== 'note';
     return isFormWaiting || operation.serverErrorCount >= MAX_SERVER_ERROR_COUNT;
   }
-  return status >= 400 && status < 500 && !RETRIED_CLIENT_STATUSES.includes(status);
+  return isFinalRefusal(error);
 };
 
 /** Resolves with false when `operation` has to be sent again. */

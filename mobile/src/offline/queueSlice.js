@@ -34,13 +34,26 @@ const removeOperations = (state, isRemoved) => {
 
 export const queueSlice = createSlice({
   name: 'queue',
-  // versionRanges holds, by record id, the latest run of versions that only this device's operations produced.
-  initialState: {operations: [], versionRanges: {}},
+  initialState: {
+    operations: [],
+    // By record id, the latest run of versions that only this device's operations produced.
+    versionRanges: {},
+    // The members whose session ended while they had unsynced operations, which stay in storage for their return.
+    suspendedMemberIds: [],
+  },
   reducers: {
-    queueLoaded: (state, {payload: operations}) => ({
+    queueLoaded: (state, {payload: {memberId, operations}}) => ({
       operations: operations.map(operation => (isPending(operation) ? {...operation, status: 'queued'} : operation)),
       versionRanges: {},
+      suspendedMemberIds: state.suspendedMemberIds.filter(id => id !== memberId),
     }),
+
+    queueUnloaded: (state, {payload: {memberId, isSuspended}}) => ({
+      operations: [],
+      versionRanges: {},
+      suspendedMemberIds: isSuspended ? [...state.suspendedMemberIds, memberId] : state.suspendedMemberIds,
+    }),
+
     operationAdded(state, {payload: {operation, replacedIds}}) {
       removeOperations(state, other => replacedIds.includes(other.id));
       state.operations.push(operation);
@@ -91,6 +104,7 @@ export const {
   operationsDiscarded,
   operationSynced,
   queueLoaded,
+  queueUnloaded,
   serverErrorCounted,
   syncedOperationsPruned,
 } = queueSlice.actions;

@@ -5,7 +5,7 @@ import {openEncryptedStorage} from './encryptedStorage';
 import {runPrefetcher} from './prefetch';
 import {selectUnsyncedCount} from './queueSelectors';
 import {runQueueSender} from './queueSender';
-import {queueLoaded, syncedOperationsPruned} from './queueSlice';
+import {queueLoaded, queueUnloaded, syncedOperationsPruned} from './queueSlice';
 import {createResponseCache} from './responseCache';
 import {createTaskQueue} from '../utils/taskQueue';
 
@@ -36,7 +36,7 @@ export const loadSyncContext =
     const [operations = [], lastSyncedAt = null] = await Promise.all(
       [QUEUE_ITEM_NAME, LAST_SYNC_ITEM_NAME].map(name => storage.readItem(name)),
     );
-    dispatch(queueLoaded(operations));
+    dispatch(queueLoaded({memberId, operations}));
     dispatch(connectionReset({lastSyncedAt}));
 
     const abortController = new AbortController();
@@ -66,10 +66,10 @@ export const closeSyncContext =
     syncContext?.stopSync();
     await syncContext?.runQueueChange(() => {
       dispatch(syncedOperationsPruned(Infinity));
-      const keptNames = isQueueKept && selectUnsyncedCount(getState()) > 0 ? [QUEUE_ITEM_NAME] : [];
+      const isSuspended = isQueueKept && selectUnsyncedCount(getState()) > 0;
       extra.syncContext = null;
-      dispatch(queueLoaded([]));
+      dispatch(queueUnloaded({memberId: syncContext.memberId, isSuspended}));
       dispatch(connectionReset({lastSyncedAt: null}));
-      return syncContext.storage.close(keptNames);
+      return syncContext.storage.close(isSuspended ? [QUEUE_ITEM_NAME] : []);
     });
   };

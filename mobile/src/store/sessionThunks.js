@@ -2,6 +2,7 @@ import {sessionEnded, sessionStarted} from './sessionSlice';
 import {deleteStoredSession, readStoredSession, writeStoredSession} from './storedSession';
 import {baseApi} from '../api/baseApi';
 import {sendRequest} from '../api/sendRequest';
+import {removeUnreadableKey} from '../offline/encryptedStorage';
 import {closeSyncContext, loadSyncContext, startSync} from '../offline/syncContext';
 
 const openSession = session => async dispatch => {
@@ -26,7 +27,7 @@ export const restoreSession =
         const storedSession = await readStoredSession(adapters.secureStorage);
         await dispatch(storedSession ? openSession(storedSession) : sessionEnded());
       } catch {
-        // An entry that the keychain cannot decrypt leads to sign-in, which replaces it.
+        // A keychain error can be temporary, so nothing is erased: the next launch or a sign-in reads it again.
         dispatch(sessionEnded());
       }
     });
@@ -42,6 +43,7 @@ export const startSession =
         dispatch(sessionStarted(session));
       } else {
         await dispatch(closeSyncContext({isQueueKept: true}));
+        await removeUnreadableKey(adapters.secureStorage, member.id);
         await dispatch(openSession(session));
       }
       dispatch(baseApi.util.resetApiState());

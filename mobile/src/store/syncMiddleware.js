@@ -5,7 +5,7 @@ import {baseApi} from '../api/baseApi';
 import {sessionRefused} from '../api/sendRequest';
 import {cachedDataOutdated} from '../offline/cachedReads';
 import {selectLastSyncedAt} from '../offline/connectionSlice';
-import {selectOperations, selectUnsyncedCount} from '../offline/queueSelectors';
+import {selectHasUnsyncedWork, selectOperations} from '../offline/queueSelectors';
 import {LAST_SYNC_ITEM_NAME, QUEUE_ITEM_NAME} from '../offline/syncContext';
 
 export const createSyncMiddleware = extra => {
@@ -24,10 +24,7 @@ export const createSyncMiddleware = extra => {
 
   watchValue(selectLastSyncedAt, instant => extra.syncContext?.storage.writeItem(LAST_SYNC_ITEM_NAME, instant));
 
-  watchValue(
-    state => selectUnsyncedCount(state) > 0,
-    hasUnsyncedWork => extra.adapters.exitGuard?.setIsEnabled(hasUnsyncedWork),
-  );
+  watchValue(selectHasUnsyncedWork, hasUnsyncedWork => extra.adapters.exitGuard?.setIsEnabled(hasUnsyncedWork));
 
   startListening({
     actionCreator: sessionRefused,

@@ -4,6 +4,14 @@ export const RADIUS = {small: 8, input: 12, pill: 12, button: 14, card: 16, shee
 
 export const SIZE = {touchTarget: 44, control: 50, row: 56, floatingButton: 56, maxContentWidth: 720};
 
+/** The style that gives content the page margin, and centers it in a wide window. */
+export const CONTENT_COLUMN = {
+  width: '100%',
+  maxWidth: SIZE.maxContentWidth,
+  alignSelf: 'center',
+  paddingHorizontal: SPACING.page,
+};
+
 export const TYPOGRAPHY = {
   displaySmall: {fontSize: 38, lineHeight: 44, fontWeight: '800', letterSpacing: -0.8},
   headlineMedium: {fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.5},

@@ -1,3 +1,5 @@
+import {groupDigits} from './text';
+
 // Amounts are integers in the currency's minor unit. `business` supplies currencySymbol and currencyPrecision.
 
 /** 9500 gives "95.00", for a text input. */
@@ -7,10 +9,9 @@ export const formatAmountInput = (amountCents, {currencyPrecision}) =>
 /** "$1,512.00", or "−$19.00" */
 export const formatAmount = (amountCents, business) => {
   const [integerDigits, fractionDigits] = formatAmountInput(Math.abs(amountCents), business).split('.');
-  const groupedDigits = integerDigits.replace(/\B(?=(\d{3})+$)/g, ',');
   const sign = amountCents < 0 ? '−' : '';
   const symbol = business.currencySymbol.replace(/[A-Za-z]$/, '$&\u00A0');
-  return `${sign}${symbol}${groupedDigits}${fractionDigits ? `.${fractionDigits}` : ''}`;
+  return `${sign}${symbol}${groupDigits(integerDigits)}${fractionDigits ? `.${fractionDigits}` : ''}`;
 };
 
 /** Like formatAmount, without a zero fraction: "$95". */

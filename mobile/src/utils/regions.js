@@ -2,11 +2,13 @@ import {countries} from 'countries-list';
 import {isSupportedCountry} from 'libphonenumber-js';
 import moment from 'moment-timezone';
 
+import {compareCodeUnits, foldText} from './text';
+
 const DEFAULT_COUNTRY_CODE = 'US';
 
 const getCountryCurrency = countryCode => countries[countryCode].currency[0];
 
-const compareLabels = (left, right) => left.label.localeCompare(right.label);
+const compareLabels = (left, right) => compareCodeUnits(foldText(left.label), foldText(right.label));
 
 const COUNTRY_CODES = Object.keys(countries).filter(countryCode => isSupportedCountry(countryCode));
 

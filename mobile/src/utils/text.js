@@ -1,5 +1,24 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 
+const UNDECOMPOSED_CHARACTERS = {ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', '’': "'"};
+
+/** Removes case and accents: "Zoë" gives "zoe". */
+export const foldText = text =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[øłđıß’]/g, character => UNDECOMPOSED_CHARACTERS[character]);
+
+/** A sort comparator. On Android, localeCompare constructs a Java collator for each comparison. */
+export const compareCodeUnits = (left, right) => (left > right) - (left < right);
+
+/** "1204" gives "1,204". */
+export const groupDigits = digits => digits.replace(/\B(?=(\d{3})+$)/g, ',');
+
+/** "left_upper_arm" gives "Left upper arm". */
+export const formatSnakeCase = name => name[0].toUpperCase() + name.slice(1).replaceAll('_', ' ');
+
 /** "Maya Okafor" gives "MO". */
 export const formatInitials = name => {
   const initials = name
@@ -13,7 +32,7 @@ export const getFirstName = fullName => fullName.trim().split(/\s+/)[0];
 
 /** "1 visit", or "1,204 visits" */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
 
 /** Joins the truthy parts: "60 min · $95". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');

@@ -5,8 +5,7 @@ import NoShowSheet from './NoShowSheet';
 import IconButton from '../../../components/IconButton';
 import ActionSheet from '../../../components/overlays/ActionSheet';
 import {useAdapters} from '../../../src/adapters/adaptersContext';
-import {useAsyncAction} from '../../../src/hooks/useAsyncAction';
-import {useSnackbar} from '../../../src/hooks/useSnackbar';
+import {useCopyText} from '../../../src/hooks/useCopyText';
 
 const UNDO_TITLES_BY_STATUS = {
   checked_in: 'Undo check-in',
@@ -17,17 +16,12 @@ const UNDO_TITLES_BY_STATUS = {
 
 /** The header's menu of less frequent actions. It renders nothing when none is allowed. */
 const AppointmentMenu = ({appointment, onChangeStatus, onUndo}) => {
-  const {clipboard, serverUrl} = useAdapters();
-  const showSnackbar = useSnackbar();
+  const {serverUrl} = useAdapters();
+  const copyText = useCopyText();
   const [openSheetName, setOpenSheetName] = useState(null);
   const {allowedActions, manageToken} = appointment;
   const closeSheet = () => setOpenSheetName(null);
   const sheetProps = {appointment, onChangeStatus, onClose: closeSheet};
-
-  const [copyManageLink] = useAsyncAction(async () => {
-    await clipboard.writeText(`${serverUrl}/manage/${manageToken}`);
-    showSnackbar('Link copied');
-  });
 
   const actions = [
     allowedActions.includes('undo') && {
@@ -41,7 +35,7 @@ const AppointmentMenu = ({appointment, onChangeStatus, onUndo}) => {
         icon: 'link-variant',
         title: 'Copy the client’s link',
         subtitle: 'Lets them reschedule or cancel this visit',
-        onPress: copyManageLink,
+        onPress: () => copyText(`${serverUrl}/manage/${manageToken}`, 'Link'),
       },
     allowedActions.includes('no_show') && {
       icon: 'account-off-outline',

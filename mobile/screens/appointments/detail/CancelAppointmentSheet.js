@@ -1,14 +1,13 @@
 import {useState} from 'react';
+import {useForm} from 'react-hook-form';
 
 import DestructiveSheet from './DestructiveSheet';
 import PrepaymentField from './PrepaymentField';
 import {usePrepaymentChoice} from './usePrepaymentChoice';
-import ChoiceChip from '../../../components/ChoiceChip';
 import FieldFrame from '../../../components/forms/FieldFrame';
-import TextField from '../../../components/forms/TextField';
-import Row from '../../../components/Row';
+import FormSwitchRow from '../../../components/forms/FormSwitchRow';
+import ReasonField from '../../../components/forms/ReasonField';
 import RowGroup from '../../../components/RowGroup';
-import SwitchRow from '../../../components/SwitchRow';
 import {getErrorText} from '../../../src/api/apiErrors';
 import {useCancelFollowingVisitsMutation, useGetFollowingVisitsQuery} from '../../../src/api/generated/endpoints';
 import {useSnackbar} from '../../../src/hooks/useSnackbar';
@@ -37,15 +36,14 @@ const CancelAppointmentSheet = ({appointment, onChangeStatus, onClose}) => {
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const [cancelFollowingVisits] = useCancelFollowingVisitsMutation();
-  const [cancelReason, setCancelReason] = useState('');
-  const [notifyClient, setNotifyClient] = useState(true);
+  const {control, getValues} = useForm({defaultValues: {cancelReason: '', notifyClient: true}});
   const [includesFollowing, setIncludesFollowing] = useState(false);
   const followingQuery = useGetFollowingVisitsQuery(...useLiveQueryArguments(includesFollowing && {appointmentId}));
   const followingVisits = followingQuery.currentData;
   const prepayment = usePrepaymentChoice((followingVisits ?? appointment).paidCents, true);
 
   const cancelVisits = async () => {
-    const statusOptions = {version, cancelReason, notifyClient, refundPrepayment: prepayment.isRefunded};
+    const statusOptions = {...getValues(), version, refundPrepayment: prepayment.isRefunded};
     if (includesFollowing) {
       await cancelFollowingVisits({appointmentId, statusOptions}).unwrap();
       showSnackbar(`${formatCount(followingVisits.visitCount, 'visit')} cancelled`);
@@ -67,27 +65,16 @@ const CancelAppointmentSheet = ({appointment, onChangeStatus, onClose}) => {
           <SeriesScopeControl value={includesFollowing} onChange={setIncludesFollowing} />
         </FieldFrame>
       )}
-      <TextField
-        label="Reason"
+      <ReasonField
+        control={control}
+        name="cancelReason"
+        suggestions={COMMON_REASONS}
         placeholder="Only staff see this"
         maxLength={MAX_REASON_LENGTH}
-        enterKeyHint="done"
-        value={cancelReason}
-        onChangeText={setCancelReason}
       />
-      <Row role="radiogroup" aria-label="Common reasons" isWrapping>
-        {COMMON_REASONS.map(reason => (
-          <ChoiceChip
-            key={reason}
-            label={reason}
-            isSelected={reason === cancelReason}
-            onPress={() => setCancelReason(reason)}
-          />
-        ))}
-      </Row>
       <PrepaymentField choice={prepayment} />
       <RowGroup>
-        <SwitchRow icon="email-outline" title="Tell the client" value={notifyClient} onChange={setNotifyClient} />
+        <FormSwitchRow control={control} name="notifyClient" icon="email-outline" title="Tell the client" />
       </RowGroup>
     </DestructiveSheet>
   );

@@ -9,7 +9,7 @@ import {formatConflicts} from '../conflictTexts';
 
 const SAVED_TEXTS_BY_STATUS = {
   checked_in: 'Client checked in',
-  completed: 'Visit completed',
+  completed: 'Appointment completed',
   no_show: 'Marked as a no-show',
   cancelled: 'Appointment cancelled',
 };

@@ -11,8 +11,6 @@ import {formatClockTime, formatRelativeDateTime} from '../../../src/utils/dateFo
 import ChipGrid from '../ChipGrid';
 import {listSuggestedStarts} from '../suggestedStarts';
 
-const ActionChip = props => <ChoiceChip role="button" aria-checked={undefined} {...props} />;
-
 /** The free `starts` of `member` on one date. */
 const MemberOpenings = ({member, starts, onSelect}) => {
   const {timeZone} = useSession().business;
@@ -30,14 +28,17 @@ const MemberOpenings = ({member, starts, onSelect}) => {
       </Row>
       <ChipGrid>
         {listedStarts.map(start => (
-          <ActionChip
+          <ChoiceChip
+            role="button"
             key={start}
             aria-label={`${formatRelativeDateTime(start, timeZone)} with ${member.displayName}`}
             label={formatClockTime(start, timeZone)}
             onPress={() => onSelect(start)}
           />
         ))}
-        {hiddenCount > 0 && <ActionChip label={`+${hiddenCount} more`} onPress={() => setIsExpanded(true)} />}
+        {hiddenCount > 0 && (
+          <ChoiceChip role="button" label={`+${hiddenCount} more`} onPress={() => setIsExpanded(true)} />
+        )}
       </ChipGrid>
     </View>
   );

@@ -3,8 +3,8 @@ import BookingDetailFields from './BookingDetailFields';
 import SessionFields from './SessionFields';
 import StartTimeField from './StartTimeField';
 import {useAppointmentEditor} from './useAppointmentEditor';
-import Banner from '../../../components/Banner';
 import FormScreen from '../../../components/forms/FormScreen';
+import OfflineNotice from '../../../components/OfflineNotice';
 import {useIsOnline} from '../../../src/offline/useIsOnline';
 import {formatCount} from '../../../src/utils/text';
 import SeriesFields from '../series/SeriesFields';
@@ -30,11 +30,7 @@ const AppointmentForm = ({title, catalog, prefill, appointmentQuery}) => {
       canSaveOffline={!editor.seriesPlan}
       onSubmit={editor.saveValues}>
       {!isOnline && !editor.seriesPlan && (
-        <Banner
-          icon="cloud-off-outline"
-          title="You’re offline."
-          text="You can still save. The time is confirmed when you reconnect."
-        />
+        <OfflineNotice text="You can still save. The time is confirmed when you reconnect." />
       )}
       <SessionFields editor={editor} catalog={catalog} prefill={prefill} />
       <StartTimeField editor={editor} initialDate={prefill.date} />

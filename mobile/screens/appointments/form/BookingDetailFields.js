@@ -7,6 +7,7 @@ import FormTextField from '../../../components/forms/FormTextField';
 import RowGroup from '../../../components/RowGroup';
 import SectionHeading from '../../../components/SectionHeading';
 import SegmentedControl from '../../../components/SegmentedControl';
+import {buildNumberOptions} from '../../../src/utils/options';
 
 const STAFF_SOURCE_OPTIONS = [
   {value: 'phone', label: 'Phone'},
@@ -17,9 +18,7 @@ const STAFF_SOURCE_OPTIONS = [
 const DURATIONS_MIN = Array.from({length: 46}, (_, stepIndex) => 15 + stepIndex * 5);
 
 const listDurationOptions = (...extraDurationsMin) =>
-  [...new Set([...DURATIONS_MIN, ...extraDurationsMin])]
-    .sort((left, right) => left - right)
-    .map(durationMin => ({value: durationMin, label: `${durationMin} min`}));
+  buildNumberOptions([...DURATIONS_MIN, ...extraDurationsMin], durationMin => `${durationMin} min`);
 
 /** Source, duration, price, note, and whether the client is told. */
 const BookingDetailFields = ({editor}) => {

@@ -1,5 +1,7 @@
 import moment from 'moment-timezone';
 
+import {pickFields} from '../../../src/utils/objects';
+
 const SCHEDULING_FIELDS = ['serviceId', 'memberId', 'startsAt', 'durationMin'];
 const STORED_FIELDS = [...SCHEDULING_FIELDS, 'clientId', 'source', 'note', 'priceCents'];
 
@@ -19,8 +21,6 @@ const DEFAULT_VALUES = {
   visitCount: 6,
   includesFollowing: false,
 };
-
-const pickFields = (record, fieldNames) => Object.fromEntries(fieldNames.map(name => [name, record[name]]));
 
 const omitUndefined = values => Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
 

@@ -9,7 +9,7 @@ import AppText from '../../../components/AppText';
 import EmptyState from '../../../components/EmptyState';
 import SectionHeading from '../../../components/SectionHeading';
 import Touchable from '../../../components/Touchable';
-import {RADIUS, SIZE, SPACING} from '../../../src/theme/scales';
+import {CONTENT_COLUMN, RADIUS, SIZE, SPACING} from '../../../src/theme/scales';
 import {useThemedStyles} from '../../../src/theme/useThemedStyles';
 import {formatClockRange, formatRelativeDate} from '../../../src/utils/dateFormats';
 import {getFirstName, joinDetails} from '../../../src/utils/text';
@@ -99,13 +99,7 @@ const DayList = ({week, localDate, clock, refreshProps, onSwipe}) => {
 const createStyles = colors =>
   StyleSheet.create({
     content: {paddingTop: SPACING.lg, paddingBottom: SIZE.floatingButton + SPACING.xl},
-    item: {
-      width: '100%',
-      maxWidth: SIZE.maxContentWidth,
-      alignSelf: 'center',
-      paddingHorizontal: SPACING.page,
-      paddingBottom: SPACING.md,
-    },
+    item: {...CONTENT_COLUMN, paddingBottom: SPACING.md},
     row: {
       flexDirection: 'row',
       alignItems: 'center',

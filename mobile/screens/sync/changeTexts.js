@@ -13,7 +13,7 @@ export const CHANGE_ICONS = {
 };
 
 const MISSING_RECORD_TEXTS = {
-  appointment: 'Its client, service or staff member isn’t in your practice.',
+  appointment: 'Its client, service or therapist isn’t in your practice.',
   note: 'Its appointment was never booked. Copy the text to keep it.',
 };
 

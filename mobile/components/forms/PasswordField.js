@@ -1,4 +1,4 @@
-import FormTextField from '../../components/forms/FormTextField';
+import FormTextField from './FormTextField';
 
 const NEW_PASSWORD_PROPS = {autoComplete: 'new-password', hint: 'At least 8 characters.'};
 

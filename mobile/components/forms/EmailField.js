@@ -1,4 +1,4 @@
-import FormTextField from '../../components/forms/FormTextField';
+import FormTextField from './FormTextField';
 
 const EmailField = fieldProps => (
   <FormTextField name="email" label="Email" type="email" autoComplete="email" {...fieldProps} />

@@ -1,0 +1,23 @@
+import {useContext, useLayoutEffect} from 'react';
+import {Keyboard} from 'react-native';
+import {Portal} from 'react-native-paper';
+
+import {OverlayContext} from './overlayContext';
+
+/**
+ * The portal of a sheet or dialog. `children` render outside the navigation context, and one commit after their owner.
+ * A TextInput whose value arrives that late moves its cursor, so its state must be inside `children` or in a form.
+ */
+const Overlay = ({children}) => {
+  const registerOverlay = useContext(OverlayContext);
+
+  // This runs before the portal mounts `children`, so an input among them can still take focus.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return registerOverlay();
+  }, [registerOverlay]);
+
+  return <Portal>{children}</Portal>;
+};
+
+export default Overlay;
