@@ -1,5 +1,6 @@
 """Builds the production settings and adapters from the environment."""
 
+import gc
 import sys
 from typing import TypeVar
 
@@ -39,4 +40,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
     configure_logging()
-    return create_app(settings, create_production_adapters(settings))
+    app = create_app(settings, create_production_adapters(settings))
+    # A full garbage collection would otherwise stall all requests while it traverses every imported module.
+    gc.freeze()
+    return app

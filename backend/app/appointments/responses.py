@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, null, or_
+from sqlalchemy import Select, and_, null, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
@@ -51,9 +51,9 @@ def select_appointment_rows(current_member: Member, current_time: datetime) -> S
 
 
 def build_appointment_response(
-    row: Row[*tuple[Any, ...]], current_member: Member, current_time: datetime
+    values: dict[str, Any], current_member: Member, current_time: datetime
 ) -> AppointmentResponse:
-    values = row._asdict()
+    """values is a row of select_appointment_rows."""
     can_undo = is_within_undo_window(values["status_changed_at"], current_time) and current_member.has_full_access
     values["allowed_actions"] = list_allowed_actions(values["status"], values["balance_cents"], can_undo=can_undo)
     return AppointmentResponse.model_validate(values)
@@ -64,4 +64,4 @@ async def load_appointment_response(
 ) -> AppointmentResponse:
     """Return the response for an appointment that the caller has resolved as visible to current_member."""
     query = select_appointment_rows(current_member, current_time).where(Appointment.id == appointment_id)
-    return build_appointment_response((await db_session.execute(query)).one(), current_member, current_time)
+    return build_appointment_response((await db_session.execute(query)).one()._asdict(), current_member, current_time)

@@ -37,7 +37,7 @@ async def list_appointments(
         pagination.restrict_query(query, SORT_COLUMNS, is_descending=appointment_filter.is_descending)
     )
     build_item = partial(build_appointment_response, current_member=current_member, current_time=current_time)
-    return pagination.build_page(build_item, rows.all(), SORT_COLUMNS)
+    return pagination.build_row_page(build_item, rows, SORT_COLUMNS)
 
 
 @router.get("/{appointment_id}", tags=[*JOINED_RESOURCES])

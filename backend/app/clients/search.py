@@ -35,7 +35,10 @@ def list_phone_terms(digits: str, country_code: str) -> list[str]:
 
 
 def build_term_condition(term: str) -> ColumnElement[bool]:
-    return Client.search_text.contains(term, autoescape=True)
+    if TRIGRAM_PATTERN.search(term):
+        return Client.search_text.contains(term, autoescape=True)
+    # LIKE would let the planner choose the trigram index, which returns every row for a term without a trigram.
+    return func.strpos(Client.search_text, term) > 0
 
 
 def build_search_condition(query: str, country_code: str) -> ColumnElement[bool]:
@@ -87,7 +90,7 @@ async def search_clients(
 
     await db_session.execute(FORCE_CUSTOM_PLAN)
     rows = await db_session.execute(page_query, {"current_time": current_time})
-    return pagination.build_page(lambda row: ClientResponse.model_validate(row._asdict()), rows.all(), SORT_COLUMNS)
+    return pagination.build_row_page(ClientResponse.model_validate, rows, SORT_COLUMNS)
 
 
 async def count_clients(db_session: AsyncSession, current_member: Member) -> ClientCounts:

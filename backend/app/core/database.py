@@ -18,6 +18,13 @@ CONNECTION_ERRORS = (
     asyncpg.TooManyConnectionsError,
     exc.TimeoutError,
 )
+PLANNER_SETTINGS = {
+    # Compiling a query or starting parallel workers costs more than any query here gains from it.
+    "jit": "off",
+    "max_parallel_workers_per_gather": "0",
+    # The default of 4 models a spinning disk, and prefers a scan of 100,000 rows to 500 index lookups.
+    "random_page_cost": "1.1",
+}
 
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -65,8 +72,7 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
     """Return an engine for database_url. asyncpg parses the URL, so libpq parameters such as sslmode apply."""
     return create_async_engine(
         "postgresql+asyncpg://",
-        # JIT compilation costs hundreds of milliseconds, more than any query here can gain from it.
-        async_creator=lambda: asyncpg.connect(database_url, server_settings={"jit": "off"}),
+        async_creator=lambda: asyncpg.connect(database_url, server_settings=PLANNER_SETTINGS),
         isolation_level="READ COMMITTED",
         pool_size=pool_size,
         max_overflow=0,

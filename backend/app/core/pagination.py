@@ -10,7 +10,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, literal, tuple_
+from sqlalchemy import Result, Select, literal, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from app.core.errors import ValidationFailedError
@@ -56,7 +56,8 @@ class PageRequest:
             sort_key, cursor_key = tuple_(*sort_columns), tuple_(*decode_cursor(self.cursor, sort_columns))
             query = query.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
         ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-        return query.order_by(*ordering).limit(self.limit + 1)
+        # With LIMIT as a parameter, PostgreSQL's generic plan expects to return a tenth of all rows.
+        return query.order_by(*ordering).limit(literal(self.limit + 1, literal_execute=True))
 
     def build_page(
         self, build_item: Callable[[Any], ItemT], rows: Sequence[Any], sort_columns: SortColumns
@@ -68,6 +69,13 @@ class PageRequest:
             sort_values = [getattr(page_rows[-1], column.key) for column in sort_columns]
             next_cursor = urlsafe_b64encode(to_json(sort_values)).decode()
         return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+    def build_row_page(
+        self, build_item: Callable[[dict[str, Any]], ItemT], result: Result[*tuple[Any, ...]], sort_columns: SortColumns
+    ) -> Page[ItemT]:
+        """Like build_page, but build_item receives each row as a dict. Row._asdict takes four times as long."""
+        names = list(result.keys())
+        return self.build_page(lambda row: build_item(dict(zip(names, row, strict=True))), result.all(), sort_columns)
 
 
 async def get_page_request(cursor: str | None = None, limit: PageLimit = DEFAULT_PAGE_SIZE) -> PageRequest:

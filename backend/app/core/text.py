@@ -12,6 +12,8 @@ UNDECOMPOSED_CHARACTERS = str.maketrans("øłđ\u0131’", "oldi'")
 
 def fold_text(text: str) -> str:
     """Return text without case and accents, for comparison and search."""
+    if text.isascii():
+        return text.lower()
     decomposed_text = unicodedata.normalize("NFKD", text).casefold()
     base_text = "".join(character for character in decomposed_text if not unicodedata.combining(character))
     return base_text.translate(UNDECOMPOSED_CHARACTERS)

@@ -2,6 +2,7 @@
 
 import zoneinfo
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 # Many hosts ship outdated zone rules, so only the locked tzdata package is consulted.
@@ -16,6 +17,7 @@ def get_time_zone(time_zone_name: str) -> ZoneInfo:
     return ZoneInfo(time_zone_name)
 
 
+@lru_cache(maxsize=2048)
 def resolve_local_time(local_date: date, minute_of_day: int, time_zone: ZoneInfo) -> datetime:
     """Return the first UTC instant at which the clock in time_zone reads minute_of_day on local_date, or later."""
     local_time = datetime.combine(local_date, time(), time_zone) + timedelta(minutes=minute_of_day)

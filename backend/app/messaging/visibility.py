@@ -1,13 +1,16 @@
-from sqlalchemy import Select, or_
+from sqlalchemy import Select
 
 from app.appointments.models import Appointment
 from app.appointments.visibility import select_visible_appointments
 from app.members.models import Member
-from app.messaging.models import CONTENT_CLIENT_ID, MessageKind, MessageLog
+from app.messaging.models import CONTENT_CLIENT_ID, ContentFormat, MessageKind, MessageLog
 
 
 def select_visible_message_logs(current_member: Member) -> Select[MessageLog]:
-    """A member sees the messages of the appointments that they see. A partial member sees none of a replaced client."""
+    """A member sees the messages of the appointments that they see.
+
+    A partial member sees none of a replaced client or member.
+    """
     query = (
         select_visible_appointments(current_member)
         .with_only_columns(MessageLog)
@@ -16,4 +19,9 @@ def select_visible_message_logs(current_member: Member) -> Select[MessageLog]:
     )
     if current_member.has_full_access:
         return query
-    return query.where(or_(CONTENT_CLIENT_ID.is_(None), Appointment.client_id == CONTENT_CLIENT_ID))
+    # For the equivalent IS NULL OR = condition, the planner expects almost no match and scans the whole table.
+    is_about_current_client = (Appointment.client_id != CONTENT_CLIENT_ID).is_not(True)
+    is_for_client_or_self = (MessageLog.content_format != ContentFormat.MEMBER_NOTICE) | (
+        MessageLog.content["member_id"].as_string() == str(current_member.id)
+    )
+    return query.where(is_about_current_client, is_for_client_or_self)

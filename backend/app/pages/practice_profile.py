@@ -17,7 +17,8 @@ from app.scheduling.models import AvailabilityRule
 from app.scheduling.schedule_queries import load_schedules
 from app.scheduling.slots import list_online_starts
 
-NEXT_OPENING_RANGE = timedelta(days=14)
+# Most practices have an opening by tomorrow, which spares the longer search.
+NEXT_OPENING_RANGES = (timedelta(days=1), timedelta(days=14))
 WEEKDAY_NAMES = {1: "Monday", 2: "Tuesday", 3: "Wednesday", 4: "Thursday", 5: "Friday", 6: "Saturday", 0: "Sunday"}
 DAY_NAME_BY_OFFSET = {0: "today", 1: "tomorrow"}
 # Opening hours use only the clock time of their intervals, so the date is arbitrary.
@@ -36,12 +37,12 @@ def build_opening_hours(rules: Sequence[AvailabilityRule]) -> dict[str, list[Int
     }
 
 
-async def find_next_opening(
-    db_session: AsyncSession, business: Business, catalog: Catalog, current_time: datetime
+async def find_opening_in_range(
+    db_session: AsyncSession, business: Business, catalog: Catalog, current_time: datetime, search_range: timedelta
 ) -> datetime | None:
-    """Return the earliest slot within NEXT_OPENING_RANGE for any provider's shortest service."""
+    """Return the earliest slot within search_range for any provider's shortest service."""
     start_date = get_local_date(current_time, business.zone_info)
-    end_date = start_date + NEXT_OPENING_RANGE
+    end_date = start_date + search_range
     start_range = get_start_range(business, start_date, end_date, current_time)
     provider_ids = [provider.id for provider in catalog.providers]
     starts = []
@@ -53,6 +54,15 @@ async def find_next_opening(
         )
         starts += list_online_starts(schedule, duration_min, buffer_min, start_range)
     return min(starts, default=None)
+
+
+async def find_next_opening(
+    db_session: AsyncSession, business: Business, catalog: Catalog, current_time: datetime
+) -> datetime | None:
+    for search_range in NEXT_OPENING_RANGES:
+        if opening := await find_opening_in_range(db_session, business, catalog, current_time, search_range):
+            return opening
+    return None
 
 
 def format_opening(business: Business, starts_at: datetime, current_time: datetime) -> str:

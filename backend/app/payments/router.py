@@ -30,7 +30,7 @@ async def list_payments(
     pagination = PageRequest(payment_filter.cursor, payment_filter.limit)
     query = apply_payment_filter(select_payment_rows(current_member), payment_filter, current_member.business.zone_info)
     rows = await db_session.execute(pagination.restrict_query(query, SORT_COLUMNS, is_descending=True))
-    return pagination.build_page(lambda row: PaymentResponse.model_validate(row._asdict()), rows.all(), SORT_COLUMNS)
+    return pagination.build_row_page(PaymentResponse.model_validate, rows, SORT_COLUMNS)
 
 
 @router.get("/{payment_id}", tags=[*JOINED_RESOURCES])

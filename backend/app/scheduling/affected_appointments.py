@@ -37,4 +37,4 @@ async def list_affected_appointments(
         .order_by(Appointment.starts_at, Appointment.id)
         .limit(MAX_AFFECTED_APPOINTMENTS)
     )
-    return [build_appointment_response(row, current_member, current_time) for row in rows]
+    return [build_appointment_response(row._asdict(), current_member, current_time) for row in rows]

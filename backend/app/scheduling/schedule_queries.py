@@ -102,7 +102,9 @@ async def load_schedules(
             weekly_ranges[member_id].append(WeeklyRange(weekday, start_min, end_min))
 
     busy_periods: defaultdict[UUID, list[BusyPeriod]] = defaultdict(list)
-    for row in (await db_session.execute(BUSY_PERIODS_QUERY, parameters)).all():
+    # The query above has flushed db_session. Its connection skips the ORM's per-row processing.
+    connection = await db_session.connection()
+    for row in (await connection.execute(BUSY_PERIODS_QUERY, parameters)).all():
         busy_periods[row[0]].append(BusyPeriod._make(row[1:]))
 
     # A session that starts late on end_date can continue into the next day's work hours.

@@ -52,9 +52,7 @@ async def list_soap_notes(
     """Return notes, latest session first."""
     query = select_note_rows(current_member, client_id=client_id, member_id=member_id, status=status)
     rows = await db_session.execute(pagination.restrict_query(query, NOTE_SORT_COLUMNS, is_descending=True))
-    return pagination.build_page(
-        lambda row: SoapNoteResponse.model_validate(row._asdict()), rows.all(), NOTE_SORT_COLUMNS
-    )
+    return pagination.build_row_page(SoapNoteResponse.model_validate, rows, NOTE_SORT_COLUMNS)
 
 
 @router.get("/unwritten", tags=[*JOINED_RESOURCES])
