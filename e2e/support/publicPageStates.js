@@ -10,7 +10,9 @@ const {
   openTimeStep,
   payWithCard,
 } = require('./bookingPages');
-const {createAppointment, createPractice, updateBusiness} = require('../../test-support/records');
+const {visitHealthForm} = require('./healthFormStates');
+const {createBookingBlock} = require('../../test-support/bookingBlocks');
+const {createAppointment, createClient, createPractice, updateBusiness} = require('../../test-support/records');
 
 const LONG_NAME = 'Willowbrook Integrative Massage and Craniosacral Therapy Collective';
 
@@ -75,12 +77,23 @@ const visitUnavailablePractice = async (page, inspectState) => {
   await inspectState(page.getByText('This is a preview.'), 'preview');
 };
 
+const visitBlockedBooking = async (page, inspectState) => {
+  const practice = await createPractice();
+  await updateBusiness(practice.owner, {phone: '2025550123'});
+  await createBookingBlock(practice.owner, await createClient(practice.owner, {email: 'jordan@example.com'}));
+  await openFilledDetails(page, practice);
+  await clickButton(page, 'Confirm booking');
+  await inspectState(page.getByText('Please contact us to book'), 'contact');
+};
+
 /** Each function calls `inspectState(readyLocator, stateName)` in every state that it reaches. */
 const PAGE_VISITS = {
   'directory and first steps': visitDirectory,
   'details step': visitDetails,
   'payment and manage pages': visitPayment,
   'unavailable practice': visitUnavailablePractice,
+  'blocked customer': visitBlockedBooking,
+  'health form': visitHealthForm,
 };
 
 module.exports = {PAGE_VISITS};

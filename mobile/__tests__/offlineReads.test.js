@@ -4,6 +4,8 @@ import {AppState} from 'react-native';
 import {dumpStorage, startDevice, waitForPrefetch, waitUntil} from './support/devices';
 import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
+import {createBookingBlock} from '../../test-support/bookingBlocks';
+import {submitIntakeForm} from '../../test-support/intakeForms';
 import {createAppointment, createClient, createPractice} from '../../test-support/records';
 import {createNote} from '../../test-support/soapNotes';
 import {FULL_PAGE} from '../src/hooks/practiceQueries';
@@ -21,6 +23,8 @@ describe('a device that has synced', () => {
     client = await createClient(owner, {firstName: 'Zoë', lastName: 'Lindqvist', medicalAlerts: 'Warfarin'});
     appointment = await createAppointment(owner, service, buildInstant('10:00'), {clientId: client.id});
     await createNote(owner, appointment, {plan: 'Stretching'});
+    await submitIntakeForm(owner, client, {allergies: 'Latex'});
+    await createBookingBlock(owner, client);
     device = await startDevice(owner, {isLive: true});
     await waitForPrefetch(device.adapters);
   });
@@ -46,6 +50,17 @@ describe('a device that has synced', () => {
       {items: [{plan: 'Stretching'}]},
       {items: [{id: appointment.id}]},
     ]);
+  });
+
+  test("has an upcoming client's health form and booking block", async () => {
+    await restartOffline();
+
+    const answers = await Promise.all([
+      device.readQuery('listIntakeForms', {clientId: client.id, ...FULL_PAGE}),
+      device.readQuery('listBookingBlocks', FULL_PAGE),
+    ]);
+
+    expect(answers).toMatchObject([{items: [{allergies: 'Latex'}]}, {items: [{clientId: client.id}]}]);
   });
 
   test('has the eighth week ahead, and fails for the ninth', async () => {

@@ -12,8 +12,9 @@ from app.booking.appointment_columns import resolve_appointment_columns
 from app.booking.catalog import get_bookable_service, list_provider_ids
 from app.booking.holds import hold_booking
 from app.booking.models import HeldBooking
-from app.booking.online_slots import SlotSearch, select_free_member_id
+from app.booking.online_slots import SlotSearch
 from app.booking.schemas import BookingRequest
+from app.booking_blocks.member_selection import select_permitted_member_id
 from app.businesses.locking import lock_business
 from app.businesses.models import Business
 from app.core.context import ServerContext
@@ -61,7 +62,8 @@ async def submit_booking(
 ) -> Appointment | None:
     """Return the appointment for booking, or None while its payment is pending. Commits when a payment is due.
 
-    Raises PaymentDeclinedError or SlotUnavailableError. Repeating booking.id never books or charges twice.
+    Raises ContactRequiredError, PaymentDeclinedError or SlotUnavailableError. Repeating booking.id never books or
+    charges twice.
     """
     business = await lock_business(db_session, business.id)
     earlier_result = await find_earlier_result(db_session, business, booking)
@@ -74,7 +76,7 @@ async def submit_booking(
     service = await get_bookable_service(db_session, business, booking.service_id)
     provider_ids = list_provider_ids(service, booking.member_id)
     search = SlotSearch(business, provider_ids, service.duration_min, service.buffer_min, current_time)
-    member_id = await select_free_member_id(db_session, search, booking.starts_at)
+    member_id = await select_permitted_member_id(db_session, search, booking)
     amount_due_cents = calculate_amount_due_cents(business, service, context.adapters.payment_gateway is not None)
     if amount_due_cents == 0:
         column_values = await resolve_appointment_columns(db_session, business.id, booking, member_id)

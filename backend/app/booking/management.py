@@ -10,6 +10,7 @@ from app.appointments.changes import ChangeOrigin
 from app.appointments.lifecycle import set_appointment_status, update_appointment
 from app.appointments.models import Appointment, AppointmentStatus
 from app.booking.online_slots import SlotSearch, select_free_member_id
+from app.booking_blocks.matching import load_block_list, load_client_identities
 from app.businesses.locking import lock_business
 from app.businesses.models import Business
 from app.core.errors import ApiError, InvalidTransitionError, NotFoundError
@@ -73,10 +74,18 @@ def check_is_changeable(booking: ManagedBooking, current_time: datetime) -> None
         raise CutoffPassedError(f"startsAt is within cancelCutoffHours={booking.business.cancel_cutoff_hours}")
 
 
-def build_reschedule_search(booking: ManagedBooking, current_time: datetime) -> SlotSearch:
-    """Search the assigned member's slots, or their colleagues' when that member is no longer active."""
+async def load_reschedule_search(
+    db_session: AsyncSession, booking: ManagedBooking, current_time: datetime
+) -> SlotSearch:
+    """Search the assigned member's slots, or their colleagues' when that member is no longer active.
+
+    Raises ContactRequiredError when the client is blocked for all of them.
+    """
     appointment = booking.appointment
     member_ids = [booking.member.id] if booking.member.status == MemberStatus.ACTIVE else booking.service.member_ids
+    block_list = await load_block_list(db_session, booking.business)
+    identities = await load_client_identities(db_session, [appointment.id])
+    member_ids = block_list.require_permitted_ids(member_ids, identities[appointment.id])
     return SlotSearch(
         booking.business, member_ids, appointment.duration_min, appointment.buffer_min, current_time, [appointment.id]
     )
@@ -100,7 +109,8 @@ async def reschedule_booking(
     if appointment.status == AppointmentStatus.BOOKED and appointment.starts_at == starts_at:
         return appointment
     check_is_changeable(booking, current_time)
-    member_id = await select_free_member_id(db_session, build_reschedule_search(booking, current_time), starts_at)
+    search = await load_reschedule_search(db_session, booking, current_time)
+    member_id = await select_free_member_id(db_session, search, starts_at)
     column_values = {"starts_at": starts_at, "member_id": member_id, "is_conflict_overridden": False}
     await update_appointment(db_session, appointment, column_values, ChangeOrigin(booking.business, current_time))
     return appointment

@@ -30,7 +30,7 @@ class Client(BusinessRecord):
     phone: Mapped[str | None]
     notes: Mapped[str] = mapped_column(default="")
     medical_alerts: Mapped[str] = mapped_column(default="")
-    # The flagged answers and the submission time of the client's latest intake form.
+    # app.intake_forms.submissions derives these two columns from the client's forms.
     reported_alerts: Mapped[str] = mapped_column(default="")
     intake_submitted_at: Mapped[datetime | None]
     sms_opt_in: Mapped[bool] = mapped_column(default=False)

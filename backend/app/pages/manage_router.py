@@ -11,10 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.booking.management import (
     CutoffPassedError,
     ManagedBooking,
-    build_reschedule_search,
     cancel_booking,
     get_cutoff_time,
     get_managed_booking,
+    load_reschedule_search,
     reschedule_booking,
     sum_refunded_cents,
 )
@@ -22,6 +22,8 @@ from app.core.dependencies import CurrentTime, DbSession
 from app.core.errors import InvalidTransitionError, SlotUnavailableError
 from app.core.schemas import Instant, LocalDate, ShortText
 from app.core.time_zones import get_local_date
+from app.intake_forms.emails import build_form_path
+from app.intake_forms.submissions import has_appointment_form
 from app.messaging.calendar_files import build_appointment_event, serialize_calendar
 from app.pages.rendering import render_page
 from app.pages.routing import create_page_router
@@ -64,7 +66,8 @@ def render_manage_page(
 async def render_reschedule_page(
     db_session: AsyncSession, booking: ManagedBooking, local_date: date, current_time: datetime, *, is_slot_lost: bool
 ) -> Response:
-    picker = await load_time_picker(db_session, build_reschedule_search(booking, current_time), local_date)
+    search = await load_reschedule_search(db_session, booking, current_time)
+    picker = await load_time_picker(db_session, search, local_date)
     status_code = SlotUnavailableError.status_code if is_slot_lost else 200
     return render_manage_page("manage/reschedule.html", booking, status_code, picker=picker, is_slot_lost=is_slot_lost)
 
@@ -83,6 +86,8 @@ async def show_appointment_page(
         is_changeable=booking.is_changeable(current_time),
         has_ended=booking.appointment.ends_at <= current_time,
         cutoff_time=get_cutoff_time(booking.business, booking.appointment.starts_at),
+        form_path=build_form_path(booking.appointment.manage_token),
+        has_sent_form=await has_appointment_form(db_session, booking.appointment),
         refunded_cents=await sum_refunded_cents(db_session, booking.appointment),
     )
 

@@ -8,9 +8,10 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 from pydantic import BaseModel, ValidationError
 
+from app.booking_blocks.errors import ContactRequiredError
 from app.core.errors import ApiError, ValidationFailedError
 from app.core.field_errors import build_field_errors
-from app.pages.rendering import PageMessage, render_message_page
+from app.pages.rendering import PageMessage, render_message_page, render_page
 
 INVALID_LINK_MESSAGE = PageMessage(
     "alert-circle-outline", "warning", "This link doesn’t work", "Part of it may be missing. Go back and try again."
@@ -52,6 +53,10 @@ class PageRoute(APIRoute):
         async def handle_page_request(request: Request) -> Response:
             try:
                 return await handle_request(request)
+            except ContactRequiredError as error:
+                variables = {"business": error.business}
+                response = render_page("booking/contact.html", variables, error.status_code, is_embeddable=True)
+                raise PageResponseError(response) from error
             except ApiError as error:
                 message = MESSAGE_BY_ERROR_CODE.get(error.code, DEFAULT_ERROR_MESSAGE)
                 raise PageResponseError(render_message_page(message, error.status_code)) from error

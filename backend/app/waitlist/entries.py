@@ -7,6 +7,8 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.booking.catalog import list_provider_ids
+from app.booking_blocks.matching import build_identity, load_block_list
 from app.businesses.locking import lock_business
 from app.businesses.models import Business
 from app.core.database import assign_columns
@@ -42,12 +44,20 @@ def build_entry_columns(business: Business, upsert: WaitlistEntryUpsert, current
     }
 
 
+async def check_is_not_blocked(db_session: AsyncSession, business: Business, entry: WaitlistEntry) -> None:
+    provider_ids = list_provider_ids(await db_session.get_one(Service, entry.service_id), entry.member_id)
+    block_list = await load_block_list(db_session, business)
+    block_list.require_permitted_ids(provider_ids, build_identity(entry.email, entry.phone))
+
+
 async def join_waitlist(
     db_session: AsyncSession, business: Business, upsert: WaitlistEntryUpsert, current_time: datetime
 ) -> None:
     """Add a customer's entry unless it repeats one. The caller has checked that its service and member are bookable."""
     column_values = build_entry_columns(business, upsert, current_time)
+    new_entry = WaitlistEntry(**column_values)
     await lock_business(db_session, business.id)
+    await check_is_not_blocked(db_session, business, new_entry)
     entries = (
         await db_session.scalars(select(WaitlistEntry).filter_by(business_id=business.id, email=upsert.email))
     ).all()
@@ -55,7 +65,7 @@ async def join_waitlist(
         return
     if len(entries) >= MAX_ENTRIES_PER_EMAIL:
         raise ValidationFailedError({"email": "We can’t add more requests for this address. Please contact us."})
-    db_session.add(WaitlistEntry(**column_values))
+    db_session.add(new_entry)
 
 
 async def find_waitlist_business(db_session: AsyncSession, leave_token: str) -> Business | None:

@@ -10,6 +10,7 @@ from app.appointments.models import Appointment, AppointmentStatus
 from app.booking.catalog import select_bookable_services
 from app.booking.online_slots import SlotSearch, list_online_slots
 from app.booking.parts_of_day import get_part_of_day
+from app.booking_blocks.matching import build_identity, load_block_list
 from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.context import ServerContext
@@ -57,7 +58,9 @@ async def is_fulfilled(db_session: AsyncSession, entry: WaitlistEntry, business:
 async def find_matching_slot(
     db_session: AsyncSession, entry: WaitlistEntry, business: Business, service: Service, current_time: datetime
 ) -> datetime | None:
-    member_ids = [member_id for member_id in service.member_ids if entry.member_id in (None, member_id)]
+    requested_ids = [member_id for member_id in service.member_ids if entry.member_id in (None, member_id)]
+    block_list = await load_block_list(db_session, business)
+    member_ids = block_list.list_permitted_ids(requested_ids, build_identity(entry.email, entry.phone))
     search = SlotSearch(business, member_ids, service.duration_min, service.buffer_min, current_time)
     starts = await list_online_slots(db_session, search, max(entry.start_date, search.current_date), entry.end_date)
     return next((start for start in starts if is_requested_time(entry, business, start)), None)

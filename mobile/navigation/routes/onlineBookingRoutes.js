@@ -1,3 +1,5 @@
+import BlockClientScreen from '../../screens/bookingBlocks/BlockClientScreen';
+import BookingBlocksScreen from '../../screens/bookingBlocks/BookingBlocksScreen';
 import BookingPageFormScreen from '../../screens/onlineBooking/BookingPageFormScreen';
 import BookingPageSettingsScreen from '../../screens/onlineBooking/BookingPageSettingsScreen';
 import BookingRulesFormScreen from '../../screens/onlineBooking/BookingRulesFormScreen';
@@ -10,4 +12,6 @@ export const ONLINE_BOOKING_ROUTES = [
   {kind: 'modal', name: 'BookingRulesForm', component: BookingRulesFormScreen, path: 'booking-rules-form'},
   {kind: 'detail', name: 'Waitlist', component: WaitlistScreen, path: 'waitlist'},
   {kind: 'modal', name: 'WaitlistForm', component: WaitlistFormScreen, path: 'waitlist-form/:entryId?'},
+  {kind: 'detail', name: 'BookingBlocks', component: BookingBlocksScreen, path: 'blocked-clients'},
+  {kind: 'modal', name: 'BlockClient', component: BlockClientScreen, path: 'block-client/:clientId'},
 ];

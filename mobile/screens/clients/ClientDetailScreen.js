@@ -20,11 +20,14 @@ import StatSummary from '../../components/StatSummary';
 import {useGetClientQuery} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {formatCompactAmount} from '../../src/utils/money';
+import BookingBlockBanner from '../bookingBlocks/BookingBlockBanner';
+import ClientFormsSection from '../intakeForms/ClientFormsSection';
 import ClientNotesSection from '../notes/ClientNotesSection';
 
 const SECTION_OPTIONS = [
   {value: 'visits', label: 'Visits'},
   {value: 'notes', label: 'SOAP notes'},
+  {value: 'forms', label: 'Forms'},
   {value: 'details', label: 'Details'},
 ];
 
@@ -78,11 +81,13 @@ const ClientDetailScreen = ({route, navigation}) => {
               />
             </Columns>
           )}
+          <BookingBlockBanner client={client} />
           <MedicalAlertBanner client={client} />
           <StatSummary stats={listStats(client, business)} />
           <SegmentedControl label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
           {section === 'visits' && <ClientVisitsSection client={client} />}
           {section === 'notes' && <ClientNotesSection client={client} />}
+          {section === 'forms' && <ClientFormsSection client={client} />}
           {section === 'details' && <ClientDetailsSection client={client} />}
         </ScreenLayout>
       )}

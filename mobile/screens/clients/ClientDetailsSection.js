@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+
 import DeleteClientSheet from './DeleteClientSheet';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -17,6 +19,7 @@ const formatReminderState = (isOptedIn, address, missingAddressText) => {
 };
 
 const ClientDetailsSection = ({client}) => {
+  const navigation = useNavigation();
   const {timeZone} = useSession().business;
   const deleteSheet = useDisclosure();
   const assignedMember = useMembersQuery().data?.items.find(member => member.id === client.ownerMemberId);
@@ -48,8 +51,14 @@ const ClientDetailsSection = ({client}) => {
           value={formatShortDate(client.createdAt, timeZone)}
         />
       </RowGroup>
-      {!client.deletedAt && (
-        <RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="account-cancel-outline"
+          tone="neutral"
+          title="Block online booking"
+          onPress={() => navigation.navigate('BlockClient', {clientId: client.id})}
+        />
+        {!client.deletedAt && (
           <ListRow
             icon="delete-outline"
             tone="error"
@@ -57,8 +66,8 @@ const ClientDetailsSection = ({client}) => {
             hasChevron={false}
             onPress={deleteSheet.open}
           />
-        </RowGroup>
-      )}
+        )}
+      </RowGroup>
       {deleteSheet.isOpen && <DeleteClientSheet client={client} onClose={deleteSheet.close} />}
     </>
   );

@@ -52,7 +52,7 @@ const FormAlertsCard = ({form}) => {
         isOpen={hideDialog.isOpen}
         onClose={hideDialog.close}
         title="Hide this form’s alerts?"
-        text="Nobody at the practice will see them on this client’s appointments. The answers stay in the form."
+        text="They’ll be hidden for all staff, unless another form has them too. The answers stay in the form."
         confirmLabel="Hide alerts"
         isDestructive
         onConfirm={() => saveVisibility(false)}

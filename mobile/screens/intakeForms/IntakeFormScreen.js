@@ -1,5 +1,6 @@
 import FormAlertsCard from './FormAlertsCard';
 import FormAnswers from './FormAnswers';
+import OtherFormAlerts from './OtherFormAlerts';
 import {useClientFormsQuery} from './useClientFormsQuery';
 import ErrorState from '../../components/ErrorState';
 import InitialsAvatar from '../../components/InitialsAvatar';
@@ -14,7 +15,7 @@ import {formatRelativeDate} from '../../src/utils/dateFormats';
 import {joinDetails} from '../../src/utils/text';
 
 /** Shows the form `formId`, or else the client's latest. */
-const IntakeFormScreen = ({route}) => {
+const IntakeFormScreen = ({route, navigation}) => {
   const {clientId, formId} = route.params;
   const {timeZone} = useSession().business;
   const formsQuery = useClientFormsQuery(clientId);
@@ -37,6 +38,7 @@ const IntakeFormScreen = ({route}) => {
           }
         />
         {form.alerts.length > 0 && <FormAlertsCard form={form} />}
+        <OtherFormAlerts forms={forms} openForm={form} onOpenForm={({id}) => navigation.setParams({formId: id})} />
         <FormAnswers form={form} />
       </>
     );

@@ -19,10 +19,12 @@ const SendFormSheet = ({client, appointmentId, isOpen, onClose}) => {
   const [createIntakeLink] = useCreateIntakeLinkMutation();
 
   const requestLink = async options => {
-    await Promise.all([client.id, appointmentId].filter(Boolean).map(waitForSync));
-    const link = await createIntakeLink({intakeLinkRequest: {clientId: client.id, appointmentId, ...options}}).unwrap();
-    onClose();
-    return link;
+    try {
+      await Promise.all([client.id, appointmentId].filter(Boolean).map(waitForSync));
+      return await createIntakeLink({intakeLinkRequest: {clientId: client.id, appointmentId, ...options}}).unwrap();
+    } finally {
+      onClose();
+    }
   };
   const [emailLink, isEmailing] = useAsyncAction(async () => {
     await requestLink({sendsEmail: true});

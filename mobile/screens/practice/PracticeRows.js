@@ -6,7 +6,7 @@ import RowGroup from '../../components/RowGroup';
 import {useMembersQuery, useServicesQuery} from '../../src/hooks/practiceQueries';
 import {useSession} from '../../src/hooks/useSession';
 
-const PARTIAL_ACCESS_ROUTE_NAMES = ['Availability', 'Waitlist', 'PaymentSettings'];
+const PARTIAL_ACCESS_ROUTE_NAMES = ['Availability', 'Waitlist', 'BookingBlocks', 'PaymentSettings'];
 
 const PracticeRows = () => {
   const navigation = useNavigation();
@@ -21,6 +21,8 @@ const PracticeRows = () => {
     {routeName: 'Availability', icon: 'clock-outline', title: 'Availability'},
     {routeName: 'BookingPageSettings', icon: 'web', title: 'Booking page'},
     {routeName: 'Waitlist', icon: 'account-clock-outline', title: 'Waitlist'},
+    {routeName: 'BookingBlocks', icon: 'account-cancel-outline', title: 'Blocked clients'},
+    {routeName: 'ConsentText', icon: 'clipboard-text-outline', title: 'Health form and consent'},
     {routeName: 'ReminderSettings', icon: 'bell-ring-outline', title: 'Reminders and notifications'},
     {routeName: 'PaymentSettings', icon: 'credit-card-outline', title: 'Payment settings'},
     {routeName: 'PracticeDetails', icon: 'storefront-outline', title: 'Practice details'},

@@ -37,7 +37,7 @@ html {
   text-decoration: line-through;
 }
 /* The due date appears with the answers that need it. A browser without :has() always shows it. */
-#pregnancy:not(:has(:checked:not([value='no']))) + .field:not(:has([aria-invalid])) {
+#pregnancy:not(:has(:checked:not([value='no']))) + .field:not(:has([aria-invalid], :invalid)) {
   display: none;
 }
 .consent-text {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 
 import AppointmentMenu from './AppointmentMenu';
 import AppointmentRows from './AppointmentRows';
@@ -23,10 +24,16 @@ import MissingFormBanner from '../../intakeForms/MissingFormBanner';
 import AppointmentMessages from '../../messaging/AppointmentMessages';
 import PreviousPlanSection from '../../notes/PreviousPlanSection';
 
+// Changes of the other fields, such as isFetching, then cause no render.
+const CLIENT_QUERY_OPTIONS = {selectFromResult: ({currentData, isError}) => ({currentData, isError})};
+
 const AppointmentDetail = ({appointment, onRefresh}) => {
   const {id: appointmentId, allowedActions} = appointment;
   const navigation = useNavigation();
-  const {currentData: client, isError: isClientUnavailable} = useGetClientQuery({clientId: appointment.clientId});
+  const {currentData: client, isError: isClientUnavailable} = useGetClientQuery(
+    {clientId: appointment.clientId},
+    CLIENT_QUERY_OPTIONS,
+  );
   const {changeStatus, undoChange, undoDialogProps} = useStatusChange(appointment);
   const openForm = () => navigation.navigate('AppointmentForm', {appointmentId});
 
@@ -80,7 +87,7 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
           />
         )}
       </Columns>
-      <AppointmentRows appointment={appointment} />
+      <AppointmentRows appointment={appointment} client={client} />
       {appointment.note ? (
         <>
           <SectionHeading title="Note" />
@@ -96,4 +103,4 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
   );
 };
 
-export default AppointmentDetail;
+export default memo(AppointmentDetail);

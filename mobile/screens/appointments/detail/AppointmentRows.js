@@ -4,6 +4,7 @@ import RowGroup from '../../../components/RowGroup';
 import {useSession} from '../../../src/hooks/useSession';
 import {formatAmount} from '../../../src/utils/money';
 import {joinDetails} from '../../../src/utils/text';
+import LatestFormRow from '../../intakeForms/LatestFormRow';
 import AppointmentPaymentRow from '../../payments/AppointmentPaymentRow';
 import {formatInterval, formatSessionTime} from '../appointmentTexts';
 
@@ -16,8 +17,8 @@ const SOURCE_TEXTS = {
   other: 'Booked another way',
 };
 
-/** Time, source, service, price and payment. */
-const AppointmentRows = ({appointment}) => {
+/** Time, source, service, price, payment and health form. `client` is undefined while it loads. */
+const AppointmentRows = ({appointment, client}) => {
   const {business} = useSession();
   const {seriesIntervalWeeks, source, serviceName, durationMin, memberName, priceCents, cancelReason} = appointment;
 
@@ -39,6 +40,7 @@ const AppointmentRows = ({appointment}) => {
         }
       />
       <AppointmentPaymentRow appointment={appointment} />
+      {client?.intakeSubmittedAt && <LatestFormRow client={client} />}
       {cancelReason ? (
         <ListRow icon="cancel" tone="neutral" title="Reason for cancelling" subtitle={cancelReason} />
       ) : null}

@@ -9,7 +9,7 @@
   "dueDate": "If so, your due date",
   "sessionNotes": "What would you like from your session?",
   "emergencyName": "Name and relationship",
-  "emergencyPhone": "Their phone number",
+  "emergencyPhone": "Emergency phone number",
   "hasConsented": "I have read this and I agree",
   "signature": "Type your full name to sign",
 } %}
@@ -82,6 +82,6 @@
   {% endcall %}
 
   <button class="button"{{ " disabled" if is_preview }}>Sign and send</button>
-  <small class="privacy-note">{{ ui.icon("lock-outline") }} Your answers go to your practice, and are never emailed.</small>
+  <small class="privacy-note">{{ ui.icon("lock-outline") }} Your answers are never sent by email.</small>
 </form>
 {% endblock %}

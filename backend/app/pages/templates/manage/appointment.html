@@ -22,6 +22,12 @@
 <div class="stack"{{ " data-confirmation" if outcome == "booked" }}>
   {% if is_upcoming %}
   {{ booking.contact_notice(business, "It’s too close to your visit to cancel or reschedule online.") if not is_changeable }}
+  {% if has_sent_form %}
+  {{ ui.banner("success", "check", "We have your health form.", "Thank you.") }}
+  {% else %}
+  <a class="button" href="{{ form_path }}">{{ ui.icon("clipboard-text-outline") }} Fill in your health form</a>
+  <small class="footnote">For your first visit, or if your health has changed.</small>
+  {% endif %}
   <a class="button tonal" href="{{ manage_path }}/appointment.ics">{{ ui.icon("calendar-plus-outline") }} Add to calendar</a>
   {% endif %}
   {% if is_changeable %}
