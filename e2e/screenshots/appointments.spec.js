@@ -100,7 +100,7 @@ test('appointment detail and cancellation', async ({page}) => {
   await page.getByRole('radio', {name: 'Client asked'}).click();
   await captureScreen(page.getByText('Refund it'), 'appointment-cancel');
 
-  await clickButton(page, /Cancel visit/);
+  await clickButton(page, /^Cancel appointment/);
   await captureScreen(page.getByText('Reason for cancelling'), 'appointment-cancelled');
 
   await createAppointment(owner, service, appointment.startsAt);

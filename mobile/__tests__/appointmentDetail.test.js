@@ -62,7 +62,7 @@ test('cancels with a reason and refunds the prepayment', async () => {
 
   await chooseMenuAction(/Cancel appointment/);
   await fillField('Reason', 'Car broke down');
-  await pressButton('Cancel visit and refund $16.00');
+  await pressButton('Cancel appointment and refund $16.00');
 
   await screen.findByText('Appointment cancelled');
   expect(await owner.listItems('/appointments')).toMatchObject([
@@ -78,7 +78,7 @@ test('keeps the prepayment when a partial member cancels', async () => {
   await renderDetail(partialMember, appointment);
 
   await chooseMenuAction(/Cancel appointment/);
-  await pressButton('Cancel visit');
+  await pressButton('Cancel appointment');
 
   await screen.findByText('Appointment cancelled');
   expect(await owner.listItems('/appointments')).toMatchObject([{paidCents: 1600}]);

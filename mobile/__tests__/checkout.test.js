@@ -1,7 +1,8 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import axios from 'axios';
 
-import {fillField, pressButton, pressRole} from './support/interactions';
+import {startFaultProxy} from './support/faultProxy';
+import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
@@ -87,6 +88,38 @@ test('retries a pending payment without a second charge', async () => {
 
   await screen.findByText('Paid in full');
   expect(await visit.owner.listItems('/payments')).toMatchObject([{status: 'succeeded'}]);
+});
+
+test('keeps a payment with an unknown outcome open when its retry is rate limited', async () => {
+  const proxy = await startFaultProxy();
+  const visit = await createUnpaidVisit(STARTS_AT);
+  await openCheckout(visit, createTestAdapters({serverUrl: proxy.url}));
+  await pressRole('radio', /Cash/);
+  proxy.failWrites(504, 429);
+
+  await pressButton('Record $80.00');
+  await pressButton('Try again');
+  await pressButton('Try again');
+
+  await screen.findByText('Paid in full');
+  expect(await visit.owner.listItems('/payments')).toHaveLength(1);
+});
+
+test('records one payment for a double tap', async () => {
+  const visit = await createUnpaidVisit(STARTS_AT);
+  await openCheckout(visit);
+  await pressButton('Split payment');
+  await fillField('Amount for this payment', '30');
+  await pressRole('radio', /Cash/);
+  const button = screen.getByRole('button', {name: 'Record $30.00'});
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  await screen.findByText('$30.00 received');
+  expect(await visit.owner.listItems('/payments')).toHaveLength(1);
 });
 
 test('splits the balance between cash and a newly paired reader', async () => {
@@ -188,7 +221,7 @@ test('says offline that payments need a connection', async () => {
   const {adapters} = await openCheckout(await createUnpaidVisit(STARTS_AT));
   await pressRole('radio', /Cash/);
 
-  await act(async () => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
 
   expect(await screen.findByText(/Payments need a connection/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Record $80.00'})).toBeDisabled();

@@ -27,10 +27,6 @@ const saveDraft = (noteId, appointment, basePlan, plan) => {
   });
 };
 
-const failWrites = (...faults) => {
-  device.proxy.selectFault = request => (request.method === 'GET' ? undefined : faults.shift());
-};
-
 test("resolves with the server's record when online", async () => {
   const appointment = await device.bookAppointment(client, service, '10:00');
 
@@ -45,7 +41,7 @@ test('rejects an online refusal without leaving it for review', async () => {
 });
 
 test('a response lost after the commit makes no duplicate and no conflict', async () => {
-  failWrites('loseResponse');
+  device.proxy.failWrites('loseResponse');
 
   await device.bookAppointment(client, service, '10:00');
   await device.syncQueue();
@@ -173,7 +169,7 @@ describe('note drafts', () => {
 });
 
 test.each([429, 503])('retries after status %d', async status => {
-  failWrites(status);
+  device.proxy.failWrites(status);
 
   await device.bookAppointment(client, service, '10:00');
   await device.syncQueue();
@@ -185,7 +181,7 @@ test('five 500s move a write to the review list and release the next', async () 
   device.setIsConnected(false);
   await device.bookAppointment(client, service, '10:00');
   await device.bookAppointment(client, service, '12:00');
-  failWrites(500, 500, 500, 500, 500);
+  device.proxy.failWrites(500, 500, 500, 500, 500);
 
   await device.syncQueue();
 

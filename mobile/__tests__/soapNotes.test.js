@@ -1,16 +1,13 @@
 import {act, screen, waitFor, within} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {fillField, pressButton, pressRole} from './support/interactions';
+import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
 import {buildInstant} from './support/times';
-import {addMember, createAppointment, createPractice, updateStatus} from '../../test-support/records';
+import {addMember, createAppointment, createBookedPractice, updateStatus} from '../../test-support/records';
 import {createNote, createSignedNote} from '../../test-support/soapNotes';
 
-const createSession = async () => {
-  const {owner, service} = await createPractice();
-  return {owner, service, appointment: await createAppointment(owner, service, buildInstant('10:00'))};
-};
+const createSession = () => createBookedPractice(buildInstant('10:00'));
 
 const createSecondSession = async () => {
   const {owner, service, appointment} = await createSession();
@@ -76,7 +73,7 @@ test('stores the last keystroke at once when the app moves to the background', a
   AppState.addEventListener.mockClear();
   const {adapters} = await openNote(owner, appointment);
   await screen.findByLabelText('Plan');
-  await act(async () => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
   await fillField('Plan', 'Rest.');
 
   await moveAppToBackground();
@@ -88,12 +85,12 @@ test('keeps both texts when another device wrote the note while this one was off
   const {owner, appointment} = await createSession();
   const {adapters} = await openNote(owner, appointment);
   await screen.findByLabelText('Subjective');
-  act(() => adapters.networkStatus.setIsConnected(false));
+  await setIsConnected(adapters, false);
   await fillField('Subjective', 'Headache.');
   await screen.findByText('Saved on this device');
   await createNote(owner, appointment);
 
-  act(() => adapters.networkStatus.setIsConnected(true));
+  await setIsConnected(adapters, true);
 
   expect(await screen.findByDisplayValue(/Stiff neck\..*Headache\./s)).toBeOnTheScreen();
 });
@@ -174,4 +171,19 @@ test('lists and counts a completed session that has no note', async () => {
 
   expect(await screen.findByText('Elena Ruiz')).toBeOnTheScreen();
   expect(await within(screen.getByRole('tab', {name: 'Notes'})).findByText('1')).toBeOnTheScreen();
+});
+
+test('starts a new draft after the previous one was deleted', async () => {
+  const {owner, appointment} = await createSession();
+  await renderApp({actor: owner, path: `notes/appointments/${appointment.id}`});
+  await pressButton('SOAP note');
+  await fillField('Subjective', 'Wrong client.');
+  await pressButton('Delete draft');
+  await pressButton('Delete');
+  await screen.findByText('Draft deleted');
+
+  await pressButton('SOAP note');
+  await fillField('Plan', 'Rest.');
+
+  await expectStoredNote(owner, {subjective: '', plan: 'Rest.'});
 });

@@ -16,8 +16,6 @@ beforeEach(async () => {
   proxy = await startFaultProxy();
 });
 
-afterEach(() => proxy.stop());
-
 const renderSupport = async () => {
   const owner = await signUpOwner();
   const view = await renderApp({

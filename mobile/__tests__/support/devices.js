@@ -22,7 +22,7 @@ afterEach(() => stopFunctions.splice(0).forEach(stop => stop()));
 
 export const waitUntil = isMet => waitFor(async () => expect(await isMet()).toBeTruthy(), {interval: 10});
 
-export const buildWeekArguments = (localDate = TODAY) => ({...getWeekRange(localDate, TIME_ZONE), ...FULL_PAGE});
+const buildWeekArguments = (localDate = TODAY) => ({...getWeekRange(localDate, TIME_ZONE), ...FULL_PAGE});
 
 export const waitForPrefetch = ({offlineStorage}) =>
   waitUntil(async () => (await offlineStorage.getAllKeys()).some(key => key.endsWith('/prefetchCheckpoint')));
@@ -56,7 +56,7 @@ export const startDevice = async (actor, {isLive = false} = {}) => {
   const saveRecord = (kind, recordId, body) =>
     store.dispatch(submitWrite({memberId: actor.member.id, kind, recordId, body, isWriterMounted: () => true}));
 
-  stopFunctions.push(() => stopApp(), proxy.stop);
+  stopFunctions.push(() => stopApp());
   await launchApp();
   return {
     adapters,

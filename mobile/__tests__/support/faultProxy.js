@@ -2,8 +2,12 @@ import {once} from 'node:events';
 import http from 'node:http';
 import net from 'node:net';
 
+const stopFunctions = [];
+
+afterEach(() => stopFunctions.splice(0).forEach(stopProxy => stopProxy()));
+
 /**
- * A loopback proxy in front of the test server. `proxy.selectFault(request)` decides each HTTP request's fate: "hang",
+ * A loopback proxy in front of the test server. `proxy.selectFault(request)` selects each HTTP request's fault: "hang",
  * "loseResponse" (after the server has committed), a status code, or undefined to forward it.
  */
 export const startFaultProxy = async () => {
@@ -47,12 +51,14 @@ export const startFaultProxy = async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const dropConnections = () => sockets.forEach(socket => socket.destroy());
 
+  stopFunctions.push(() => server.close(), dropConnections);
+
   return Object.assign(proxy, {
     url: `http://127.0.0.1:${server.address().port}`,
     dropConnections,
-    stop() {
-      server.close();
-      dropConnections();
+    /** Applies `faults` to the next requests that are not GETs, in order. */
+    failWrites(...faults) {
+      proxy.selectFault = request => (request.method === 'GET' ? undefined : faults.shift());
     },
   });
 };

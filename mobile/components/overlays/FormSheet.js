@@ -3,7 +3,7 @@ import {useFormSubmit} from '../../src/hooks/useFormSubmit';
 import SubmitButton from '../forms/SubmitButton';
 
 /** A sheet for a short react-hook-form `form`. It is open while mounted, and closes after `onSubmit` resolves. */
-const FormSheet = ({title, form, submitLabel, submitTone, onSubmit, onClose, children}) => {
+const FormSheet = ({title, form, submitLabel, submitTone, isDisabled, onSubmit, onClose, children}) => {
   const [submitForm, isSubmitting] = useFormSubmit(form, async values => {
     await onSubmit(values);
     onClose();
@@ -14,6 +14,7 @@ const FormSheet = ({title, form, submitLabel, submitTone, onSubmit, onClose, chi
       label={submitLabel}
       tone={submitTone}
       isBusy={isSubmitting}
+      isDisabled={isDisabled}
       onPress={submitForm}
     />
   );

@@ -1,7 +1,5 @@
 import OptionRow from './OptionRow';
-import {buildMemberOption} from '../../components/memberOptions';
-
-const ANY_MEMBER_OPTION = {value: null, icon: 'account-multiple-outline', label: 'Any therapist'};
+import {ANY_MEMBER_OPTION, buildMemberOption} from '../../components/memberOptions';
 
 const describeMember = (member, service, usualMemberId) => {
   if (member.status !== 'active') {

@@ -9,11 +9,11 @@ import NextVisitField from './NextVisitField';
 import ReaderPromptSheet from './ReaderPromptSheet';
 import TipField from './TipField';
 import {useReaderPrompt} from './useReaderPrompt';
-import Banner from '../../components/Banner';
 import DiscardGuard from '../../components/forms/DiscardGuard';
 import FormAmountField from '../../components/forms/FormAmountField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import LinkButton from '../../components/LinkButton';
+import OfflineNotice from '../../components/OfflineNotice';
 import Row from '../../components/Row';
 import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeading from '../../components/SectionHeading';
@@ -103,7 +103,7 @@ const CheckoutForm = ({header, form, appointment, checkout, account, onSubmit}) 
   const bookingText = amounts.amountCents > 0 ? `${paymentText} and book ${nextDateText}` : `Book ${nextDateText}`;
   const footer = (
     <>
-      {!isOnline && <Banner icon="cloud-off-outline" title="You’re offline." text="Payments need a connection." />}
+      {!isOnline && <OfflineNotice text="Payments need a connection." />}
       <SubmitButton
         control={control}
         label={nextDateText ? bookingText : paymentText}

@@ -1,15 +1,12 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 
-import {getErrorText} from '../../src/api/apiErrors';
+import {getErrorText, isFinalRefusal} from '../../src/api/apiErrors';
 import {useCreatePaymentMutation} from '../../src/api/generated/endpoints';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {isRefund} from '../payments/paymentTexts';
 
 const DECLINED_TEXT = 'The card was declined. Try another card or another way to pay.';
-
-// After a connection error or a 5xx, the server may have stored the payment.
-const isRefusal = error => error.status >= 400 && error.status < 500;
 
 const findPendingAttempt = ({payments, dueCents}) => {
   const pendingCharge = payments.find(payment => payment.status === 'pending' && !isRefund(payment));
@@ -31,7 +28,7 @@ export const usePaymentAttempt = ({appointmentId, checkout, onSucceeded, onFaile
     const {data: payment, error} = await createPayment({
       paymentCreate: {id, appointmentId, amountCents, tipCents, method, cardToken},
     });
-    if (error ? !isRefusal(error) : payment.status === 'pending') {
+    if (error ? !isFinalRefusal(error) : payment.status === 'pending') {
       return;
     }
     if (payment?.status === 'succeeded') {

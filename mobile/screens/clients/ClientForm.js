@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {buildFormValues, listConflicts, pickEditedValues} from './clientFormValues';
+import {buildFormValues, listConflicts} from './clientFormValues';
 import ContactFields from './ContactFields';
 import Banner from '../../components/Banner';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
 import FormSwitchRow from '../../components/forms/FormSwitchRow';
 import FormTextField from '../../components/forms/FormTextField';
+import {buildMemberOption} from '../../components/memberOptions';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
 import {useUpsertClientMutation} from '../../src/api/generated/endpoints';
@@ -17,12 +18,13 @@ import {useRecordId} from '../../src/hooks/useRecordId';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {useCreateClient} from '../../src/offline/writeHooks';
+import {pickChangedFields} from '../../src/utils/objects';
 
 const AssignedMemberField = ({control, assignedMemberId}) => {
   const members = useMembersQuery().data?.items ?? [];
   const memberOptions = members
     .filter(member => member.status !== 'deactivated' || member.id === assignedMemberId)
-    .map(member => ({value: member.id, label: member.displayName}));
+    .map(buildMemberOption);
 
   return members.length > 1 ? (
     <FormSelectField
@@ -30,7 +32,7 @@ const AssignedMemberField = ({control, assignedMemberId}) => {
       name="ownerMemberId"
       label="Assigned to"
       hint="Staff with partial access see the clients assigned to them."
-      options={[{value: null, label: 'No one'}, ...memberOptions]}
+      options={[{value: null, label: 'No one', icon: 'account-off-outline'}, ...memberOptions]}
     />
   ) : null;
 };
@@ -52,7 +54,7 @@ const ClientForm = ({title, client, refetchClient}) => {
     const latestValues = buildFormValues(await refetchClient(), business.countryCode);
     setConflicts(listConflicts(originalValues, values, latestValues));
     form.reset(latestValues);
-    form.reset({...latestValues, ...pickEditedValues(originalValues, values)}, {keepDefaultValues: true});
+    form.reset({...latestValues, ...pickChangedFields(originalValues, values)}, {keepDefaultValues: true});
   };
 
   const updateClient = async values => {

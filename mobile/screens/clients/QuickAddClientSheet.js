@@ -1,9 +1,7 @@
 import {useForm} from 'react-hook-form';
 
 import ContactFields from './ContactFields';
-import SubmitButton from '../../components/forms/SubmitButton';
-import BottomSheet from '../../components/overlays/BottomSheet';
-import {useFormSubmit} from '../../src/hooks/useFormSubmit';
+import FormSheet from '../../components/overlays/FormSheet';
 import {useRecordId} from '../../src/hooks/useRecordId';
 import {useCreateClient} from '../../src/offline/writeHooks';
 import {splitFullName} from '../../src/utils/names';
@@ -22,18 +20,12 @@ const QuickAddClientSheet = ({searchText, onClose, onCreated}) => {
   const clientId = useRecordId();
   const createClient = useCreateClient();
   const form = useForm({defaultValues: {...EMPTY_CONTACT, ...parseSearchText(searchText)}});
-  const [submitForm, isSubmitting] = useFormSubmit(form, async values =>
-    onCreated(await createClient(clientId, {...values, version: 0})),
-  );
+  const addClient = async values => onCreated(await createClient(clientId, {...values, version: 0}));
 
   return (
-    <BottomSheet
-      title="New client"
-      isOpen
-      onClose={onClose}
-      footer={<SubmitButton control={form.control} label="Add client" isBusy={isSubmitting} onPress={submitForm} />}>
+    <FormSheet title="New client" form={form} submitLabel="Add client" onSubmit={addClient} onClose={onClose}>
       <ContactFields control={form.control} />
-    </BottomSheet>
+    </FormSheet>
   );
 };
 

@@ -27,9 +27,6 @@ export const buildFormValues = (client, countryCode) => ({
   phone: client?.phone ? formatPhone(client.phone, countryCode) : '',
 });
 
-export const pickEditedValues = (originalValues, values) =>
-  Object.fromEntries(Object.entries(values).filter(([name, value]) => value !== originalValues[name]));
-
 /** Returns `{label, value}` of the other device for each text field that both devices changed differently. */
 export const listConflicts = (originalValues, values, latestValues) =>
   Object.entries(TEXT_FIELD_LABELS)

@@ -10,7 +10,7 @@ import RowGroup from '../../components/RowGroup';
 import {useAdapters} from '../../src/adapters/adaptersContext';
 import {useGetIntakeSettingsQuery} from '../../src/api/generated/endpoints';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
-import {useSaveBusiness} from '../onlineBooking/useSaveBusiness';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 
 const TITLE = 'Health form and consent';
 

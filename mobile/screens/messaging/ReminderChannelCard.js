@@ -74,7 +74,7 @@ const ReminderChannelCard = ({control, channel, maxOffsetCount}) => {
             {offsetsMin.length < maxOffsetCount && (
               <ChoiceChip
                 role="button"
-                aria-checked={undefined}
+
                 aria-label={`Add ${noun} reminder`}
                 icon="plus"
                 label="Add"

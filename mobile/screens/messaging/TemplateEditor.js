@@ -8,15 +8,13 @@ import Pill from '../../components/Pill';
 import SegmentedControl from '../../components/SegmentedControl';
 import Touchable from '../../components/Touchable';
 import {SIZE, SPACING} from '../../src/theme/scales';
+import {formatSnakeCase} from '../../src/utils/text';
 
 const TEMPLATE_OPTIONS = [
   {value: 'emailReminder', label: 'Email', fieldLabel: 'Email reminder wording'},
   {value: 'smsReminder', label: 'Text', fieldLabel: 'Text reminder wording', isSms: true},
   {value: 'confirmation', label: 'Confirmation', fieldLabel: 'Confirmation email wording'},
 ];
-
-/** "first_name" gives "First name". */
-const formatPlaceholderLabel = name => name[0].toUpperCase() + name.slice(1).replaceAll('_', ' ');
 
 const TemplateField = ({control, option, placeholderExamples}) => {
   const {field, fieldState} = useController({control, name: `templates.${option.value}`});
@@ -49,10 +47,10 @@ const TemplateField = ({control, option, placeholderExamples}) => {
         {Object.keys(placeholderExamples).map(name => (
           <Touchable
             key={name}
-            aria-label={`Insert ${formatPlaceholderLabel(name)}`}
+            aria-label={`Insert ${formatSnakeCase(name)}`}
             onPress={() => insertPlaceholder(name)}
             style={styles.chip}>
-            <Pill icon="plus" label={formatPlaceholderLabel(name)} />
+            <Pill icon="plus" label={formatSnakeCase(name)} />
           </Touchable>
         ))}
       </View>

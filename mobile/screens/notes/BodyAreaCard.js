@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {formatBodyArea} from './bodyAreas';
 import BodyAreaSheet from './BodyAreaSheet';
 import BodyFigures from './BodyFigures';
 import Card from '../../components/Card';
@@ -9,6 +8,7 @@ import LinkButton from '../../components/LinkButton';
 import Pill from '../../components/Pill';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {SPACING} from '../../src/theme/scales';
+import {formatSnakeCase} from '../../src/utils/text';
 
 const FIGURE_SCALE = 0.43;
 
@@ -22,7 +22,7 @@ const BodyAreaCard = ({areas, onChange}) => {
       </View>
       <View style={styles.areas}>
         {areas.map(area => (
-          <Pill key={area} label={formatBodyArea(area)} />
+          <Pill key={area} label={formatSnakeCase(area)} />
         ))}
         {onChange && <LinkButton icon="plus" label="Add area" isLeading onPress={sheet.open} />}
       </View>

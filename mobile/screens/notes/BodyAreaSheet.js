@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {BODY_REGIONS, formatBodyArea, listSelectedSides, SIDES, toggleBodyArea} from './bodyAreas';
+import {BODY_REGIONS, listSelectedSides, SIDES, toggleBodyArea} from './bodyAreas';
 import BodyFigures from './BodyFigures';
 import AppText from '../../components/AppText';
 import ChoiceChip from '../../components/ChoiceChip';
@@ -8,6 +8,7 @@ import BottomSheet from '../../components/overlays/BottomSheet';
 import PrimaryButton from '../../components/PrimaryButton';
 import Row from '../../components/Row';
 import {SPACING} from '../../src/theme/scales';
+import {formatSnakeCase} from '../../src/utils/text';
 
 const FIGURE_SCALE = 0.8;
 
@@ -18,14 +19,14 @@ const BodyAreaSheet = ({areas, onChange, onClose}) => (
       {BODY_REGIONS.map(({name}) => (
         <Row key={name}>
           <AppText variant="titleSmall" style={styles.regionName}>
-            {formatBodyArea(name)}
+            {formatSnakeCase(name)}
           </AppText>
           {SIDES.map(side => (
             <ChoiceChip
               key={side}
               role="checkbox"
-              aria-label={formatBodyArea(`${side}_${name}`)}
-              label={formatBodyArea(side)}
+              aria-label={formatSnakeCase(`${side}_${name}`)}
+              label={formatSnakeCase(side)}
               isSelected={listSelectedSides(areas, name).includes(side)}
               style={styles.sideChip}
               onPress={() => onChange(toggleBodyArea(areas, name, side))}

@@ -3,10 +3,8 @@ import {useForm, useWatch} from 'react-hook-form';
 import AppText from '../../components/AppText';
 import Columns from '../../components/Columns';
 import FormDateField from '../../components/forms/FormDateField';
-import SubmitButton from '../../components/forms/SubmitButton';
-import BottomSheet from '../../components/overlays/BottomSheet';
+import FormSheet from '../../components/overlays/FormSheet';
 import {useFileShare} from '../../src/hooks/useFileShare';
-import {useFormSubmit} from '../../src/hooks/useFormSubmit';
 import {useSession} from '../../src/hooks/useSession';
 import {getLocalDate} from '../../src/utils/dates';
 import {formatCount} from '../../src/utils/text';
@@ -20,18 +18,22 @@ const ExportNotesSheet = ({client, signedNotes, onClose}) => {
   const {startDate, endDate} = useWatch({control});
   const noteCount = noteDates.filter(localDate => startDate <= localDate && localDate <= endDate).length;
 
-  const [submitForm, isSubmitting] = useFormSubmit(form, async dateRange => {
-    await shareServerFile({
+  const shareNotes = dateRange =>
+    shareServerFile({
       url: '/soap-notes/export',
       params: {clientId: client.id, ...dateRange},
       fileName: `soap-notes-${startDate}-to-${endDate}.pdf`,
       mimeType: 'application/pdf',
     });
-    onClose();
-  });
 
   return (
-    <BottomSheet title="Export as PDF" isOpen onClose={onClose}>
+    <FormSheet
+      title="Export as PDF"
+      form={form}
+      submitLabel={noteCount > 0 ? `Share ${formatCount(noteCount, 'signed note')}` : 'No signed notes in these dates'}
+      isDisabled={noteCount === 0}
+      onSubmit={shareNotes}
+      onClose={onClose}>
       <AppText color="onSurfaceVariant">
         The signed notes and addenda for {client.fullName}, for a doctor or an insurer. Drafts are left out.
       </AppText>
@@ -39,14 +41,7 @@ const ExportNotesSheet = ({client, signedNotes, onClose}) => {
         <FormDateField control={control} name="startDate" label="From" />
         <FormDateField control={control} name="endDate" label="To" />
       </Columns>
-      <SubmitButton
-        control={control}
-        label={noteCount > 0 ? `Share ${formatCount(noteCount, 'signed note')}` : 'No signed notes in these dates'}
-        isDisabled={noteCount === 0}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
-    </BottomSheet>
+    </FormSheet>
   );
 };
 

@@ -1,5 +1,3 @@
-import {Keyboard} from 'react-native';
-
 import {hasSectionText, isContentEqual} from './noteContent';
 import AppText from '../../components/AppText';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
@@ -17,7 +15,6 @@ const SignNoteButton = ({draft, onSigned}) => {
   const [signSoapNote] = useSignSoapNoteMutation();
 
   const requestSignature = () => {
-    Keyboard.dismiss();
     if (hasSectionText(draft.content)) {
       dialog.open();
     } else {

@@ -30,9 +30,6 @@ export const BODY_REGIONS = [
   {name: 'foot', slugs: ['feet']},
 ];
 
-/** "left_upper_arm" gives "Left upper arm". */
-export const formatBodyArea = area => area[0].toUpperCase() + area.slice(1).replaceAll('_', ' ');
-
 export const listSelectedSides = (areas, regionName) =>
   SIDES.filter(side => areas.includes(regionName) || areas.includes(`${side}_${regionName}`));
 

@@ -1,3 +1,5 @@
+import {pickFields} from '../../src/utils/objects';
+
 export const SECTIONS = [
   {name: 'subjective', label: 'Subjective', placeholder: 'What did the client tell you?'},
   {name: 'objective', label: 'Objective', placeholder: 'What did you find and do?'},
@@ -16,8 +18,7 @@ export const EMPTY_CONTENT = {subjective: '', objective: '', assessment: '', pla
 
 const FIELD_NAMES = Object.keys(EMPTY_CONTENT);
 
-export const pickContent = (note, fieldNames = FIELD_NAMES) =>
-  Object.fromEntries(fieldNames.map(name => [name, note[name]]));
+export const pickContent = (note, fieldNames = FIELD_NAMES) => pickFields(note, fieldNames);
 
 export const listEqualFields = (left, right) =>
   FIELD_NAMES.filter(name => JSON.stringify(left[name]) === JSON.stringify(right[name]));

@@ -1,8 +1,8 @@
 import {useForm} from 'react-hook-form';
 
-import {useSaveBusiness} from './useSaveBusiness';
 import FormScreen from '../../components/forms/FormScreen';
 import FormTextField from '../../components/forms/FormTextField';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 
 const BookingPageFormScreen = () => {

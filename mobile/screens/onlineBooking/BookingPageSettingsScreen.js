@@ -12,8 +12,7 @@ import ScreenLayout from '../../components/ScreenLayout';
 import SectionHeading from '../../components/SectionHeading';
 import {useGetBookingPageQuery} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
-
-const PAY_AT_BOOKING_LABELS = {none: 'None', deposit: 'Deposit', full: 'Full price'};
+import {PAY_AT_BOOKING_OPTIONS} from '../payments/payAtBookingOptions';
 
 const SetupBanner = ({bookingPage, navigation}) => {
   if (!bookingPage.hasBookableService) {
@@ -50,7 +49,7 @@ const PageSettingRows = ({business, navigation}) => (
     <ListRow
       icon="credit-card-outline"
       title="Payment at booking"
-      value={PAY_AT_BOOKING_LABELS[business.payAtBooking]}
+      value={PAY_AT_BOOKING_OPTIONS.find(option => option.value === business.payAtBooking).title}
       onPress={() => navigation.navigate('PaymentSettings')}
     />
   </RowGroup>

@@ -1,10 +1,10 @@
 import {useForm} from 'react-hook-form';
 
 import {buildRuleOptions} from './bookingRules';
-import {useSaveBusiness} from './useSaveBusiness';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
 import FormTextField from '../../components/forms/FormTextField';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 
 const RULE_FIELDS = [

@@ -1,7 +1,7 @@
 import {Image, StyleSheet} from 'react-native';
 
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
+import OfflineNotice from '../../components/OfflineNotice';
 import BottomSheet from '../../components/overlays/BottomSheet';
 import PrimaryButton from '../../components/PrimaryButton';
 import {useAdapters} from '../../src/adapters/adaptersContext';
@@ -28,7 +28,7 @@ const QrCodeSheet = ({qrCodePath, ...sheetProps}) => {
       {isOnline ? (
         <Image alt="QR code for your booking page" source={{uri: serverUrl + qrCodePath}} style={styles.qrCode} />
       ) : (
-        <Banner icon="cloud-off-outline" title="You’re offline." text="Connect to load your QR code." />
+        <OfflineNotice text="Connect to load your QR code." />
       )}
       <AppText color="onSurfaceVariant" isCentered>
         Put it on your front desk, cards and flyers. A phone’s camera opens your booking page.

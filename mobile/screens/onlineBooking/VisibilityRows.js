@@ -1,9 +1,9 @@
-import {useSaveBusiness} from './useSaveBusiness';
 import ConfirmDialog from '../../components/overlays/ConfirmDialog';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 import {useIsOnline} from '../../src/offline/useIsOnline';
 

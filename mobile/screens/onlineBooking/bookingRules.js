@@ -1,4 +1,5 @@
 import {MINUTES_PER_DAY} from '../../src/utils/dates';
+import {buildNumberOptions} from '../../src/utils/options';
 import {formatCount, joinDetails} from '../../src/utils/text';
 
 const LEAD_TIMES_MIN = [0, 30, 60, 120, 240, 720, 1440, 2880, 10080];
@@ -20,16 +21,10 @@ const formatWindow = windowDays => `Up to ${formatCount(windowDays, 'day')} ahea
 
 const formatCutoff = hours => (hours === 0 ? 'Until the visit starts' : `Until ${formatMinutes(hours * 60)} before`);
 
-/** The API accepts values between the presets, so `storedValue` is always offered too. */
-const buildOptions = (presets, storedValue, formatLabel) =>
-  [...new Set([...presets, storedValue])]
-    .sort((left, right) => left - right)
-    .map(value => ({value, label: formatLabel(value)}));
-
 export const buildRuleOptions = business => ({
-  leadTimeMin: buildOptions(LEAD_TIMES_MIN, business.leadTimeMin, formatLeadTime),
-  windowDays: buildOptions(WINDOWS_DAYS, business.windowDays, formatWindow),
-  cancelCutoffHours: buildOptions(CUTOFFS_HOURS, business.cancelCutoffHours, formatCutoff),
+  leadTimeMin: buildNumberOptions([...LEAD_TIMES_MIN, business.leadTimeMin], formatLeadTime),
+  windowDays: buildNumberOptions([...WINDOWS_DAYS, business.windowDays], formatWindow),
+  cancelCutoffHours: buildNumberOptions([...CUTOFFS_HOURS, business.cancelCutoffHours], formatCutoff),
 });
 
 export const summarizeRules = ({windowDays, cancelCutoffHours}) =>

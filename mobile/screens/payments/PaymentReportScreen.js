@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 
 import AmountCard from './AmountCard';
-import {formatPeriod} from './reportPeriods';
+import {formatReportPeriod} from './reportPeriods';
 import {formatRate, listAmountColumns, listBreakdowns, RATE_COLUMNS, RATE_EXPLANATION} from './reportSections';
 import AppText from '../../components/AppText';
 import FieldFrame from '../../components/forms/FieldFrame';
@@ -79,7 +79,7 @@ const PaymentReportScreen = ({route}) => {
         {(report, ratesPage) => (
           <>
             <AmountCard
-              heading={<Pill label={formatPeriod(reportPeriod, getToday(business.timeZone))} />}
+              heading={<Pill label={formatReportPeriod(reportPeriod, getToday(business.timeZone))} />}
               amountText={formatAmount(report.totals.netCents, business)}
               lines={listTotalLines(report.totals)}
             />

@@ -1,3 +1,4 @@
+import {PAY_AT_BOOKING_OPTIONS} from './payAtBookingOptions';
 import PaymentAccountRow from './PaymentAccountRow';
 import {formatTaxRate} from './paymentTexts';
 import ReaderRow from './ReaderRow';
@@ -13,15 +14,9 @@ import SectionHeading from '../../components/SectionHeading';
 import {useGetPaymentAccountQuery} from '../../src/api/generated/endpoints';
 import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 import {useIsOnline} from '../../src/offline/useIsOnline';
-import {useSaveBusiness} from '../onlineBooking/useSaveBusiness';
-
-const PAY_AT_BOOKING_OPTIONS = [
-  {value: 'none', title: 'None', subtitle: 'Clients pay at their visit.'},
-  {value: 'deposit', title: 'Deposit', subtitle: 'The service’s deposit, or 20% of its price.'},
-  {value: 'full', title: 'Full price', subtitle: 'The whole price, with any tax.'},
-];
 
 const PayAtBookingRows = ({takesCards}) => {
   const {payAtBooking} = useSession().business;

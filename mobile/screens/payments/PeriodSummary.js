@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 import PeriodChart from './PeriodChart';
-import {formatPeriod, getPeriodEnd, shiftPeriod} from './reportPeriods';
+import {formatReportPeriod, getPeriodEnd, shiftPeriod} from './reportPeriods';
 import {hasPayments, listAmountColumns} from './reportSections';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -40,7 +40,7 @@ const PeriodSummary = ({reportPeriod, reportQuery, onChangePeriod}) => {
       <Card>
         <Row gap="xxs" style={styles.navigation}>
           <AppText role="heading" aria-level={2} variant="labelLarge" color="onSurfaceVariant" style={styles.flexible}>
-            {formatPeriod(reportPeriod, today)}
+            {formatReportPeriod(reportPeriod, today)}
           </AppText>
           <IconButton
             icon="chevron-left"

@@ -3,9 +3,9 @@ import {useForm} from 'react-hook-form';
 import {PPM_PER_PERCENT} from './paymentTexts';
 import FormTextField from '../../components/forms/FormTextField';
 import FormSheet from '../../components/overlays/FormSheet';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 import {parseAmount} from '../../src/utils/money';
-import {useSaveBusiness} from '../onlineBooking/useSaveBusiness';
 
 // One part per million is the fourth decimal digit of a percentage.
 const parseRatePpm = text => parseAmount(text.trim() || '0', {currencyPrecision: 4});

@@ -19,7 +19,7 @@ export const shiftPeriod = ({period, date}, periodCount) => ({
 export const getPeriodEnd = ({period, date}) => formatLocalDate(moment.utc(date).add(1, period).subtract(1, 'day'));
 
 /** "Tue, Jan 12", "Jan 4 – 10", "January 2027" or "2027". A day or week outside the year of `today` has its year. */
-export const formatPeriod = ({period, date}, today) => {
+export const formatReportPeriod = ({period, date}, today) => {
   const endDate = getPeriodEnd({period, date});
   const yearPattern = moment.utc(endDate).isSame(moment.utc(today), 'year') ? '' : ', YYYY';
   if (period !== 'week') {

@@ -8,9 +8,9 @@ import RegionFields from '../../components/forms/RegionFields';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
+import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 import {formatPhone} from '../../src/utils/text';
-import {useSaveBusiness} from '../onlineBooking/useSaveBusiness';
 
 const buildFormValues = business => {
   const {name, contactEmail, streetAddress, city, region, postalCode, countryCode, currency, timeZone} = business;

@@ -13,7 +13,7 @@ const MAX_FONT_SCALE = 2;
 
 const ChatComposer = ({text, onChangeText, onSend}) => {
   const styles = useThemedStyles(createStyles);
-  const {colors, dark} = useTheme();
+  const {colors} = useTheme();
   const singleLineHeight = SIZE.touchTarget * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
@@ -22,7 +22,7 @@ const ChatComposer = ({text, onChangeText, onSend}) => {
         aria-label="Message"
         placeholder="Write a message"
         placeholderTextColor={colors.onSurfaceMuted}
-        keyboardAppearance={dark ? 'dark' : 'light'}
+
         multiline
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

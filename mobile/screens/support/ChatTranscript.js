@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import ChatBubble from './ChatBubble';
 import AppText from '../../components/AppText';
 import {useSession} from '../../src/hooks/useSession';
-import {SIZE, SPACING} from '../../src/theme/scales';
+import {CONTENT_COLUMN, SPACING} from '../../src/theme/scales';
 import {formatRelativeDate} from '../../src/utils/dateFormats';
 
 /** `messages` are newest first. The list is inverted, so it opens at the newest. Other props go to ChatBubble. */
@@ -44,7 +44,7 @@ const ChatTranscript = ({ref, messages, ...bubbleProps}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', paddingHorizontal: SPACING.page},
+  content: CONTENT_COLUMN,
   item: {paddingTop: SPACING.md},
   date: {paddingTop: SPACING.xs, paddingBottom: SPACING.card},
 });

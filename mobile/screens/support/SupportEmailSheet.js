@@ -1,7 +1,8 @@
+import {useForm} from 'react-hook-form';
 import {Linking} from 'react-native';
 
 import Banner from '../../components/Banner';
-import TextField from '../../components/forms/TextField';
+import FormTextField from '../../components/forms/FormTextField';
 import BottomSheet from '../../components/overlays/BottomSheet';
 import PrimaryButton from '../../components/PrimaryButton';
 import {useSendSupportEmailMutation} from '../../src/api/generated/endpoints';
@@ -20,6 +21,7 @@ const SupportEmailSheet = ({text, onChangeText, supportEmail = '', onClose}) => 
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const id = useRecordId();
+  const {control} = useForm({defaultValues: {text}});
   const [sendSupportEmail, {error}] = useSendSupportEmailMutation();
   const fieldErrorText = error?.fieldErrors?.text;
   const needsMailApp = !isOnline || Boolean(error && !fieldErrorText);
@@ -58,11 +60,13 @@ const SupportEmailSheet = ({text, onChangeText, supportEmail = '', onClose}) => 
           text="Your text is kept here, and your mail app can send it."
         />
       )}
-      <TextField
+      <FormTextField
+        control={control}
+        name="text"
+        rules={{onChange: event => onChangeText(event.target.value)}}
         label="What do you need help with?"
         type="multiline"
-        value={text}
-        onChangeText={onChangeText}
+
         hint={`We’ll reply to ${member.email}. Please leave out clients’ details.`}
         errorText={fieldErrorText}
       />

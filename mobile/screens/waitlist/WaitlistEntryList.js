@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {Linking} from 'react-native';
 
-import {formatEntryName, formatRequestedService, formatRequestedTimes} from './waitlistText';
+import {formatRequestedService, formatRequestedTimes} from './waitlistTexts';
 import Banner from '../../components/Banner';
 import GroupedList from '../../components/GroupedList';
 import InitialsAvatar from '../../components/InitialsAvatar';
@@ -14,7 +13,9 @@ import {useDeleteWaitlistEntryMutation} from '../../src/api/generated/endpoints'
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
+import {joinFullName} from '../../src/utils/names';
 import {formatPhone} from '../../src/utils/text';
+import {useOpenContact} from '../clients/useOpenContact';
 
 const ACTIVE_NOTICE = {
   tone: 'info',
@@ -25,21 +26,20 @@ const PAUSED_NOTICE = {title: 'Emails are paused', text: 'until your booking pag
 
 const EntryActionSheet = ({entry, onRemove, onClose}) => {
   const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
+  const openContact = useOpenContact();
   const {countryCode, timeZone} = useSession().business;
-  const openUrl = url => Linking.openURL(url).catch(() => showSnackbar('This device has no app for that.'));
 
   const actions = [
     entry.phone && {
       icon: 'phone-outline',
       title: `Call ${formatPhone(entry.phone, countryCode)}`,
-      onPress: () => openUrl(`tel:${entry.phone}`),
+      onPress: () => openContact('call', entry.phone),
     },
     {
       icon: 'email-outline',
       title: `Email ${entry.email}`,
       subtitle: entry.lastNotifiedAt && `Last opening sent: ${formatRelativeDateTime(entry.lastNotifiedAt, timeZone)}`,
-      onPress: () => openUrl(`mailto:${entry.email}`),
+      onPress: () => openContact('email', entry.email),
     },
     {
       icon: 'pencil-outline',
@@ -48,7 +48,7 @@ const EntryActionSheet = ({entry, onRemove, onClose}) => {
     },
     {icon: 'delete-outline', tone: 'error', title: 'Remove from waitlist', onPress: () => onRemove(entry)},
   ];
-  return <ActionSheet isOpen title={formatEntryName(entry)} actions={actions} onClose={onClose} />;
+  return <ActionSheet isOpen title={joinFullName(entry)} actions={actions} onClose={onClose} />;
 };
 
 const WaitlistEntryList = ({entries, services, members, onRefresh}) => {
@@ -65,8 +65,8 @@ const WaitlistEntryList = ({entries, services, members, onRefresh}) => {
 
   const renderEntry = entry => (
     <ListRow
-      leading={<InitialsAvatar name={formatEntryName(entry)} />}
-      title={formatEntryName(entry)}
+      leading={<InitialsAvatar name={joinFullName(entry)} />}
+      title={joinFullName(entry)}
       subtitle={`${formatRequestedTimes(entry)}\n${formatRequestedService(entry, services, members)}`}
       trailing={entry.lastNotifiedAt && <Pill label="Emailed" tone="success" />}
       hasChevron={false}
@@ -89,7 +89,7 @@ const WaitlistEntryList = ({entries, services, members, onRefresh}) => {
         <ConfirmDialog
           isOpen
           onClose={() => setEntryToRemove(null)}
-          title={`Remove ${formatEntryName(entryToRemove)}?`}
+          title={`Remove ${joinFullName(entryToRemove)}?`}
           text="They won’t be emailed about openings for this request."
           confirmLabel="Remove"
           isDestructive

@@ -1,12 +1,13 @@
 import {useForm} from 'react-hook-form';
 
-import {PART_OF_DAY_OPTIONS} from './waitlistText';
+import {PART_OF_DAY_OPTIONS} from './waitlistTexts';
 import Banner from '../../components/Banner';
 import Columns from '../../components/Columns';
 import FormDateField from '../../components/forms/FormDateField';
 import FormScreen from '../../components/forms/FormScreen';
 import FormSelectField from '../../components/forms/FormSelectField';
 import FormTextField from '../../components/forms/FormTextField';
+import {ANY_MEMBER_OPTION, buildMemberOption} from '../../components/memberOptions';
 import PrimaryButton from '../../components/PrimaryButton';
 import SectionHeading from '../../components/SectionHeading';
 import {useUpsertWaitlistEntryMutation} from '../../src/api/generated/endpoints';
@@ -98,10 +99,7 @@ const WaitlistForm = ({title, entry, services, members}) => {
           control={control}
           name="memberId"
           label="Therapist"
-          options={[
-            {value: null, label: 'Any therapist'},
-            ...members.map(({id, displayName}) => ({value: id, label: displayName})),
-          ]}
+          options={[ANY_MEMBER_OPTION, ...members.map(buildMemberOption)]}
         />
       )}
       <Columns>

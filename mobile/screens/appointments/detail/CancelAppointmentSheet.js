@@ -20,7 +20,7 @@ const COMMON_REASONS = ['Client asked', 'Therapist away', 'Mistake'];
 const MAX_REASON_LENGTH = 200;
 
 const getConfirmLabel = (followingVisits, {isRefunded, amountText}) => {
-  const action = followingVisits ? `Cancel ${formatCount(followingVisits.visitCount, 'visit')}` : 'Cancel visit';
+  const action = followingVisits ? `Cancel ${formatCount(followingVisits.visitCount, 'visit')}` : 'Cancel appointment';
   return isRefunded ? `${action} and refund ${amountText}` : action;
 };
 

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
 import LinkButton from '../../../components/LinkButton';
+import OfflineNotice from '../../../components/OfflineNotice';
 import Row from '../../../components/Row';
 import ScreenHeader from '../../../components/ScreenHeader';
 import ScreenLayout from '../../../components/ScreenLayout';
@@ -41,7 +41,7 @@ const StepLayout = ({stepName, onBack, footer, children}) => {
         </ScreenHeader>
       }
       footer={footer}>
-      {!isOnline && <Banner icon="cloud-off-outline" title="You’re offline." text="Importing needs a connection." />}
+      {!isOnline && <OfflineNotice text="Importing needs a connection." />}
       {children}
     </ScreenLayout>
   );

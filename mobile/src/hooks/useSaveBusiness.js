@@ -1,6 +1,6 @@
-import {useUpdateBusinessMutation} from '../../src/api/generated/endpoints';
-import {useSession} from '../../src/hooks/useSession';
-import {useSnackbar} from '../../src/hooks/useSnackbar';
+import {useSession} from './useSession';
+import {useSnackbar} from './useSnackbar';
+import {useUpdateBusinessMutation} from '../api/generated/endpoints';
 
 /** Returns `saveBusiness(businessUpdate, confirmationText)`. Omitted fields keep their stored values. */
 export const useSaveBusiness = () => {

@@ -8,8 +8,6 @@ export const PART_OF_DAY_OPTIONS = [
   {value: 'evening', label: 'Evenings', subtitle: 'From 5 PM'},
 ];
 
-export const formatEntryName = entry => `${entry.firstName} ${entry.lastName}`.trim();
-
 /** "Deep tissue with Maya" */
 export const formatRequestedService = (entry, services, members) => {
   const service = services.find(({id}) => id === entry.serviceId);
