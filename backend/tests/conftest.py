@@ -3,21 +3,25 @@
 import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import delete
+from time_machine import travel
 
-from app.businesses.models import Business
-from app.core.database import Base
 from app.members.models import MemberRole
 from dev.application import create_dev_app
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
 from tests.support.actors import add_member, sign_up_owner
-from tests.support.factories import create_service, publish_practice, set_work_hours
+from tests.support.database import delete_all_rows
+from tests.support.factories import create_appointment, create_service, publish_practice, set_work_hours
+from tests.support.sample_practice import create_sample_practice
 from tests.support.smtp_catcher import SmtpCatcher
 from tests.support.times import INITIAL_TIME
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def create_http_client(app):
+    return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=app.state.context.settings.public_url)
 
 
 @pytest.fixture(scope="session")
@@ -58,10 +62,7 @@ def clock(time_machine):
 async def context(app, clock, smtp_server):
     context = app.state.context
     yield context
-    async with context.session_factory.begin() as db_session:
-        await db_session.execute(delete(Business))
-        for table in reversed(Base.metadata.sorted_tables):
-            await db_session.execute(delete(table))
+    await delete_all_rows(context)
     smtp_server.messages.clear()
     context.adapters.sms_sender.sent_messages.clear()
 
@@ -74,8 +75,7 @@ async def db_session(context):
 
 @pytest.fixture
 async def http_client(app, context):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url=context.settings.public_url) as http_client:
+    async with create_http_client(app) as http_client:
         yield http_client
 
 
@@ -89,6 +89,12 @@ async def owner(http_client):
 async def service(owner):
     """60 minutes at 8000 cents, with no buffer, assigned to owner."""
     return await create_service(owner)
+
+
+@pytest.fixture
+async def appointment(owner, service):
+    """On MONDAY at 10:00, with owner."""
+    return await create_appointment(owner, service)
 
 
 @pytest.fixture
@@ -109,3 +115,12 @@ async def partial_member(context, owner):
 async def other_owner(http_client):
     """The owner of an unrelated published practice."""
     return await publish_practice(await sign_up_owner(http_client, name="Birch Studio"))
+
+
+@pytest.fixture(scope="module")
+async def practice(app):
+    """A module that uses this SamplePractice cannot use `context`, which empties the database after a test."""
+    with travel(INITIAL_TIME):
+        async with create_http_client(app) as http_client:
+            yield await create_sample_practice(app, http_client)
+    await delete_all_rows(app.state.context)

@@ -6,11 +6,12 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, union_all
+from sqlalchemy import union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
 from app.appointments.schemas import ConflictResponse
+from app.appointments.visibility import select_visible_appointments
 from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.errors import AccessDeniedError, SlotUnavailableError, ValidationFailedError
@@ -21,6 +22,7 @@ from app.scheduling.conflicts import Conflict, find_conflicts
 from app.scheduling.models import TimeOff
 from app.scheduling.schedule_queries import load_schedules
 from app.scheduling.schedules import BusyKind, BusyPeriod
+from app.scheduling.visibility import select_visible_time_off
 
 SLOT_COLUMNS = ("member_id", "starts_at", "duration_min", "buffer_min")
 # The tags of a read that reports conflicts or free times.
@@ -81,22 +83,26 @@ def build_conflict_response(conflict: Conflict, labels_by_record_id: dict[UUID, 
     )
 
 
-async def load_conflict_labels(db_session: AsyncSession, conflicts: Iterable[Conflict]) -> dict[UUID, str]:
-    """Return client names and time off reasons. conflicts belong to members whom the caller may see."""
+async def load_conflict_labels(
+    db_session: AsyncSession, current_member: Member, conflicts: Iterable[Conflict]
+) -> dict[UUID, str]:
+    """Return client names and time off reasons. Callers choose ids, so one can also identify an unrelated record."""
     record_ids = [conflict.busy_period.record_id for conflict in conflicts if conflict.busy_period]
+    appointments = select_visible_appointments(current_member).where(Appointment.id.in_(record_ids))
+    time_off = select_visible_time_off(current_member).where(TimeOff.id.in_(record_ids))
     label_rows = await db_session.execute(
         union_all(
-            select(Appointment.id, Client.full_name)
-            .join_from(Appointment, Client)
-            .where(Appointment.id.in_(record_ids)),
-            select(TimeOff.id, TimeOff.reason).where(TimeOff.id.in_(record_ids)),
+            appointments.with_only_columns(Appointment.id, Client.full_name).join_from(Appointment, Client),
+            time_off.with_only_columns(TimeOff.id, TimeOff.reason),
         )
     )
     return {row[0]: row[1] for row in label_rows}
 
 
-async def describe_conflicts(db_session: AsyncSession, conflicts: Sequence[Conflict]) -> list[ConflictResponse]:
-    labels_by_record_id = await load_conflict_labels(db_session, conflicts)
+async def describe_conflicts(
+    db_session: AsyncSession, current_member: Member, conflicts: Sequence[Conflict]
+) -> list[ConflictResponse]:
+    labels_by_record_id = await load_conflict_labels(db_session, current_member, conflicts)
     return [build_conflict_response(conflict, labels_by_record_id) for conflict in conflicts]
 
 
@@ -142,7 +148,7 @@ async def authorize_slots(
     conflicts_by_slot = await find_conflicts_by_slot(db_session, current_member.business, slots, current_time)
     conflicts = [conflict for slot_conflicts in conflicts_by_slot.values() for conflict in slot_conflicts]
     if conflicts and not override_conflict:
-        raise ScheduleConflictError(await describe_conflicts(db_session, conflicts))
+        raise ScheduleConflictError(await describe_conflicts(db_session, current_member, conflicts))
     if conflicts and not current_member.has_full_access:
         raise AccessDeniedError(f"role={current_member.role} cannot set overrideConflict")
     return {slot for slot in slots if conflicts_by_slot[slot]}

@@ -95,3 +95,7 @@ class Appointment(BusinessRecord):
     calendar_sequence: Mapped[int] = mapped_column(default=0)
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
+
+    @property
+    def manage_path(self) -> str:
+        return f"/manage/{self.manage_token}"

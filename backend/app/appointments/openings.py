@@ -9,8 +9,9 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.appointments.slot_schemas import DayOpeningsResponse, DayPart, OpeningQuery, SessionQuery
+from app.appointments.slot_schemas import DayOpeningsResponse, OpeningQuery, SessionQuery
 from app.appointments.visibility import select_visible_appointments
+from app.booking.parts_of_day import PartOfDay, get_part_of_day
 from app.businesses.models import Business
 from app.core.time_zones import MINUTES_PER_DAY, get_local_date, list_dates, resolve_local_time
 from app.core.visibility import find_visible_record
@@ -24,12 +25,6 @@ from app.services.visibility import get_visible_service
 
 MAX_RESULT_DATE_COUNT = 7
 SCAN_BATCH_DAY_COUNT = 14
-LOCAL_HOURS_BY_DAY_PART = {
-    None: range(24),
-    DayPart.MORNING: range(12),
-    DayPart.AFTERNOON: range(12, 17),
-    DayPart.EVENING: range(17, 24),
-}
 
 
 @dataclass(frozen=True)
@@ -88,14 +83,15 @@ async def load_free_starts(
 
 
 def group_openings(
-    starts_by_member_id: dict[UUID, list[datetime]], day_part: DayPart | None, business: Business
+    starts_by_member_id: dict[UUID, list[datetime]], day_part: PartOfDay | None, business: Business
 ) -> list[DayOpeningsResponse]:
     """Return one item for each member and date with a start in day_part, ordered by its first start."""
     time_zone = business.zone_info
-    local_hours = LOCAL_HOURS_BY_DAY_PART[day_part]
     openings = []
     for member_id, starts in starts_by_member_id.items():
-        matching_starts = [start for start in starts if start.astimezone(time_zone).hour in local_hours]
+        matching_starts = [
+            start for start in starts if day_part in (None, get_part_of_day(start.astimezone(time_zone)))
+        ]
         for local_date, day_starts in groupby(matching_starts, partial(get_local_date, time_zone=time_zone)):
             openings.append(DayOpeningsResponse(local_date=local_date, member_id=member_id, starts=list(day_starts)))
     return sorted(openings, key=lambda opening: opening.starts[0])

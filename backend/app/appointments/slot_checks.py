@@ -51,7 +51,7 @@ async def evaluate_slot(
     )
     own_starts = starts_by_member_id.pop(member.id, [])
     return SlotCheckResponse(
-        conflicts=await describe_conflicts(db_session, conflicts),
+        conflicts=await describe_conflicts(db_session, current_member, conflicts),
         nearest_free_start=find_nearest_start(own_starts, slot.starts_at),
         colleague_opening=find_colleague_opening(starts_by_member_id, provider_names, slot.starts_at),
     )

@@ -1,20 +1,14 @@
 from datetime import date, datetime
-from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field
 
 from app.appointments.schemas import ConflictResponse
+from app.booking.parts_of_day import PartOfDay
 from app.core.schemas import ApiSchema, Instant, LocalDate
 from app.services.schemas import DurationMin
 
 MAX_SEARCHED_DAY_COUNT = 91
-
-
-class DayPart(StrEnum):
-    MORNING = auto()
-    AFTERNOON = auto()
-    EVENING = auto()
 
 
 class SessionQuery(ApiSchema):
@@ -32,7 +26,7 @@ class OpeningQuery(SessionQuery):
     start_date: LocalDate
     day_count: int = Field(default=7, ge=1, le=MAX_SEARCHED_DAY_COUNT)
     member_id: UUID | None = Field(default=None, description="Defaults to all members who offer the service.")
-    day_part: DayPart | None = None
+    day_part: PartOfDay | None = None
 
 
 class DayOpeningsResponse(ApiSchema):

@@ -95,9 +95,8 @@ def queue_lost_slot_email(
             f"By the time your payment was confirmed, {time_text} was no longer available.",
             "We’re refunding the whole payment to your card.",
         ],
-        links=[EmailLink(label="Choose another time", path=f"/book/{business.slug}")],
+        links=[EmailLink(label="Choose another time", path=business.booking_path)],
         sender_name=business.name,
-        reply_to=business.contact_email,
     )
     queue_email(db_session, MessageKind.CANCELLED, booking.email, content, current_time, business_id=business.id)
 

@@ -11,9 +11,9 @@ from sqlalchemy import select
 
 from app.businesses.models import BusinessPhoto
 from app.businesses.schemas import Slug
+from app.core.default_headers import IMMUTABLE_HEADERS
 from app.core.dependencies import Context, DbSession
 from app.core.errors import NotFoundError
-from app.pages.static_router import IMMUTABLE_HEADERS
 
 QR_MODULE_PIXELS = 24
 

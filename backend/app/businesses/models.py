@@ -56,6 +56,11 @@ class Business(Record):
         return ", ".join(filter(None, [self.city, self.region]))
 
     @property
+    def address(self) -> str:
+        region_line = f"{self.region} {self.postal_code}".strip()
+        return ", ".join(filter(None, [self.street_address, self.city, region_line]))
+
+    @property
     def booking_path(self) -> str:
         return f"/book/{self.slug}"
 

@@ -7,9 +7,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.appointments.models import Appointment, AppointmentStatus
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
+from app.core.formatting import format_initials
 from app.members.models import Member
 from app.messaging.calendar_files import build_appointment_event, serialize_calendar
-from app.pages.filters import format_initials
 
 HISTORY_DURATION = timedelta(days=30)
 

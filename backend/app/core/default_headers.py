@@ -10,6 +10,7 @@ DEFAULT_HEADERS = {
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",
 }
+IMMUTABLE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 # The desktop build puts a content hash in each of these file names.
 HASHED_ASSET_PREFIX = "/app/assets/"
 
@@ -23,7 +24,7 @@ class DefaultHeadersMiddleware:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
                 if message["status"] == 200 and scope["path"].startswith(HASHED_ASSET_PREFIX):
-                    headers["Cache-Control"] = "public, max-age=31536000, immutable"
+                    headers.update(IMMUTABLE_HEADERS)
                 for name, value in DEFAULT_HEADERS.items():
                     headers.setdefault(name, value)
             await send(message)

@@ -16,7 +16,7 @@ from app.core.errors import (
     ValidationFailedError,
     VersionConflictError,
 )
-from app.core.field_errors import build_field_errors
+from app.core.field_errors import DEFAULT_TEXT, build_field_errors
 from app.sync.idempotency import ReplayedRequestError
 
 
@@ -37,6 +37,8 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
         if error.status_code == PayloadTooLargeError.status_code:
             return build_error_response(PayloadTooLargeError(error.detail))
+        if error.status_code == HTTPStatus.BAD_REQUEST:
+            return build_error_response(ValidationFailedError({"body": DEFAULT_TEXT}))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
         return JSONResponse(body, error.status_code, error.headers)
 

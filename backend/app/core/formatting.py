@@ -1,4 +1,4 @@
-"""Formats times, amounts and phone numbers for pages, messages and documents."""
+"""Formats times, amounts, names and phone numbers for pages, messages and documents."""
 
 from datetime import date, datetime
 from decimal import Decimal
@@ -17,6 +17,11 @@ def format_clock_time(local_time: datetime) -> str:
 def format_long_date(local_date: date) -> str:
     """Return local_date as "Monday, June 7"."""
     return f"{local_date:%A, %B} {local_date.day}"
+
+
+def format_full_date(local_date: date) -> str:
+    """Return local_date as "June 7, 2027"."""
+    return f"{local_date:%B} {local_date.day}, {local_date.year}"
 
 
 def format_short_date_time(local_time: datetime) -> str:
@@ -39,3 +44,9 @@ def format_phone(e164_phone: str, country_code: str) -> str:
     is_domestic = phone_number.country_code == phonenumbers.country_code_for_region(country_code)
     formats = phonenumbers.PhoneNumberFormat
     return phonenumbers.format_number(phone_number, formats.NATIONAL if is_domestic else formats.INTERNATIONAL)
+
+
+def format_initials(name: str) -> str:
+    """Return "MO" for "Maya Okafor"."""
+    initials = [word[0] for word in name.split()]
+    return "".join(initials[:1] + initials[1:][-1:]).upper()

@@ -8,9 +8,9 @@ import structlog
 from structlog.typing import ExcInfo, Processor
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> str:
+def format_exception_without_message(exc_info: ExcInfo) -> str:
     """Return the stack and the exception type. The message is omitted, because it can quote a row or a request."""
-    exception_type, _exception, exception_traceback = exception_info
+    exception_type, _exception, exception_traceback = exc_info
     return "".join([*traceback.format_tb(exception_traceback), exception_type.__name__])
 
 

@@ -38,7 +38,10 @@ def validate_year(value: date) -> date:
 
 
 def convert_to_utc(instant: datetime) -> datetime:
-    return instant.astimezone(UTC)
+    """The offset can move instant into a year that a later validation of the stored value would refuse."""
+    utc_instant = instant.astimezone(UTC)
+    validate_year(utc_instant)
+    return utc_instant
 
 
 def normalize_email(email: str) -> str:

@@ -21,13 +21,15 @@ class DirectoryPage:
 
 
 def match_term(term: str) -> ColumnElement[bool]:
-    offering_ids = select(Service.business_id).where(IS_BOOKABLE_ONLINE, Service.name.icontains(term, autoescape=True))
-    return or_(Business.search_text.contains(fold_text(term), autoescape=True), Business.id.in_(offering_ids))
+    offering_ids = select(Service.business_id).where(
+        IS_BOOKABLE_ONLINE, Service.search_text.contains(term, autoescape=True)
+    )
+    return or_(Business.search_text.contains(term, autoescape=True), Business.id.in_(offering_ids))
 
 
 async def search_directory(db_session: AsyncSession, search_text: str, page_number: int) -> DirectoryPage:
     """Return the practices whose name, town or services contain every word of search_text. page_number starts at 1."""
-    terms = search_text.replace(",", " ").split()[:MAX_TERM_COUNT]
+    terms = fold_text(search_text).replace(",", " ").split()[:MAX_TERM_COUNT]
     business_query = (
         select(Business)
         .where(Business.is_published, Business.directory_listed, *map(match_term, terms))

@@ -58,11 +58,10 @@ def join_details(*parts: str | None) -> str:
 
 
 def build_letterhead(business: Business) -> list[Flowable]:
-    address = ", ".join(filter(None, [business.street_address, business.city, business.region, business.postal_code]))
     phone = business.phone and format_phone(business.phone, business.country_code)
     return [
         build_paragraph(business.name, HEADING_STYLE),
-        build_paragraph(join_details(address, phone, business.contact_email), CAPTION_STYLE),
+        build_paragraph(join_details(business.address, phone, business.contact_email), CAPTION_STYLE),
     ]
 
 

@@ -24,11 +24,6 @@ class CalendarEntry(Protocol):
     updated_at: datetime
 
 
-def format_address(business: Business) -> str:
-    region_line = f"{business.region} {business.postal_code}".strip()
-    return ", ".join(filter(None, [business.street_address, business.city, region_line]))
-
-
 def build_appointment_event(
     appointment: CalendarEntry, business: Business, summary: str, description: str = ""
 ) -> Event:
@@ -41,7 +36,7 @@ def build_appointment_event(
     event.add("dtend", appointment.ends_at.astimezone(UTC))
     event.add("status", "CANCELLED" if appointment.status == AppointmentStatus.CANCELLED else "CONFIRMED")
     event.add("summary", " ".join(summary.split()))
-    event.add("location", " ".join((format_address(business) or business.name).split()))
+    event.add("location", " ".join((business.address or business.name).split()))
     if description:
         event.add("description", "\n".join(description.splitlines()))
     return event

@@ -11,7 +11,6 @@ from app.businesses.models import Business
 from app.core.field_errors import create_field_error
 from app.core.formatting import format_clock_time, format_long_date, format_phone
 from app.core.schemas import NO_NUL_PATTERN, ApiSchema
-from app.messaging.calendar_files import format_address
 
 PLACEHOLDER_PATTERN = re.compile(r"\{([^{}]*)\}")
 
@@ -42,7 +41,7 @@ def build_placeholder_values(
         date=format_long_date(local_start),
         time=format_clock_time(local_start),
         practice=business.name,
-        address=format_address(business),
+        address=business.address,
         phone=format_phone(business.phone, business.country_code) if business.phone else "",
         manage_link=manage_link,
     )

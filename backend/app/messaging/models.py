@@ -21,6 +21,7 @@ class MessageKind(StrEnum):
     RESCHEDULED = auto()
     REMINDER = auto()
     RECEIPT = auto()
+    REFUND_ALERT = auto()
     INTAKE_REQUEST = auto()
     WAITLIST = auto()
     SUPPORT = auto()

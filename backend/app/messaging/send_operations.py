@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
+from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.context import ServerContext
 from app.members.models import MemberStatus
@@ -18,7 +19,7 @@ from app.messaging.email_content import EmailContent
 from app.messaging.email_rendering import build_email_message
 from app.messaging.member_messages import compose_member_email, compose_push_body, get_member_title
 from app.messaging.models import ContentFormat, MessageChannel, MessageKind, MessageLog
-from app.messaging.notice_details import NoticeDetails, load_notice_details
+from app.messaging.notice_details import PRACTICE_EMAIL, NoticeDetails, load_notice_details
 from app.messaging.reminders import build_reminder_recipient
 from app.messaging.senders import PushPayload
 
@@ -38,14 +39,20 @@ class SendOperationBuilder:
     async def build_operation(self) -> SendOperation | None:
         match self.message_log.content_format:
             case ContentFormat.EMAIL:
-                content = EmailContent.model_validate(self.message_log.content)
-                return self.build_email(content, self.message_log.recipient)
+                return self.build_email(await self.load_stored_content(), self.message_log.recipient)
             case ContentFormat.CLIENT_NOTICE:
                 return self.build_client_notice(await self.load_details(self.message_log.content))
             case ContentFormat.MEMBER_NOTICE:
                 return self.build_member_notice(await self.load_details(self.message_log.content))
             case ContentFormat.REMINDER:
                 return await self.build_reminder()
+
+    async def load_stored_content(self) -> EmailContent:
+        """Replies go to the message's business, unless the content has reply_to."""
+        content = EmailContent.model_validate(self.message_log.content)
+        practice_email_query = select(PRACTICE_EMAIL).where(Business.id == self.message_log.business_id)
+        content.reply_to = content.reply_to or await self.db_session.scalar(practice_email_query)
+        return content
 
     async def load_details(self, notice_source: object) -> NoticeDetails:
         notice = AppointmentNotice.model_validate(notice_source)

@@ -76,7 +76,7 @@ async def submit_details_form(
         if "id" in error.field_errors:
             raise
         # submit_booking asks for the card last, so the details and the slot are valid.
-        if list(error.field_errors) == ["cardToken"]:
+        if list(error.field_errors) == ["cardToken"] and flow.amount_due_cents > 0:
             return render_payment_step(context, flow, details, is_declined=False)
         return render_details_step(context, flow, details, error.status_code, errors=error.field_errors)
     except PaymentDeclinedError:
@@ -88,4 +88,4 @@ async def submit_details_form(
         return render_details_step(context, flow, details, error.status_code, picker=picker)
     if appointment is None:
         return render_step("booking/pending.html", flow, 202, details=details | {"cardToken": booking.card_token or ""})
-    return RedirectResponse(f"/manage/{appointment.manage_token}?outcome=booked", 303)
+    return RedirectResponse(f"{appointment.manage_path}?outcome=booked", 303)

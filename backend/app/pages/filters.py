@@ -13,12 +13,6 @@ def format_compact_amount(amount_cents: int, currency: str) -> str:
     return re.sub(r"\.0+$", "", format_amount(amount_cents, currency))
 
 
-def format_initials(name: str) -> str:
-    """Return "MO" for "Maya Okafor"."""
-    initials = [word[0] for word in name.split()]
-    return "".join(initials[:1] + initials[1:][-1:]).upper()
-
-
 def format_time_zone(time_zone: ZoneInfo) -> str:
     """Return "Pacific Time" for America/Los_Angeles."""
     return get_timezone_name(time_zone, locale=DISPLAY_LOCALE)

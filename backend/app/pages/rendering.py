@@ -9,9 +9,15 @@ from typing import Literal
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
-from app.core.formatting import format_amount, format_clock_time, format_long_date, format_phone, format_short_date_time
-from app.messaging.calendar_files import format_address
-from app.pages.filters import format_compact_amount, format_initials, format_time_zone
+from app.core.formatting import (
+    format_amount,
+    format_clock_time,
+    format_initials,
+    format_long_date,
+    format_phone,
+    format_short_date_time,
+)
+from app.pages.filters import format_compact_amount, format_time_zone
 from app.pages.static_router import build_static_path
 
 PAGES_DIRECTORY = Path(__file__).parent
@@ -28,7 +34,6 @@ environment = Environment(
     auto_reload=False,
 )
 environment.filters.update(
-    address=format_address,
     amount=format_amount,
     clock_time=format_clock_time,
     compact_amount=format_compact_amount,
@@ -72,8 +77,6 @@ def render_page(
     frame_ancestors = "*" if is_embeddable else "'none'"
     headers = {
         "Content-Security-Policy": f"{BASE_POLICY}; connect-src {connect_origin}; frame-ancestors {frame_ancestors}",
-        "Referrer-Policy": "no-referrer",
-        "X-Content-Type-Options": "nosniff",
         "Cache-Control": "no-cache" if is_public else "no-store",
         "X-Robots-Tag": "all" if is_public else "noindex, nofollow",
     }

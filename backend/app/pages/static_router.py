@@ -6,10 +6,10 @@ from pathlib import Path
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
+from app.core.default_headers import IMMUTABLE_HEADERS
 from app.core.errors import NotFoundError
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
-IMMUTABLE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable", "X-Content-Type-Options": "nosniff"}
 HASH_BY_FILE_NAME = {
     path.name: hashlib.sha256(path.read_bytes()).hexdigest()[:10] for path in STATIC_DIRECTORY.glob("*.*")
 }

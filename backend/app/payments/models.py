@@ -56,6 +56,8 @@ class Payment(BusinessRecord):
     provider_ref: Mapped[str | None]
     card_last_digits: Mapped[str | None]
     refund_reason: Mapped[str | None]
+    # Set on a charge that is still pending when its appointment's prepayment is refunded.
+    is_refunded_on_success: Mapped[bool] = mapped_column(server_default="false", default=False)
 
 
 class Receipt(BusinessRecord):

@@ -5,7 +5,6 @@ Insurers reimburse treatments, so the service, its length and the license appear
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy import select
@@ -15,7 +14,7 @@ from app.appointments.models import Appointment, AppointmentStatus
 from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.errors import NotFoundError
-from app.core.formatting import format_clock_time
+from app.core.formatting import format_clock_time, format_full_date
 from app.members.models import Member
 from app.payments.balances import list_succeeded_payments
 from app.payments.labels import METHOD_LABELS
@@ -59,17 +58,12 @@ def sum_lines(lines: Sequence[AmountLine]) -> int:
     return sum(amount_cents for _label, amount_cents in lines)
 
 
-def format_receipt_date(instant: datetime, business: Business) -> str:
-    local_time = instant.astimezone(business.zone_info)
-    return f"{local_time:%B} {local_time.day}, {local_time.year}"
-
-
 def format_tax_label(appointment: Appointment) -> str:
     return f"Tax ({Decimal(appointment.tax_rate_ppm).scaleb(-4).normalize():f}%)"
 
 
 def build_payment_line(payment: Payment, business: Business) -> AmountLine:
-    date_text = format_receipt_date(payment.created_at, business)
+    date_text = format_full_date(payment.created_at.astimezone(business.zone_info))
     method_text = METHOD_LABELS[payment.method]
     if payment.card_last_digits:
         method_text += f" ending in {payment.card_last_digits}"
@@ -90,8 +84,8 @@ def describe_unattended_visit(appointment: Appointment, start_text: str) -> Visi
 
 
 async def describe_visit(db_session: AsyncSession, business: Business, appointment: Appointment) -> VisitDescription:
-    clock_time = format_clock_time(appointment.starts_at.astimezone(business.zone_info))
-    start_text = f"{format_receipt_date(appointment.starts_at, business)}, {clock_time}"
+    local_start = appointment.starts_at.astimezone(business.zone_info)
+    start_text = f"{format_full_date(local_start)}, {format_clock_time(local_start)}"
     if appointment.status in UNATTENDED_TEXTS:
         return describe_unattended_visit(appointment, start_text)
 

@@ -37,7 +37,6 @@ async def queue_receipt_email(
             ("Total paid", format_amount(sum_lines(receipt.payment_lines), business.currency)),
         ],
         sender_name=business.name,
-        reply_to=business.contact_email,
         attachments=[attachment],
     )
     queue_email(

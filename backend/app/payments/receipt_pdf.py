@@ -18,7 +18,7 @@ WIDE_COLUMN_WIDTH = CONTENT_WIDTH - NARROW_COLUMN_WIDTH
 SECTION_GAP = 10
 
 
-def build_row(cells: list[Flowable], column_widths: Sequence[int]) -> Table:
+def build_row(cells: Sequence[Flowable], column_widths: Sequence[int]) -> Table:
     style = [(padding, (0, 0), (-1, -1), 0) for padding in ("LEFTPADDING", "RIGHTPADDING")]
     return Table([cells], colWidths=column_widths, style=style)
 

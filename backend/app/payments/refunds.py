@@ -21,6 +21,8 @@ from app.payments.models import Payment, PaymentKind, PaymentStatus
 from app.payments.schemas import RefundCreate
 from app.payments.visibility import select_visible_payments
 
+PREPAYMENT_REFUND_REASON = "Prepayment returned"
+
 
 async def calculate_refundable_cents(db_session: AsyncSession, payment: Payment) -> int:
     """Return what remains of payment after its succeeded and pending refunds."""
@@ -71,10 +73,12 @@ async def refund_remainder(db_session: AsyncSession, payment: Payment, reason: s
 
 
 async def refund_prepayment(db_session: AsyncSession, appointment: Appointment, current_time: datetime) -> None:
-    """Refund what remains of each succeeded payment for appointment. The worker sends the card refunds."""
+    """Refund each charge for appointment, a pending one once it succeeds. The worker sends the card refunds."""
     payments = await db_session.scalars(select(Payment).where(Payment.appointment_id == appointment.id))
     for payment in payments.all():
-        await refund_remainder(db_session, payment, "Prepayment returned", current_time)
+        if payment.status == PaymentStatus.PENDING and payment.kind != PaymentKind.REFUND:
+            payment.is_refunded_on_success = True
+        await refund_remainder(db_session, payment, PREPAYMENT_REFUND_REASON, current_time)
 
 
 async def save_refund(

@@ -12,8 +12,9 @@ from app.payments.errors import GatewayUnavailableError
 from app.payments.gateway import ChargeRequest, GatewayResult, RefundRequest
 from app.payments.gateway_calls import await_gateway_call, get_gateway_account
 from app.payments.ledger import record_success
-from app.payments.models import Payment, PaymentStatus
-from app.payments.refunds import refund_remainder
+from app.payments.models import Payment, PaymentKind, PaymentStatus
+from app.payments.refund_alerts import report_failed_refund
+from app.payments.refunds import PREPAYMENT_REFUND_REASON, refund_remainder
 
 # A charge that the gateway has not received after this long is failed, at the time when its slot hold expires.
 CHARGE_EXPIRY = HOLD_DURATION
@@ -52,6 +53,8 @@ async def settle_payment(
     held_booking = await release_held_booking(db_session, payment)
     if result.status == PaymentStatus.FAILED:
         payment.status = PaymentStatus.FAILED
+        if payment.kind == PaymentKind.REFUND:
+            await report_failed_refund(db_session, business, payment, current_time)
         return
 
     if held_booking and (appointment := await confirm_held_booking(db_session, business, held_booking, current_time)):
@@ -60,6 +63,8 @@ async def settle_payment(
     await record_success(db_session, payment)
     if held_booking and payment.appointment_id is None:
         await refund_remainder(db_session, payment, "Time no longer available", current_time)
+    elif payment.is_refunded_on_success:
+        await refund_remainder(db_session, payment, PREPAYMENT_REFUND_REASON, current_time)
 
 
 async def process_payment(

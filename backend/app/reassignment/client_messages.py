@@ -51,12 +51,12 @@ async def describe_outcome(db_session: AsyncSession, appointment: Appointment, o
 
 def build_links(appointments: Sequence[Appointment], business: Business) -> list[EmailLink]:
     manage_links = [
-        EmailLink(label=f"Change {format_start(appointment, business)}", path=f"/manage/{appointment.manage_token}")
+        EmailLink(label=f"Change {format_start(appointment, business)}", path=appointment.manage_path)
         for appointment in appointments
         if not is_cancelled(appointment)
     ]
     if business.is_published and any(map(is_cancelled, appointments)):
-        return [EmailLink(label="Book a new time", path=f"/book/{business.slug}"), *manage_links]
+        return [EmailLink(label="Book a new time", path=business.booking_path), *manage_links]
     return manage_links
 
 
@@ -76,7 +76,6 @@ async def build_summary(
         links=build_links(appointments, business),
         footnote=business.contact_message,
         sender_name=business.name,
-        reply_to=business.contact_email,
     )
 
 

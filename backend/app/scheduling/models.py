@@ -36,7 +36,7 @@ class TimeOff(BusinessRecord):
     ends_at: Mapped[datetime]
     reason: Mapped[str]
     # Shared by the rows, one for each member, that close the whole practice.
-    closure_id: Mapped[UUID | None]
+    closure_id: Mapped[UUID | None] = mapped_column(index=True)
 
 
 class SlotHold(BusinessRecord):

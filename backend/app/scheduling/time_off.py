@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.database import assign_columns
@@ -47,6 +48,9 @@ async def save_closure(
     db_session: AsyncSession, current_member: Member, closure_id: UUID, period: TimeOffPeriod
 ) -> None:
     """Give period as time off to every active or invited member."""
+    is_foreign_id = exists().where(TimeOff.closure_id == closure_id, TimeOff.business_id != current_member.business_id)
+    if await db_session.scalar(select(is_foreign_id)):
+        raise NotFoundError(f"no closure has id={closure_id}")
     closure_rows = await list_closure_rows(db_session, current_member, closure_id)
     uncovered_members = await db_session.scalars(
         select_visible_members(current_member).where(

@@ -14,6 +14,7 @@ from app.appointments.schemas import StatusOptions
 from app.appointments.transitions import advance_status
 from app.appointments.upserts import check_price_covers_discount, resolve_changes, select_changed_columns
 from app.appointments.visibility import get_visible_appointment, select_visible_appointments
+from app.clients.visibility import get_visible_client
 from app.core.errors import InvalidTransitionError, ValidationFailedError, check_version
 from app.members.models import Member
 from app.members.visibility import get_visible_member
@@ -83,6 +84,7 @@ async def apply_following_changes(
     await get_visible_member(db_session, current_member, update.member_id)
     changes = await resolve_changes(db_session, current_member, appointments[0], update)
     if "client_id" in changes:
+        await get_visible_client(db_session, current_member, update.client_id)
         raise ValidationFailedError({"clientId": "The client can be changed for one visit at a time."})
     visits = await plan_following_changes(db_session, current_member, appointments, changes, update.adjustments)
     overridden_slots = await authorize_visits(

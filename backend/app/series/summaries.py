@@ -17,7 +17,6 @@ from app.members.models import Member, MemberStatus
 from app.messaging.calendar_files import build_appointment_event, serialize_calendar
 from app.messaging.email_content import EmailAttachment, EmailContent, EmailLink
 from app.messaging.models import MessageKind
-from app.messaging.notice_details import PRACTICE_EMAIL
 from app.messaging.outbox import queue_email
 from app.services.models import Service
 
@@ -61,8 +60,8 @@ def build_detail_row(entry: SummaryEntry, business: Business) -> tuple[str, str]
 
 def build_links(kind: MessageKind, first_visit: Appointment, business: Business) -> list[EmailLink]:
     if kind != MessageKind.CANCELLED:
-        return [EmailLink(label="Change the first of these visits", path=f"/manage/{first_visit.manage_token}")]
-    return [EmailLink(label="Book a new time", path=f"/book/{business.slug}")] if business.is_published else []
+        return [EmailLink(label="Change the first of these visits", path=first_visit.manage_path)]
+    return [EmailLink(label="Book a new time", path=business.booking_path)] if business.is_published else []
 
 
 def compose_client_summary(
@@ -106,7 +105,6 @@ async def queue_series_summary(
     entries = await load_entries(db_session, appointments)
     if origin.notify_client and client.email:
         content = compose_client_summary(kind, entries, client, business)
-        content.reply_to = await db_session.scalar(select(PRACTICE_EMAIL).where(Business.id == business.id))
         queue_email(
             db_session,
             kind,

@@ -51,7 +51,9 @@ async def preview_visits(
 ) -> list[VisitPreviewResponse]:
     slots = [visit.slot for visit in visits if visit.changes_schedule]
     conflicts_by_slot = await find_conflicts_by_slot(db_session, current_member.business, slots, current_time)
-    labels_by_record_id = await load_conflict_labels(db_session, chain.from_iterable(conflicts_by_slot.values()))
+    labels_by_record_id = await load_conflict_labels(
+        db_session, current_member, chain.from_iterable(conflicts_by_slot.values())
+    )
     previews = []
     for visit in visits:
         conflicts = [

@@ -11,6 +11,7 @@ from app.appointments.conflict_checks import RequestedSlot, build_changed_slot, 
 from app.appointments.models import Appointment
 from app.appointments.upserts import SCHEDULING_COLUMNS, select_changed_columns
 from app.core.errors import ValidationFailedError
+from app.core.schemas import MAX_YEAR
 from app.series.models import MAX_INTERVAL_WEEKS
 from app.series.schemas import VisitAdjustment
 
@@ -36,6 +37,8 @@ class SeriesPattern:
         starts_at = starts_by_index.get(series_index, regular_start)
         if starts_at and abs(starts_at - regular_start) > MAX_MOVE_DISTANCE:
             raise ValidationFailedError({"adjustments": f"Move a visit by at most {MAX_INTERVAL_WEEKS} weeks."})
+        if starts_at and starts_at.year > MAX_YEAR:
+            raise ValidationFailedError({"startsAt": f"The last visit must be in {MAX_YEAR} or earlier."})
         return starts_at
 
 

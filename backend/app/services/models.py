@@ -1,9 +1,10 @@
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from app.core.database import BusinessRecord
+from app.core.text import fold_text
 
 MIN_DURATION_MIN = 15
 MAX_DURATION_MIN = 240
@@ -30,3 +31,9 @@ class Service(BusinessRecord):
     online_bookable: Mapped[bool]
     member_ids: Mapped[list[UUID]]
     archived: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = mapped_column(server_default="")
+
+    @validates("name")
+    def update_search_text(self, _key: str, name: str) -> str:
+        self.search_text = fold_text(name)
+        return name

@@ -1,7 +1,7 @@
 """Exports a client's signed notes as a PDF."""
 
 from collections.abc import Iterator, Sequence
-from datetime import date, datetime
+from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -14,7 +14,7 @@ from app.businesses.models import Business
 from app.clients.models import Client
 from app.clients.visibility import get_visible_client
 from app.core.errors import ValidationFailedError
-from app.core.formatting import format_clock_time, format_phone
+from app.core.formatting import format_clock_time, format_full_date, format_phone
 from app.core.time_zones import MINUTES_PER_DAY, get_local_date, resolve_local_time
 from app.documents.pdf import CONTENT_WIDTH, build_paragraph, build_rule, join_details, render_pdf
 from app.documents.styles import CAPTION_STYLE, HEADING_STYLE, LABEL_STYLE
@@ -29,10 +29,6 @@ MIN_NOTE_HEIGHT = 170
 TABLE_STYLE = [("VALIGN", (0, 0), (-1, -1), "TOP"), ("LEFTPADDING", (0, 0), (-1, -1), 0)]
 
 NoteRow = Row[*tuple[Any, ...]]
-
-
-def format_full_date(local_date: date) -> str:
-    return f"{local_date:%B} {local_date.day}, {local_date.year}"
 
 
 def format_timestamp(instant: datetime, time_zone: ZoneInfo) -> str:

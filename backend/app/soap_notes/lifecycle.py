@@ -57,8 +57,6 @@ async def create_draft(
 
 def edit_draft(note: SoapNote, current_member: Member, upsert: SoapNoteUpsert, current_time: datetime) -> None:
     check_note_is_editable(note, current_member)
-    if upsert.appointment_id != note.appointment_id:
-        raise ValidationFailedError({"appointmentId": "A note can’t move to another appointment."})
     column_values = upsert.model_dump(include=CONTENT_FIELDS, exclude_unset=True)
     if upsert.base_content is None:
         check_version(note.version, upsert.version)
@@ -77,6 +75,9 @@ async def save_draft(
     )
     if note is None:
         return await create_draft(db_session, current_member, note_id, upsert, current_time)
+    if upsert.appointment_id != note.appointment_id:
+        await get_visible_appointment(db_session, current_member, upsert.appointment_id)
+        raise ValidationFailedError({"appointmentId": "A note can’t move to another appointment."})
     edit_draft(note, current_member, upsert, current_time)
     return note
 

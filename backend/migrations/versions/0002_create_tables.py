@@ -185,6 +185,7 @@ def upgrade() -> None:
         sa.Column("online_bookable", sa.Boolean(), nullable=False),
         sa.Column("member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("search_text", sa.Text(), server_default="", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("buffer_min BETWEEN 0 AND 60", name=op.f("ck_services_buffer")),
         sa.CheckConstraint("duration_min BETWEEN 15 AND 240", name=op.f("ck_services_duration")),
@@ -402,6 +403,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
     )
     op.create_index(op.f("ix_time_off_business_id_ends_at"), "time_off", ["business_id", "ends_at"], unique=False)
+    op.create_index(op.f("ix_time_off_closure_id"), "time_off", ["closure_id"], unique=False)
     op.create_index(op.f("ix_time_off_member_id_ends_at"), "time_off", ["member_id", "ends_at"], unique=False)
     op.create_table(
         "waitlist_entries",
@@ -710,6 +712,7 @@ def upgrade() -> None:
                 "rescheduled",
                 "reminder",
                 "receipt",
+                "refund_alert",
                 "intake_request",
                 "waitlist",
                 "support",
@@ -778,6 +781,7 @@ def upgrade() -> None:
                 "rescheduled",
                 "reminder",
                 "receipt",
+                "refund_alert",
                 "intake_request",
                 "waitlist",
                 "support",
@@ -850,6 +854,7 @@ def upgrade() -> None:
         sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column("card_last_digits", sa.Text(), nullable=True),
         sa.Column("refund_reason", sa.Text(), nullable=True),
+        sa.Column("is_refunded_on_success", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("(kind = 'refund') = (original_payment_id IS NOT NULL)", name=op.f("ck_payments_refund")),
         sa.CheckConstraint(

@@ -1,10 +1,10 @@
 import asyncio
-from uuid import uuid4
 
 import pytest
 
-from tests.support.actors import read_error, read_json
+from tests.support.actors import read_error
 from tests.support.factories import create_appointment, create_service, send_appointment, send_appointment_edit
+from tests.support.time_off import create_time_off
 from tests.support.times import build_instant
 
 
@@ -36,8 +36,7 @@ async def test_conflicts_around_a_booking_at_ten_with_a_buffer(owner, clock_time
 
 
 async def test_time_off_conflict_carries_its_reason(owner, service):
-    time_off = {"startsAt": build_instant("10:30"), "endsAt": build_instant("12:00"), "reason": "Dentist"}
-    read_json(await owner.put(f"/time-off/{uuid4()}", time_off | {"memberId": owner.member["id"]}))
+    await create_time_off(owner, startsAt=build_instant("10:30"), endsAt=build_instant("12:00"), reason="Dentist")
 
     [conflict] = (await send_appointment(owner, service)).json()["conflicts"]
 
@@ -91,3 +90,14 @@ async def test_overridden_appointment_still_blocks_its_slot(owner, service, over
     response = await send_appointment(owner, service, startsAt=build_instant("11:15"))
 
     assert read_error(response) == (409, "slot_unavailable")
+
+
+async def test_label_is_not_read_from_another_business_with_the_same_id(owner, other_owner, service):
+    time_off = await create_time_off(other_owner, reason="Surgery")
+    appointment = await create_appointment(owner, service)
+    body = appointment | {"startsAt": build_instant("14:00"), "version": 0}
+    await owner.put(f"/appointments/{time_off['id']}", body)
+
+    response = await send_appointment(owner, service, startsAt=build_instant("14:00"))
+
+    assert response.json()["conflicts"][0]["label"] == "Elena Ruiz"

@@ -6,7 +6,6 @@ from tests.support.accounts import send_member_edit
 from tests.support.actors import read_error, read_json
 from tests.support.appointments import create_appointment_in_status
 from tests.support.factories import (
-    create_appointment,
     create_client,
     create_service,
     send_appointment,
@@ -14,11 +13,6 @@ from tests.support.factories import (
 )
 from tests.support.payments import create_payment, reload_appointment
 from tests.support.times import build_instant
-
-
-@pytest.fixture
-async def appointment(owner, service):
-    return await create_appointment(owner, service)
 
 
 async def send_client_change(owner, appointment):

@@ -1,6 +1,7 @@
 from tests.support.actors import read_error, read_json
+from tests.support.appointments import create_completed_appointment
 from tests.support.factories import create_appointment, create_client, update_status
-from tests.support.soap_notes import create_completed_appointment, create_signed_note
+from tests.support.soap_notes import create_signed_note
 from tests.support.times import build_instant
 
 PAST_START = build_instant("10:00", "2027-05-03")

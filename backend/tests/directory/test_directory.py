@@ -58,3 +58,9 @@ async def test_service_that_is_not_online_is_not_searchable(http_client, listed_
 
 async def test_second_page_continues_the_first(http_client, numbered_practices):
     assert await list_slugs(http_client, page=2) == ["studio-21"]
+
+
+async def test_search_ignores_the_accents_of_a_service(http_client, listed_owner):
+    await create_service(listed_owner, name="Réflexologie")
+
+    assert await list_slugs(http_client, query="reflexologie") == [listed_owner.business["slug"]]

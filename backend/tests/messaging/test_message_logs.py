@@ -82,3 +82,11 @@ async def test_message_logs_hold_no_manage_token(context, owner, appointment):
     await deliver_due_messages(context)
 
     assert appointment["manageToken"] not in (await owner.get("/message-logs")).text
+
+
+async def test_partial_member_does_not_see_the_messages_to_the_previous_member(owner, partial_member, appointment):
+    await send_appointment_edit(owner, appointment, memberId=partial_member.member["id"])
+
+    message_logs = await list_message_logs(partial_member, appointment, isForStaff=True)
+
+    assert {message_log["recipient"] for message_log in message_logs} == {partial_member.member["email"]}

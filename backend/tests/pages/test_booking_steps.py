@@ -126,3 +126,7 @@ async def test_rate_limited_submit_has_a_finished_page(context, monkeypatch, own
     monkeypatch.setattr(context.settings, "public_rate_limit", "1/minute")
 
     assert "Too many attempts" in read_text(await submit_details(owner, service))
+
+
+async def test_invalid_card_token_is_refused_when_no_payment_is_due(owner, service):
+    assert (await submit_details(owner, service, cardToken="\x00")).status_code == 422

@@ -1,24 +1,20 @@
 import asyncio
-from io import BytesIO
 
 import pytest
-from pypdf import PdfReader
 from sqlalchemy import update
 
 from app.members.models import Member
 from app.messaging.delivery import deliver_due_messages
 from tests.support.actors import read_error, read_json
+from tests.support.appointments import complete_appointment
+from tests.support.documents import read_pdf_text
 from tests.support.factories import create_appointment, create_client, update_business, update_status
-from tests.support.payments import complete_appointment, create_payment, create_refund
+from tests.support.payments import create_payment, create_refund
 from tests.support.times import build_instant
 
 
-def extract_text(pdf_bytes):
-    return " ".join(PdfReader(BytesIO(pdf_bytes)).pages[0].extract_text().split())
-
-
 async def get_receipt_text(actor, appointment):
-    return extract_text((await actor.get(f"/appointments/{appointment['id']}/receipt")).content)
+    return read_pdf_text((await actor.get(f"/appointments/{appointment['id']}/receipt")).content)
 
 
 async def test_receipt_has_what_an_insurer_asks_for(context, owner, service):
@@ -83,7 +79,7 @@ async def test_receipt_is_emailed_as_an_attachment(context, smtp_server, owner, 
 
     [message] = smtp_server.list_messages("claims@example.com")
     [attachment] = message.iter_attachments()
-    assert "Receipt 00001" in extract_text(attachment.get_content())
+    assert "Receipt 00001" in read_pdf_text(attachment.get_content())
 
 
 async def test_client_without_an_email_needs_a_recipient(owner, service):
@@ -94,3 +90,13 @@ async def test_client_without_an_email_needs_a_recipient(owner, service):
     response = await owner.post(f"/appointments/{appointment['id']}/receipt/email", {})
 
     assert list(response.json()["fieldErrors"]) == ["email"]
+
+
+async def test_reply_to_a_receipt_reaches_the_owner_without_a_contact_email(context, smtp_server, owner, appointment):
+    await create_payment(owner, appointment)
+
+    await owner.post(f"/appointments/{appointment['id']}/receipt/email", {"email": "sam@example.com"})
+    await deliver_due_messages(context)
+
+    [message] = smtp_server.list_messages("sam@example.com")
+    assert message["Reply-To"] == owner.member["email"]

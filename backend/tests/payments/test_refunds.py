@@ -3,19 +3,18 @@ from uuid import uuid4
 
 import pytest
 
-from app.payments.gateway import GatewayResult
-from app.payments.models import PaymentStatus
 from dev.fake_gateway import DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER
 from tests.support.actors import read_error, read_json
+from tests.support.appointments import complete_appointment
 from tests.support.factories import send_appointment_edit
 from tests.support.payments import (
     build_card_fields,
-    complete_appointment,
     create_payment,
     create_refund,
     get_balance,
     list_ledger_amounts,
     raise_connection_error,
+    refuse_refund,
     send_refund,
 )
 
@@ -24,10 +23,6 @@ from tests.support.payments import (
 async def payment(owner, appointment):
     """8000 cents and a tip of 1000, by card."""
     return await create_payment(owner, appointment, amountCents=9000, tipCents=1000, **build_card_fields())
-
-
-async def refuse_refund(_request):
-    return GatewayResult(PaymentStatus.FAILED)
 
 
 async def get_refundable_cents(owner, payment):

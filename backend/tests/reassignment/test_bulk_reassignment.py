@@ -3,11 +3,10 @@ import pytest
 from app.messaging.delivery import deliver_due_messages
 from tests.support.actors import read_error, read_json
 from tests.support.factories import create_appointment, create_client, update_status
+from tests.support.messages import CLIENT_EMAIL
 from tests.support.payments import create_payment, reload_appointment
 from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
-
-CLIENT_EMAIL = "elena@example.com"
 
 
 def build_decision(appointment, colleague=None):

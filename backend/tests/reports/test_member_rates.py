@@ -1,11 +1,10 @@
 from datetime import datetime
-from uuid import uuid4
 
 import pytest
 
-from tests.support.actors import read_json
+from tests.support.appointments import complete_appointment
 from tests.support.factories import create_appointment, update_status
-from tests.support.payments import complete_appointment
+from tests.support.time_off import create_time_off
 from tests.support.times import MONDAY, build_instant
 
 
@@ -14,8 +13,7 @@ async def list_rates(actor):
 
 
 async def test_utilization_excludes_time_off_and_cancellations(owner, service):
-    time_off = {"memberId": owner.member["id"], "startsAt": build_instant("13:00"), "endsAt": build_instant("20:00")}
-    read_json(await owner.put(f"/time-off/{uuid4()}", time_off | {"reason": "Training"}))
+    await create_time_off(owner, startsAt=build_instant("13:00"), endsAt=build_instant("20:00"))
     await create_appointment(owner, service)
     await update_status(owner, await create_appointment(owner, service, startsAt=build_instant("11:00")), "cancelled")
 

@@ -1,9 +1,5 @@
-from datetime import datetime
-from uuid import UUID
-
 import pytest
 
-from app.scheduling.models import TimeOff
 from tests.support.actors import read_error, sign_up_owner
 from tests.support.factories import (
     create_appointment,
@@ -15,20 +11,8 @@ from tests.support.factories import (
     update_business,
     update_status,
 )
+from tests.support.time_off import create_time_off
 from tests.support.times import build_instant, list_clock_times
-
-
-async def insert_time_off(db_session, actor, starts_at, ends_at):
-    db_session.add(
-        TimeOff(
-            business_id=UUID(actor.business["id"]),
-            member_id=UUID(actor.member["id"]),
-            starts_at=datetime.fromisoformat(starts_at),
-            ends_at=datetime.fromisoformat(ends_at),
-            reason="Course",
-        )
-    )
-    await db_session.commit()
 
 
 def summarize_slots(slots):
@@ -128,8 +112,8 @@ async def test_buffer_may_run_past_closing_time(owner):
     ("local_date", "expected_bounds"),
     [("2027-06-07", ["09:00", "14:00"]), ("2027-06-08", []), ("2027-06-09", ["11:00", "16:00"])],
 )
-async def test_time_off_blocks_each_day_that_it_spans(db_session, owner, service, local_date, expected_bounds):
-    await insert_time_off(db_session, owner, build_instant("15:00"), build_instant("11:00", "2027-06-09"))
+async def test_time_off_blocks_each_day_that_it_spans(owner, service, local_date, expected_bounds):
+    await create_time_off(owner, startsAt=build_instant("15:00"), endsAt=build_instant("11:00", "2027-06-09"))
 
     clock_times = list_clock_times(await list_slots(owner, service, local_date))
 

@@ -109,3 +109,9 @@ async def test_time_off_of_another_business_cannot_be_overwritten(owner, other_o
     response = await other_owner.put(f"/time-off/{time_off['id']}", time_off | {"memberId": other_owner.member["id"]})
 
     assert read_error(response) == (404, "not_found")
+
+
+async def test_start_whose_utc_year_is_out_of_range_is_refused(owner):
+    response = await send_time_off(owner, startsAt="2000-01-01T00:00:00+14:00")
+
+    assert read_error(response) == (422, "validation_failed")

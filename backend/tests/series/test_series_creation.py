@@ -131,3 +131,9 @@ async def test_visit_that_gets_another_client_leaves_the_series(owner, service):
     await send_appointment_edit(owner, visits[1], clientId=(await create_client(owner))["id"])
 
     assert await list_visits(owner) == [visits[0], visits[2]]
+
+
+async def test_series_that_runs_past_the_last_valid_year_is_refused(owner, service):
+    response = await send_series(owner, service, startsAt=build_instant("10:00", "2099-12-28"))
+
+    assert read_error(response) == (422, "validation_failed")

@@ -1,7 +1,8 @@
 import pytest
 
 from app.messaging.delivery import deliver_due_messages
-from tests.support.appointments import CLIENT_EMAIL, create_visits, send_following_cancel, send_following_edit
+from tests.support.appointments import create_visits, send_following_cancel, send_following_edit
+from tests.support.messages import CLIENT_EMAIL
 from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
 

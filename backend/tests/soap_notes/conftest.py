@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.factories import create_appointment
 from tests.support.soap_notes import create_note, create_signed_note
-
-
-@pytest.fixture
-async def appointment(owner, service):
-    return await create_appointment(owner, service)
 
 
 @pytest.fixture

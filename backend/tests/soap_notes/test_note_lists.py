@@ -1,6 +1,7 @@
 from tests.support.actors import read_json
+from tests.support.appointments import create_completed_appointment
 from tests.support.factories import create_appointment
-from tests.support.soap_notes import create_completed_appointment, create_note
+from tests.support.soap_notes import create_note
 from tests.support.times import build_instant
 
 

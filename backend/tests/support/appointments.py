@@ -4,9 +4,9 @@ from uuid import uuid4
 
 from tests.support.actors import read_json
 from tests.support.factories import create_appointment, create_client, update_status
+from tests.support.messages import CLIENT_EMAIL
 from tests.support.times import build_instant
 
-CLIENT_EMAIL = "elena@example.com"
 TRANSITIONS_BY_STATUS = {
     "booked": [],
     "checked_in": ["checked_in"],
@@ -16,11 +16,22 @@ TRANSITIONS_BY_STATUS = {
 }
 
 
-async def create_appointment_in_status(actor, service, status):
-    appointment = await create_appointment(actor, service)
+async def advance_to_status(actor, appointment, status):
     for next_status in TRANSITIONS_BY_STATUS[status]:
         appointment = await update_status(actor, appointment, next_status)
     return appointment
+
+
+async def create_appointment_in_status(actor, service, status, **fields):
+    return await advance_to_status(actor, await create_appointment(actor, service, **fields), status)
+
+
+async def complete_appointment(actor, appointment):
+    return await advance_to_status(actor, appointment, "completed")
+
+
+async def create_completed_appointment(actor, service, **fields):
+    return await create_appointment_in_status(actor, service, "completed", **fields)
 
 
 def build_series_fields(actor, service):

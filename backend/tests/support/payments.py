@@ -4,11 +4,13 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
+from app.payments.gateway import GatewayResult
+from app.payments.models import PaymentStatus
 from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, generate_card_token
 from dev.fake_ledger import LEDGER_ENTRIES
 from tests.support.actors import read_json
-from tests.support.factories import update_business, update_status
+from tests.support.factories import update_business
 
 
 async def connect_payment_account(owner, **business_fields):
@@ -44,10 +46,6 @@ async def create_refund(actor, payment, **fields):
     return read_json(await send_refund(actor, payment, **fields))
 
 
-async def complete_appointment(actor, appointment):
-    return await update_status(actor, await update_status(actor, appointment, "checked_in"), "completed")
-
-
 async def reload_appointment(actor, appointment):
     return read_json(await actor.get(f"/appointments/{appointment['id']}"))
 
@@ -74,3 +72,7 @@ async def reconcile_after(context, clock, delay):
 async def raise_connection_error(*_arguments):
     """Replaces a gateway method, to simulate a request that never reaches the gateway."""
     raise ConnectionError("simulated network failure")
+
+
+async def refuse_refund(_request):
+    return GatewayResult(PaymentStatus.FAILED)

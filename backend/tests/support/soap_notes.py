@@ -3,12 +3,6 @@
 from uuid import uuid4
 
 from tests.support.actors import read_json
-from tests.support.factories import create_appointment, update_status
-
-
-async def create_completed_appointment(actor, service, **fields):
-    appointment = await update_status(actor, await create_appointment(actor, service, **fields), "checked_in")
-    return await update_status(actor, appointment, "completed")
 
 
 async def send_note(actor, appointment, **fields):

@@ -2689,11 +2689,6 @@ export interface components {
             /** Starts */
             starts: string[];
         };
-        /**
-         * DayPart
-         * @enum {string}
-         */
-        DayPart: "morning" | "afternoon" | "evening";
         /** DeviceResponse */
         DeviceResponse: {
             /**
@@ -3242,7 +3237,7 @@ export interface components {
          * MessageKind
          * @enum {string}
          */
-        MessageKind: "confirmed" | "cancelled" | "rescheduled" | "reminder" | "receipt" | "intake_request" | "waitlist" | "support" | "account";
+        MessageKind: "confirmed" | "cancelled" | "rescheduled" | "reminder" | "receipt" | "refund_alert" | "intake_request" | "waitlist" | "support" | "account";
         /** MessageLogResponse */
         MessageLogResponse: {
             /**
@@ -5195,7 +5190,7 @@ export interface operations {
                 dayCount?: number;
                 /** @description Defaults to all members who offer the service. */
                 memberId?: string | null;
-                dayPart?: components["schemas"]["DayPart"] | null;
+                dayPart?: components["schemas"]["PartOfDay"] | null;
             };
             header?: never;
             path?: never;

@@ -2,7 +2,7 @@
 {% import "macros.html" as ui %}
 {% import "booking/macros.html" as booking %}
 {% set has_hours = opening_hours.values() | select | list %}
-{% set has_contact = business | address or business.phone or business.contact_email %}
+{% set has_contact = business.address or business.phone or business.contact_email %}
 
 {% block title %}{{ business.name }} · Book online{{ " in " ~ business.city if business.city }}{% endblock %}
 {% block main_class %}practice{% endblock %}
@@ -92,7 +92,7 @@
   <section id="contact">
     <h2>Contact</h2>
     <div class="card rows">
-      {% if business | address %}{{ ui.row(ui.icon_tile("map-marker-outline"), business | address) }}{% endif %}
+      {% if business.address %}{{ ui.row(ui.icon_tile("map-marker-outline"), business.address) }}{% endif %}
       {{ booking.contact_rows(business) }}
     </div>
   </section>

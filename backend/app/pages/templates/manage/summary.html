@@ -8,5 +8,5 @@
 <div class="card rows">
   {{ ui.row(ui.icon_tile("clock-outline"), local_start | long_date, "%s · %s" % (time_range, business.zone_info | time_zone)) }}
   {{ ui.row(ui.avatar(member), "%s with %s" % (service.name, member.display_name), amounts | select | join(" · ") if is_open else "") }}
-  {{ ui.row(ui.icon_tile("map-marker-outline"), business.name, business | address) }}
+  {{ ui.row(ui.icon_tile("map-marker-outline"), business.name, business.address) }}
 </div>
