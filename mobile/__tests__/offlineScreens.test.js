@@ -191,7 +191,7 @@ test('keeps the last keystrokes of a note when the sign-in expires', async () =>
   unmount();
 
   owner = await signIn(owner.member.email);
-  await renderApp({actor: owner, adapters, path: 'notes'});
+  await renderApp({actor: owner, adapters});
 
   await expectServerItems('/soap-notes', [{plan: 'Rest.'}]);
 });
