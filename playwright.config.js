@@ -18,5 +18,6 @@ module.exports = defineConfig({
   projects: [
     {name: 'tests', testDir: 'e2e/tests'},
     {name: 'screenshots', testDir: 'e2e/screenshots', use: {deviceScaleFactor: 1.5}},
+    {name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1, timeout: 300_000},
   ],
 });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   tabular: {fontVariant: ['tabular-nums']},
 });
 
-export default AppText;
+export default memo(AppText);

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -33,17 +33,22 @@ const GroupedList = ({items, getGroupTitle = getEmptyTitle, renderRow, header, o
   const entries = useMemo(() => buildEntries(items, getGroupTitle), [items, getGroupTitle]);
 
   const openRecordIds = useOpenRecordIds();
-  // The note editor is addressed by the note's appointment.
-  const isOpen = item => openRecordIds.includes(item.id) || openRecordIds.includes(item.appointmentId);
-
-  const renderEntry = ({item: {item, groupTitle, isFirst, isLast}}) => (
-    <View style={[styles.column, isFirst && styles.groupStart]}>
-      {isFirst && groupTitle ? <SectionHeading title={groupTitle} /> : null}
-      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, isOpen(item) && styles.openRow]}>
-        {!isFirst && <Divider />}
-        {renderRow(item)}
-      </View>
-    </View>
+  // FlashList renders every row again when this function changes.
+  const renderEntry = useCallback(
+    ({item: {item, groupTitle, isFirst, isLast}}) => {
+      // The note editor is addressed by the note's appointment.
+      const isOpen = openRecordIds.includes(item.id) || openRecordIds.includes(item.appointmentId);
+      return (
+        <View style={[styles.column, isFirst && styles.groupStart]}>
+          {isFirst && groupTitle ? <SectionHeading title={groupTitle} /> : null}
+          <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow, isOpen && styles.openRow]}>
+            {!isFirst && <Divider />}
+            {renderRow(item)}
+          </View>
+        </View>
+      );
+    },
+    [openRecordIds, renderRow, styles],
   );
 
   return (

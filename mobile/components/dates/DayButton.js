@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RADIUS, SIZE, SPACING} from '../../src/theme/scales';
@@ -62,4 +63,4 @@ const createStyles = colors =>
     unavailable: {fontWeight: '400', textDecorationLine: 'line-through'},
   });
 
-export default DayButton;
+export default memo(DayButton);

@@ -1,5 +1,3 @@
-import {memo} from 'react';
-
 import AppText from '../../components/AppText';
 
 /** The grid's hours grow by the same factor. The list view scales text fully. */
@@ -7,4 +5,4 @@ export const MAX_GRID_FONT_SCALE = 1.3;
 
 const GridText = textProps => <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} {...textProps} />;
 
-export default memo(GridText);
+export default GridText;

@@ -4,6 +4,9 @@ import GroupedList from '../../components/GroupedList';
 import QueryContent from '../../components/QueryContent';
 import SkeletonList from '../../components/SkeletonList';
 
+// How far past the viewport rows are rendered, in points. In a search, each keystroke replaces all of them.
+const DRAW_DISTANCES = {browsing: 250, searching: 80};
+
 /** Returns the first letter without its accent, or "#" for a character that has no case. */
 const getInitialLetter = client => {
   const [initial] = client.fullName.normalize('NFD');
@@ -23,6 +26,7 @@ const ClientList = ({clientsQuery, isSearching, header, emptyState}) => (
             getGroupTitle={isSearching ? undefined : getInitialLetter}
             renderRow={renderClient}
             header={!isSearching && header}
+            drawDistance={isSearching ? DRAW_DISTANCES.searching : DRAW_DISTANCES.browsing}
             keyboardDismissMode="on-drag"
             onRefresh={clientsQuery.refetch}
             onEndReached={clientsQuery.loadNextPage}

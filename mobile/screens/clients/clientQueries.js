@@ -1,5 +1,3 @@
-import {useDeferredValue} from 'react';
-
 import {useListAppointmentsQuery} from '../../src/api/generated/endpoints';
 import {FULL_PAGE} from '../../src/hooks/practiceQueries';
 import {usePagedQuery} from '../../src/hooks/usePagedQuery';
@@ -9,7 +7,7 @@ export const useClientSearchQuery = (searchText, {isDeleted} = {}) =>
   usePagedQuery({
     url: '/clients',
     tags: ['clients', 'appointments', 'payments'],
-    params: {query: useDeferredValue(searchText.trim()), isDeleted},
+    params: {query: searchText.trim(), isDeleted},
     keepsPreviousItems: true,
   });
 

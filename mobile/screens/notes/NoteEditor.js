@@ -37,12 +37,7 @@ const ContentFields = ({content, onChange}) => {
         onChange={pressure => onChange({pressure: pressure === content.pressure ? null : pressure})}
       />
       {SECTIONS.map(section => (
-        <NoteSection
-          key={section.name}
-          section={section}
-          text={content[section.name]}
-          onChangeText={text => onChange({[section.name]: text})}
-        />
+        <NoteSection key={section.name} section={section} text={content[section.name]} onChange={onChange} />
       ))}
     </>
   );

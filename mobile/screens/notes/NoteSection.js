@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {Pressable, StyleSheet, TextInput, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -11,8 +11,8 @@ import {useThemedStyles} from '../../src/theme/useThemedStyles';
 // Half of the server's limit, so that a section still fits after it is merged with another device's text.
 const MAX_SECTION_LENGTH = 9_950;
 
-/** One of the four sections of a note. Without `onChangeText` it is read-only. */
-const NoteSection = ({section: {label, placeholder}, text, onChangeText}) => {
+/** One of the four sections of a note. Without `onChange` it is read-only. */
+const NoteSection = ({section: {name, label, placeholder}, text, onChange}) => {
   const styles = useThemedStyles(createStyles);
   const {colors, dark} = useTheme();
   const inputRef = useRef(null);
@@ -21,8 +21,8 @@ const NoteSection = ({section: {label, placeholder}, text, onChangeText}) => {
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => inputRef.current?.focus()}>
       <Card style={[styles.card, isFocused && styles.focusedCard]}>
-        <IconTile tone={onChangeText ? 'primary' : 'neutral'}>
-          <AppText aria-hidden color={onChangeText ? 'primary' : 'neutral'} isBold allowFontScaling={false}>
+        <IconTile tone={onChange ? 'primary' : 'neutral'}>
+          <AppText aria-hidden color={onChange ? 'primary' : 'neutral'} isBold allowFontScaling={false}>
             {label[0]}
           </AppText>
         </IconTile>
@@ -30,7 +30,7 @@ const NoteSection = ({section: {label, placeholder}, text, onChangeText}) => {
           <AppText variant="labelMedium" color="onSurfaceMuted">
             {label}
           </AppText>
-          {onChangeText ? (
+          {onChange ? (
             <TextInput
               ref={inputRef}
               aria-label={label}
@@ -43,7 +43,7 @@ const NoteSection = ({section: {label, placeholder}, text, onChangeText}) => {
               placeholder={placeholder}
               placeholderTextColor={colors.onSurfaceMuted}
               value={text}
-              onChangeText={onChangeText}
+              onChangeText={editedText => onChange({[name]: editedText})}
               onFocus={() => setIsFocused(true)}
               onBlur={() => setIsFocused(false)}
               style={styles.input}
@@ -65,4 +65,4 @@ const createStyles = colors =>
     input: {...TYPOGRAPHY.bodyLarge, padding: 0, paddingTop: 0, color: colors.onSurface},
   });
 
-export default NoteSection;
+export default memo(NoteSection);

@@ -1,8 +1,7 @@
-import {useMemo} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useTheme} from 'react-native-paper';
 
-/** Returns `createStyles(colors)` for the current color scheme. */
-export const useThemedStyles = createStyles => {
-  const {colors} = useTheme();
-  return useMemo(() => createStyles(colors), [createStyles, colors]);
-};
+const getStyles = weakMapMemoize((createStyles, colors) => createStyles(colors));
+
+/** Returns `createStyles(colors)` for the current color scheme. All instances of a component share the result. */
+export const useThemedStyles = createStyles => getStyles(createStyles, useTheme().colors);

@@ -1,35 +1,35 @@
 import moment from 'moment-timezone';
 
-import {getLocalDate, getToday} from './dates';
+import {getLocalDate, getLocalTime, getToday, parseUtc} from './dates';
 
 const CLOCK_FORMAT = 'h:mm A';
 const DAY_NAMES_BY_OFFSET = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
 /** "1:00 PM" */
-export const formatClockTime = (instant, timeZone) => moment.tz(instant, timeZone).format(CLOCK_FORMAT);
+export const formatClockTime = (instant, timeZone) => getLocalTime(instant, timeZone).format(CLOCK_FORMAT);
 
 /** 780 gives "1:00 PM". */
 export const formatMinuteOfDay = minuteOfDay => moment.utc(0).add(minuteOfDay, 'minutes').format(CLOCK_FORMAT);
 
 /** "1:00 – 2:00 PM", or "11:30 AM – 12:30 PM" */
 export const formatClockRange = (startsAt, endsAt, timeZone) => {
-  const start = moment.tz(startsAt, timeZone);
-  const end = moment.tz(endsAt, timeZone);
+  const start = getLocalTime(startsAt, timeZone);
+  const end = getLocalTime(endsAt, timeZone);
   return `${start.format(start.format('A') === end.format('A') ? 'h:mm' : CLOCK_FORMAT)} – ${end.format(CLOCK_FORMAT)}`;
 };
 
 /** Formats `localDate` with a moment pattern; by default "Tue, Jan 12". */
-export const formatCalendarDate = (localDate, pattern = 'ddd, MMM D') => moment.utc(localDate).format(pattern);
+export const formatCalendarDate = (localDate, pattern = 'ddd, MMM D') => parseUtc(localDate).format(pattern);
 
 /** "Dec 15" in the current year, else "Dec 15, 2026". `currentYearPattern` replaces the first form. */
 export const formatShortDate = (instant, timeZone, currentYearPattern = 'MMM D') => {
-  const localTime = moment.tz(instant, timeZone);
+  const localTime = getLocalTime(instant, timeZone);
   return localTime.format(localTime.year() === moment.tz(timeZone).year() ? currentYearPattern : 'MMM D, YYYY');
 };
 
 /** "Today", "Tomorrow", "Yesterday", "Fri, Jan 15" or "Dec 15, 2026" */
 export const formatRelativeDate = (instant, timeZone) => {
-  const dayOffset = moment.utc(getLocalDate(instant, timeZone)).diff(moment.utc(getToday(timeZone)), 'days');
+  const dayOffset = parseUtc(getLocalDate(instant, timeZone)).diff(parseUtc(getToday(timeZone)), 'days');
   return DAY_NAMES_BY_OFFSET[dayOffset] ?? formatShortDate(instant, timeZone, 'ddd, MMM D');
 };
 

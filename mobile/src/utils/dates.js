@@ -7,33 +7,38 @@ export const MINUTES_PER_DAY = 1440;
 
 export const getCurrentInstant = () => moment().toISOString();
 
-export const getLocalDate = (instant, timeZone) => moment.tz(instant, timeZone).format(LOCAL_DATE_FORMAT);
+/** Returns a UTC moment for an instant or a local date. Date parses it, because moment's ISO 8601 parser is slow. */
+export const parseUtc = value => moment.utc(new Date(value));
+
+export const getLocalTime = (instant, timeZone) => parseUtc(instant).tz(timeZone);
+
+export const getLocalDate = (instant, timeZone) => getLocalTime(instant, timeZone).format(LOCAL_DATE_FORMAT);
 
 export const getToday = timeZone => moment.tz(timeZone).format(LOCAL_DATE_FORMAT);
 
 /** Returns the local clock time of `instant` in minutes after 00:00. */
 export const getMinuteOfDay = (instant, timeZone) => {
-  const localTime = moment.tz(instant, timeZone);
+  const localTime = getLocalTime(instant, timeZone);
   return localTime.hours() * 60 + localTime.minutes();
 };
 
 /** Returns the instant at which the clock in `timeZone` reads `minuteOfDay` (0 to 1440) on `localDate`. */
 export const resolveLocalTime = (localDate, minuteOfDay, timeZone) => {
-  const clockReading = moment.utc(localDate).add(minuteOfDay, 'minutes').format('YYYY-MM-DDTHH:mm');
+  const clockReading = parseUtc(localDate).add(minuteOfDay, 'minutes').toArray();
   return moment.tz(clockReading, timeZone).toISOString();
 };
 
-export const addMinutes = (instant, minuteCount) => moment.utc(instant).add(minuteCount, 'minutes').toISOString();
+export const addMinutes = (instant, minuteCount) => parseUtc(instant).add(minuteCount, 'minutes').toISOString();
 
-export const addDays = (localDate, dayCount) => moment.utc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+export const addDays = (localDate, dayCount) => parseUtc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
 
 export const addMonths = (localDate, monthCount) =>
-  moment.utc(localDate).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
+  parseUtc(localDate).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
 
 /** Returns the Monday on or before `localDate`. */
-export const getWeekStart = localDate => moment.utc(localDate).startOf('isoWeek').format(LOCAL_DATE_FORMAT);
+export const getWeekStart = localDate => parseUtc(localDate).startOf('isoWeek').format(LOCAL_DATE_FORMAT);
 
-export const getMonthStart = localDate => moment.utc(localDate).startOf('month').format(LOCAL_DATE_FORMAT);
+export const getMonthStart = localDate => parseUtc(localDate).startOf('month').format(LOCAL_DATE_FORMAT);
 
 export const listWeekDates = localDate => {
   const weekStart = getWeekStart(localDate);

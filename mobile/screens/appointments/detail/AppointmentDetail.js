@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 
 import AppointmentMenu from './AppointmentMenu';
 import AppointmentRows from './AppointmentRows';
@@ -35,6 +35,8 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
     CLIENT_QUERY_OPTIONS,
   );
   const {changeStatus, undoChange, undoDialogProps} = useStatusChange(appointment);
+  // The last sections are mostly below the viewport, so they mount after the first frame.
+  const hasLastSections = useDeferredValue(true, false);
   const openForm = () => navigation.navigate('AppointmentForm', {appointmentId});
 
   const headerActions = (
@@ -96,8 +98,8 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
           </Card>
         </>
       ) : null}
-      <PreviousPlanSection appointment={appointment} />
-      <AppointmentMessages appointmentId={appointmentId} />
+      {hasLastSections && <PreviousPlanSection appointment={appointment} />}
+      {hasLastSections && <AppointmentMessages appointmentId={appointmentId} />}
       <ConfirmDialog {...undoDialogProps} />
     </ScreenLayout>
   );

@@ -1,10 +1,10 @@
 import AppointmentDetail from './AppointmentDetail';
 import AppointmentSkeleton from './AppointmentSkeleton';
+import {useAppointmentQuery} from './useAppointmentQuery';
 import QueryScreen from '../../../components/QueryScreen';
-import {useGetAppointmentQuery} from '../../../src/api/generated/endpoints';
 
 const AppointmentDetailScreen = ({route}) => {
-  const appointmentQuery = useGetAppointmentQuery({appointmentId: route.params.appointmentId});
+  const appointmentQuery = useAppointmentQuery(route.params.appointmentId);
   return (
     <QueryScreen title="Appointment" queries={[appointmentQuery]} skeleton={<AppointmentSkeleton />}>
       {appointment => (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -99,4 +100,4 @@ const styles = StyleSheet.create({
   struck: {textDecorationLine: 'line-through'},
 });
 
-export default AppointmentListItem;
+export default memo(AppointmentListItem);

@@ -15,13 +15,13 @@ const MARKERS = [
 
 export const listMarkers = appointment => MARKERS.filter(({field}) => appointment[field]);
 
-/** "1:00". Tiles pass epoch milliseconds to moment, whose own ISO 8601 parser is slow. */
-export const formatShortStart = ({startsAt}, timeZone) => formatClockTime(Date.parse(startsAt), timeZone).split(' ')[0];
+/** "1:00" */
+export const formatShortStart = ({startsAt}, timeZone) => formatClockTime(startsAt, timeZone).split(' ')[0];
 
 /** The accessible name of an appointment, which includes everything that its color and icons convey. */
 export const describeAppointment = (appointment, timeZone) =>
   [
-    formatClockRange(Date.parse(appointment.startsAt), Date.parse(appointment.endsAt), timeZone),
+    formatClockRange(appointment.startsAt, appointment.endsAt, timeZone),
     appointment.clientName,
     `${appointment.serviceName} with ${appointment.memberName}`,
     APPOINTMENT_STATUSES[appointment.status].label,
