@@ -7,7 +7,7 @@ import Divider from './Divider';
 import SectionHeading from './SectionHeading';
 import {useOpenRecordIds} from '../src/hooks/useOpenRecordIds';
 import {usePullToRefresh} from '../src/hooks/usePullToRefresh';
-import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
+import {CONTENT_COLUMN, RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
 const buildEntries = (items, getGroupTitle) => {
@@ -68,7 +68,7 @@ const GroupedList = ({items, getGroupTitle = getEmptyTitle, renderRow, header, o
 
 const createStyles = colors =>
   StyleSheet.create({
-    column: {width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center', paddingHorizontal: SPACING.page},
+    column: CONTENT_COLUMN,
     groupStart: {gap: SPACING.lg, paddingTop: SPACING.lg},
     row: {
       paddingHorizontal: SPACING.card,

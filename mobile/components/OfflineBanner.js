@@ -8,7 +8,7 @@ import {useSession} from '../src/hooks/useSession';
 import {selectLastSyncedAt} from '../src/offline/connectionSlice';
 import {selectQueuedCount, selectRefusedCount} from '../src/offline/queueSelectors';
 import {useIsOnline} from '../src/offline/useIsOnline';
-import {SPACING} from '../src/theme/scales';
+import {CONTENT_COLUMN, SPACING} from '../src/theme/scales';
 import {formatClockTime, formatShortDate} from '../src/utils/dateFormats';
 import {getLocalDate, getToday} from '../src/utils/dates';
 import {formatCount} from '../src/utils/text';
@@ -34,7 +34,7 @@ const DisconnectedBanner = ({subject, queuedCount, onReview}) => {
 };
 
 /** Renders nothing while the app is online and in sync. `subject` names what the screen shows: "your calendar". */
-const OfflineBanner = ({subject, style}) => {
+const OfflineBanner = ({subject}) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const queuedCount = useSelector(selectQueuedCount);
@@ -45,7 +45,7 @@ const OfflineBanner = ({subject, style}) => {
     return null;
   }
   return (
-    <View style={[styles.container, style]}>
+    <View style={styles.container}>
       {!isOnline && <DisconnectedBanner subject={subject} queuedCount={queuedCount} onReview={openReview} />}
       {refusedCount > 0 && (
         <Banner
@@ -64,7 +64,7 @@ const OfflineBanner = ({subject, style}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {gap: SPACING.sm},
+  container: {...CONTENT_COLUMN, gap: SPACING.sm, paddingVertical: SPACING.sm},
 });
 
 export default OfflineBanner;

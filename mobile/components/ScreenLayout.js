@@ -26,7 +26,7 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
   return (
     <View style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
       {header ?? <View style={{height: insets.top}} />}
-      {offlineSubject && <OfflineBanner subject={offlineSubject} style={[styles.column, styles.banner]} />}
+      {offlineSubject && <OfflineBanner subject={offlineSubject} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + SPACING.xl}
@@ -61,7 +61,6 @@ const createStyles = colors =>
     screen: {flex: 1, backgroundColor: colors.background},
     body: {flex: 1},
     column: CONTENT_COLUMN,
-    banner: {paddingVertical: SPACING.sm},
     scrollContent: {flexGrow: 1, gap: SPACING.lg, paddingTop: SPACING.card},
     footer: {borderTopWidth: 1, borderTopColor: colors.outlineVariant, backgroundColor: colors.surface},
     footerContent: {gap: SPACING.sm, paddingVertical: SPACING.lg},

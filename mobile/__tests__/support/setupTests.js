@@ -1,4 +1,5 @@
 import {setMaxListeners} from 'node:events';
+import {setTimeout as waitForTimers} from 'node:timers/promises';
 
 import {configure} from '@testing-library/react-native';
 import moment from 'moment-timezone';
@@ -22,3 +23,6 @@ moment.now = () => Date.now() + Number(process.env.TEST_CLOCK_OFFSET_MS);
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A stopped store notifies its subscribers in one more frame, which must run before Jest removes the environment.
+afterAll(() => waitForTimers());

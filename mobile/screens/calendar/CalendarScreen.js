@@ -15,13 +15,12 @@ import ViewControls from './ViewControls';
 import WeekGrid from './WeekGrid';
 import WeekRoster from './WeekRoster';
 import FloatingAddButton from '../../components/FloatingAddButton';
-import OfflineBanner from '../../components/OfflineBanner';
 import ScreenLayout from '../../components/ScreenLayout';
 import {useIsWideLayout} from '../../src/hooks/useIsWideLayout';
 import {usePreference} from '../../src/hooks/usePreference';
 import {usePullToRefresh} from '../../src/hooks/usePullToRefresh';
 import {useSession} from '../../src/hooks/useSession';
-import {SIZE, SPACING} from '../../src/theme/scales';
+import {SIZE} from '../../src/theme/scales';
 import {addDays, getWeekStart} from '../../src/utils/dates';
 
 const selectViewComponent = (view, memberCount, isWideLayout) => {
@@ -73,6 +72,7 @@ const CalendarScreen = ({navigation, route}) => {
   return (
     <ScreenLayout
       isScrollable={false}
+      offlineSubject="your calendar"
       header={
         <CalendarHeader
           localDate={localDate}
@@ -83,7 +83,6 @@ const CalendarScreen = ({navigation, route}) => {
         />
       }
       floatingButton={<FloatingAddButton label="New appointment" onPress={addAppointment} />}>
-      <OfflineBanner subject="your calendar" style={styles.offlineBanner} />
       <CalendarActionsProvider localDate={localDate}>
         {week ? (
           <CalendarContent
@@ -107,7 +106,6 @@ const CalendarScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  offlineBanner: {paddingHorizontal: SPACING.page, paddingVertical: SPACING.sm},
   fallback: {flexGrow: 1, paddingBottom: SIZE.floatingButton},
 });
 

@@ -2,8 +2,7 @@ import {useMemo} from 'react';
 
 import {listCalendarMembers} from './schedules/daySchedules';
 import {useListAvailabilityQuery} from '../../src/api/generated/endpoints';
-import {useMembersQuery, useWeekAppointmentsQuery} from '../../src/hooks/practiceQueries';
-import {useWeekTimeOffQuery} from '../../src/hooks/scheduleQueries';
+import {useMembersQuery, useWeekAppointmentsQuery, useWeekTimeOffQuery} from '../../src/hooks/practiceQueries';
 import {useSession} from '../../src/hooks/useSession';
 
 /**

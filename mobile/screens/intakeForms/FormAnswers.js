@@ -1,5 +1,5 @@
 import {Fragment} from 'react';
-import {Linking, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {listAnswerSections} from './answerSections';
 import AppText from '../../components/AppText';
@@ -9,10 +9,10 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionHeading from '../../components/SectionHeading';
 import {useSession} from '../../src/hooks/useSession';
-import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {SPACING} from '../../src/theme/scales';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
 import {formatPhone, joinDetails} from '../../src/utils/text';
+import {useOpenContact} from '../clients/useOpenContact';
 
 const AnswerRow = ({label, text}) => (
   <View accessible style={styles.answer}>
@@ -26,16 +26,15 @@ const AnswerRow = ({label, text}) => (
 );
 
 const EmergencyContactRow = ({name, phone}) => {
-  const showSnackbar = useSnackbar();
+  const openContact = useOpenContact();
   const {countryCode} = useSession().business;
-  const callContact = () => Linking.openURL(`tel:${phone}`).catch(() => showSnackbar('This device can’t make calls.'));
 
   return phone ? (
     <ListRow
       icon="phone-outline"
       title={name || 'No name given'}
       subtitle={`Call ${formatPhone(phone, countryCode)}`}
-      onPress={callContact}
+      onPress={() => openContact('call', phone)}
     />
   ) : (
     <ListRow icon="phone-off-outline" tone="neutral" title={name || 'None given'} />

@@ -14,7 +14,7 @@ const MAX_SECTION_LENGTH = 9_950;
 /** One of the four sections of a note. Without `onChange` it is read-only. */
 const NoteSection = ({section: {name, label, placeholder}, text, onChange}) => {
   const styles = useThemedStyles(createStyles);
-  const {colors, dark} = useTheme();
+  const {colors} = useTheme();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -39,7 +39,7 @@ const NoteSection = ({section: {name, label, placeholder}, text, onChange}) => {
               textAlignVertical="top"
               maxLength={Math.max(MAX_SECTION_LENGTH, text.length)}
               maxFontSizeMultiplier={2}
-              keyboardAppearance={dark ? 'dark' : 'light'}
+
               placeholder={placeholder}
               placeholderTextColor={colors.onSurfaceMuted}
               value={text}

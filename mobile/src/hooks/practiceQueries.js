@@ -1,5 +1,10 @@
 import {useSession} from './useSession';
-import {useListAppointmentsQuery, useListMembersQuery, useListServicesQuery} from '../api/generated/endpoints';
+import {
+  useListAppointmentsQuery,
+  useListMembersQuery,
+  useListServicesQuery,
+  useListTimeOffQuery,
+} from '../api/generated/endpoints';
 import {getWeekRange} from '../utils/dates';
 
 // Screens share these hooks so that they share cache entries with each other and with the offline prefetch.
@@ -11,6 +16,10 @@ export const useMembersQuery = () => useListMembersQuery(FULL_PAGE);
 
 export const useServicesQuery = () => useListServicesQuery(FULL_PAGE);
 
+const useWeekArguments = localDate => ({...getWeekRange(localDate, useSession().business.timeZone), ...FULL_PAGE});
+
 /** All visible appointments in the week of `localDate`. */
-export const useWeekAppointmentsQuery = localDate =>
-  useListAppointmentsQuery({...getWeekRange(localDate, useSession().business.timeZone), ...FULL_PAGE});
+export const useWeekAppointmentsQuery = localDate => useListAppointmentsQuery(useWeekArguments(localDate));
+
+/** All visible time off that overlaps the week of `localDate`. */
+export const useWeekTimeOffQuery = localDate => useListTimeOffQuery(useWeekArguments(localDate));
