@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {formatBlockScope} from './blockText';
+import {formatBlockScope} from './blockTexts';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';

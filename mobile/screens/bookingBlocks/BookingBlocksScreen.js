@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import BlockSheet from './BlockSheet';
-import {formatBlockScope} from './blockText';
+import {formatBlockScope} from './blockTexts';
 import {useBookingBlocksQuery} from './useBookingBlocksQuery';
 import Banner from '../../components/Banner';
 import EmptyState from '../../components/EmptyState';
