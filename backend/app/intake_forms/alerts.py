@@ -13,7 +13,7 @@ NEGATIVE_ANSWERS = {"", "no", "nope", "none", "none known", "nothing", "nil", "n
 MAX_ALERT_LENGTH = 240
 
 
-def format_full_date(local_date: date) -> str:
+def format_abbreviated_date(local_date: date) -> str:
     """Return local_date as "Jun 7, 2027"."""
     return f"{local_date:%b} {local_date.day}, {local_date.year}"
 
@@ -28,7 +28,7 @@ def format_pregnancy_alert(form: IntakeForm) -> str | None:
     if form.pregnancy == Pregnancy.NO:
         return None
     status_text = "Pregnant" if form.pregnancy == Pregnancy.YES else "Possibly pregnant"
-    return f"{status_text}, due {format_full_date(form.due_date)}" if form.due_date else status_text
+    return f"{status_text}, due {format_abbreviated_date(form.due_date)}" if form.due_date else status_text
 
 
 def list_alerts(form: IntakeForm) -> list[str]:
@@ -56,6 +56,6 @@ def build_reported_alerts(forms: Sequence[IntakeForm], time_zone: ZoneInfo) -> s
             continue
         listed_alerts.update(map(fold_text, alerts))
         text = ". ".join(shorten(alert, MAX_ALERT_LENGTH, placeholder="… (more in the form)") for alert in alerts)
-        date_text = format_full_date(get_local_date(form.created_at, time_zone))
+        date_text = format_abbreviated_date(get_local_date(form.created_at, time_zone))
         lines.append(f"{text}." if form is forms[0] else f"Earlier form, {date_text} – {text}.")
     return "\n".join(lines)

@@ -25,5 +25,4 @@ def build_request_email(business: Business, client: Client, token: str, lifetime
         links=[build_form_link(token)],
         footnote=f"This link is for {client.first_name} only, and works for {lifetime_days} days.",
         sender_name=business.name,
-        reply_to=business.contact_email,
     )

@@ -99,5 +99,5 @@ async def submit_form_page(
 @router.get("/health-form/{token}/sent")
 async def show_sent_page(target: Target) -> Response:
     text = f"{target.business.name} has your answers. To keep them private, this link won’t show them again."
-    link = ("Back to your appointment", f"/manage/{target.appointment.manage_token}") if target.appointment else None
+    link = ("Back to your appointment", target.appointment.manage_path) if target.appointment else None
     return render_message_page(PageMessage("check", "success", "Your health form is sent", text, link))

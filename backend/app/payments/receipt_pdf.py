@@ -4,7 +4,7 @@ from collections.abc import Iterator, Sequence
 
 from reportlab.lib.enums import TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.platypus import Flowable, Spacer, Table
+from reportlab.platypus import Flowable, Paragraph, Spacer, Table
 
 from app.businesses.models import Business
 from app.core.formatting import format_amount
@@ -18,7 +18,7 @@ WIDE_COLUMN_WIDTH = CONTENT_WIDTH - NARROW_COLUMN_WIDTH
 SECTION_GAP = 10
 
 
-def build_row(cells: Sequence[Flowable], column_widths: Sequence[int]) -> Table:
+def build_row(cells: list[Paragraph], column_widths: Sequence[int]) -> Table:
     style = [(padding, (0, 0), (-1, -1), 0) for padding in ("LEFTPADDING", "RIGHTPADDING")]
     return Table([cells], colWidths=column_widths, style=style)
 

@@ -557,7 +557,11 @@ def upgrade() -> None:
         op.f("ix_appointments_business_id_starts_at"), "appointments", ["business_id", "starts_at"], unique=False
     )
     op.create_index(
-        op.f("ix_appointments_client_id_starts_at"), "appointments", ["client_id", "starts_at"], unique=False
+        op.f("ix_appointments_client_id_starts_at"),
+        "appointments",
+        ["client_id", "starts_at"],
+        unique=False,
+        postgresql_include=["member_id", "status"],
     )
     op.create_index(
         op.f("ix_appointments_member_id_starts_at"),

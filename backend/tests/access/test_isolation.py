@@ -14,7 +14,7 @@ from tests.support.factories import create_client, set_work_hours
 from tests.support.request_templates import RequestTemplate
 from tests.support.sample_records import create_business_records, create_member_records
 
-ID_FILTERS = [template for policy, template in MATRIX if policy == FILTERED_LIST and template.list_record_id_names()]
+ID_FILTERS = [template for policy, template in MATRIX if policy == FILTERED_LIST]
 RECORD_IDS = [
     (template, id_name)
     for policy, template in MATRIX
@@ -53,7 +53,7 @@ async def temporary_context(practice):
 async def test_one_id_of_another_business_is_not_found(practice, template, id_name):
     values = practice.values["owner"] | {id_name: practice.values["other_owner"][id_name]}
 
-    response, changed_rows = await practice.send_and_roll_back(template, "owner", values)
+    response, changed_rows = await practice.send_and_compare_rows(template, "owner", values)
 
     assert (read_error(response), changed_rows) == (NOT_FOUND, set())
 
@@ -62,7 +62,7 @@ async def test_one_id_of_another_business_is_not_found(practice, template, id_na
 async def test_one_id_of_a_colleague_is_denied_to_a_partial_member(practice, template, id_name):
     values = practice.values["partial"] | {id_name: practice.values["owner"][id_name]}
 
-    response, changed_rows = await practice.send_and_roll_back(template, "partial", values)
+    response, changed_rows = await practice.send_and_compare_rows(template, "partial", values)
 
     assert (read_error(response), changed_rows) == (DENIED, set())
 
@@ -72,7 +72,7 @@ async def test_series_that_is_not_visible_is_not_replayed(practice, caller_name,
     template = RequestTemplate("PUT /series/{series_id}", VISIT | RECURRENCE)
     values = practice.values[caller_name] | {"series_id": practice.values["owner"]["series_id"]}
 
-    response, changed_rows = await practice.send_and_roll_back(template, caller_name, values)
+    response, changed_rows = await practice.send_and_compare_rows(template, caller_name, values)
 
     assert (read_error(response), changed_rows) == (expected_error, set())
 

@@ -41,28 +41,28 @@ def test_every_page_has_a_request():
 
 @pytest.mark.parametrize(("template", "caller_name", "member_name"), ALLOWED_CELLS, ids=str)
 async def test_allowed_request_succeeds(practice, template, caller_name, member_name):
-    response, _ = await practice.send_and_roll_back(template, caller_name, practice.values[member_name])
+    response = await practice.send_and_roll_back(template, caller_name, practice.values[member_name])
 
     assert response.is_success, response.text
 
 
 @pytest.mark.parametrize(("template", "caller_name", "member_name", "expected_error"), REFUSED_CELLS, ids=str)
 async def test_other_request_is_refused_without_a_write(practice, template, caller_name, member_name, expected_error):
-    response, changed_rows = await practice.send_and_roll_back(template, caller_name, practice.values[member_name])
+    response, changed_rows = await practice.send_and_compare_rows(template, caller_name, practice.values[member_name])
 
     assert (read_error(response), changed_rows) == (expected_error, set())
 
 
 @pytest.mark.parametrize("template", PAGE_REQUESTS, ids=str)
 async def test_page_request_is_valid(practice, template):
-    response, _ = await practice.send_and_roll_back(template, "agent", practice.values["owner"])
+    response = await practice.send_and_roll_back(template, "agent", practice.values["owner"])
 
     assert not response.is_error
 
 
 @pytest.mark.parametrize(("template", "caller_name"), READS, ids=str)
 async def test_get_changes_nothing(practice, template, caller_name):
-    _, changed_rows = await practice.send_and_roll_back(template, caller_name, practice.values["owner"])
+    _, changed_rows = await practice.send_and_compare_rows(template, caller_name, practice.values["owner"])
 
     assert changed_rows == set()
 
@@ -71,6 +71,6 @@ async def test_get_changes_nothing(practice, template, caller_name):
 async def test_unauthenticated_write_is_rate_limited(monkeypatch, settings, practice, template):
     monkeypatch.setattr(settings, "public_rate_limit", "0/minute")
 
-    response, _ = await practice.send_and_roll_back(template, "no_token", practice.values["owner"])
+    response = await practice.send_and_roll_back(template, "no_token", practice.values["owner"])
 
     assert read_error(response) == (429, "rate_limited")

@@ -39,7 +39,11 @@ class SamplePractice:
         return await template.send_parts(self.http_client, parts)
 
     async def send_and_roll_back(self, template, caller_name, placeholder_values):
-        """Return the response and the set of rows that the request wrote or deleted."""
+        async with roll_back_changes(self.app):
+            return await self.send_request(template, caller_name, placeholder_values)
+
+    async def send_and_compare_rows(self, template, caller_name, placeholder_values):
+        """Like send_and_roll_back, but also return the set of rows that the request wrote or deleted."""
         async with roll_back_changes(self.app) as context:
             response = await self.send_request(template, caller_name, placeholder_values)
             return response, await read_all_rows(context) ^ self.initial_rows
