@@ -33,9 +33,7 @@ async def list_appointments(
 ) -> Page[AppointmentResponse]:
     pagination = PageRequest(appointment_filter.cursor, appointment_filter.limit)
     query = apply_appointment_filter(select_appointment_rows(current_member, current_time), appointment_filter)
-    rows = await db_session.execute(
-        pagination.restrict_query(query, SORT_COLUMNS, is_descending=appointment_filter.is_descending)
-    )
+    rows = await pagination.fetch_rows(db_session, query, SORT_COLUMNS, is_descending=appointment_filter.is_descending)
     build_item = partial(build_appointment_response, current_member=current_member, current_time=current_time)
     return pagination.build_row_page(build_item, rows, SORT_COLUMNS)
 

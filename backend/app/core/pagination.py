@@ -11,8 +11,10 @@ from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
 from sqlalchemy import Result, Select, literal, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from app.core.database import force_custom_plans
 from app.core.errors import ValidationFailedError
 from app.core.schemas import ApiSchema, Instant, LongText
 
@@ -56,8 +58,14 @@ class PageRequest:
             sort_key, cursor_key = tuple_(*sort_columns), tuple_(*decode_cursor(self.cursor, sort_columns))
             query = query.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
         ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
-        # With LIMIT as a parameter, PostgreSQL's generic plan expects to return a tenth of all rows.
-        return query.order_by(*ordering).limit(literal(self.limit + 1, literal_execute=True))
+        return query.order_by(*ordering).limit(self.limit + 1)
+
+    async def fetch_rows(
+        self, db_session: AsyncSession, query: SelectT, sort_columns: SortColumns, *, is_descending: bool = False
+    ) -> Result[*tuple[Any, ...]]:
+        """Execute the restricted query on a table whose row count varies widely between businesses."""
+        await force_custom_plans(db_session)
+        return await db_session.execute(self.restrict_query(query, sort_columns, is_descending=is_descending))
 
     def build_page(
         self, build_item: Callable[[Any], ItemT], rows: Sequence[Any], sort_columns: SortColumns

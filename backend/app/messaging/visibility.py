@@ -1,4 +1,4 @@
-from sqlalchemy import Select
+from sqlalchemy import Select, func
 
 from app.appointments.models import Appointment
 from app.appointments.visibility import select_visible_appointments
@@ -20,7 +20,7 @@ def select_visible_message_logs(current_member: Member) -> Select[MessageLog]:
     if current_member.has_full_access:
         return query
     # For the equivalent IS NULL OR = condition, the planner expects almost no match and scans the whole table.
-    is_about_current_client = (Appointment.client_id != CONTENT_CLIENT_ID).is_not(True)
+    is_about_current_client = func.coalesce(Appointment.client_id == CONTENT_CLIENT_ID, True)
     is_for_client_or_self = (MessageLog.content_format != ContentFormat.MEMBER_NOTICE) | (
         MessageLog.content["member_id"].as_string() == str(current_member.id)
     )

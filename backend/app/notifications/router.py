@@ -19,9 +19,9 @@ async def list_notifications(
     db_session: DbSession, current_member: CurrentMember, pagination: Pagination
 ) -> Page[NotificationResponse]:
     """Return the member's notifications, newest first."""
-    query = pagination.restrict_query(select_visible_notifications(current_member), SORT_COLUMNS, is_descending=True)
-    notifications = await db_session.scalars(query)
-    return pagination.build_page(NotificationResponse.model_validate, notifications.all(), SORT_COLUMNS)
+    query = select_visible_notifications(current_member)
+    rows = await pagination.fetch_rows(db_session, query, SORT_COLUMNS, is_descending=True)
+    return pagination.build_page(NotificationResponse.model_validate, rows.scalars().all(), SORT_COLUMNS)
 
 
 @router.post("/read", status_code=204)

@@ -29,7 +29,7 @@ async def list_payments(
     """Return charges and refunds, newest first."""
     pagination = PageRequest(payment_filter.cursor, payment_filter.limit)
     query = apply_payment_filter(select_payment_rows(current_member), payment_filter, current_member.business.zone_info)
-    rows = await db_session.execute(pagination.restrict_query(query, SORT_COLUMNS, is_descending=True))
+    rows = await pagination.fetch_rows(db_session, query, SORT_COLUMNS, is_descending=True)
     return pagination.build_row_page(PaymentResponse.model_validate, rows, SORT_COLUMNS)
 
 

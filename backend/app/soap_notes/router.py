@@ -51,7 +51,7 @@ async def list_soap_notes(
 ) -> Page[SoapNoteResponse]:
     """Return notes, latest session first."""
     query = select_note_rows(current_member, client_id=client_id, member_id=member_id, status=status)
-    rows = await db_session.execute(pagination.restrict_query(query, NOTE_SORT_COLUMNS, is_descending=True))
+    rows = await pagination.fetch_rows(db_session, query, NOTE_SORT_COLUMNS, is_descending=True)
     return pagination.build_row_page(SoapNoteResponse.model_validate, rows, NOTE_SORT_COLUMNS)
 
 
@@ -65,7 +65,7 @@ async def list_unwritten_sessions(
 ) -> Page[SessionSummary]:
     """Return the completed appointments of the last 90 days that have no note, latest first."""
     query = select_unwritten_session_rows(current_member, member_id, current_time)
-    rows = await db_session.execute(pagination.restrict_query(query, SESSION_SORT_COLUMNS, is_descending=True))
+    rows = await pagination.fetch_rows(db_session, query, SESSION_SORT_COLUMNS, is_descending=True)
     return pagination.build_page(SessionSummary.model_validate, rows.all(), SESSION_SORT_COLUMNS)
 
 
