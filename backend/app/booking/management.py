@@ -1,7 +1,7 @@
 """What a customer can do with a manage link: see, cancel and reschedule one appointment."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,6 +16,7 @@ from app.businesses.models import Business
 from app.core.errors import ApiError, InvalidTransitionError, NotFoundError
 from app.members.models import Member, MemberStatus
 from app.payments.models import Payment, PaymentKind, PaymentStatus
+from app.payments.refund_alerts import MANUAL_REFUND_ALERT, alert_owner
 from app.payments.refunds import refund_prepayment
 from app.services.models import Service
 
@@ -38,12 +39,7 @@ class ManagedBooking:
 
     def is_changeable(self, current_time: datetime) -> bool:
         is_booked = self.appointment.status == AppointmentStatus.BOOKED
-        return is_booked and current_time <= get_cutoff_time(self.business, self.appointment.starts_at)
-
-
-def get_cutoff_time(business: Business, starts_at: datetime) -> datetime:
-    """Return the last instant at which a customer may cancel or reschedule."""
-    return starts_at - timedelta(hours=business.cancel_cutoff_hours)
+        return is_booked and current_time <= self.business.get_cutoff_time(self.appointment.starts_at)
 
 
 async def get_managed_booking(db_session: AsyncSession, manage_token: str) -> ManagedBooking:
@@ -96,7 +92,9 @@ async def cancel_booking(db_session: AsyncSession, manage_token: str, current_ti
     check_is_changeable(booking, current_time)
     appointment = booking.appointment
     origin = ChangeOrigin(booking.business, current_time)
-    await refund_prepayment(db_session, appointment, current_time)
+    for refund in await refund_prepayment(db_session, appointment, current_time):
+        if not refund.method.uses_gateway:
+            await alert_owner(db_session, booking.business, MANUAL_REFUND_ALERT, refund, current_time)
     await set_appointment_status(db_session, appointment, AppointmentStatus.CANCELLED, origin, CUSTOMER_CANCEL_REASON)
     return appointment
 

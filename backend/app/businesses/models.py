@@ -1,3 +1,4 @@
+from datetime import datetime, timedelta
 from enum import StrEnum, auto
 from zoneinfo import ZoneInfo
 
@@ -63,6 +64,10 @@ class Business(Record):
     @property
     def booking_path(self) -> str:
         return f"/book/{self.slug}"
+
+    def get_cutoff_time(self, starts_at: datetime) -> datetime:
+        """Return the last instant at which a customer may cancel or reschedule."""
+        return starts_at - timedelta(hours=self.cancel_cutoff_hours)
 
 
 @event.listens_for(Business, "before_insert")

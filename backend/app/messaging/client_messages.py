@@ -1,6 +1,6 @@
 """The text of the emails and SMS that a client gets about an appointment."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from app.core.formatting import format_amount, format_short_date_time
 from app.intake_forms.emails import build_form_link
@@ -19,10 +19,6 @@ SUBJECT_AND_HEADING_TEMPLATES = {
 }
 
 
-def get_manage_path(details: NoticeDetails) -> str:
-    return f"/manage/{details.appointment.manage_token}"
-
-
 def get_placeholder_values(details: NoticeDetails, settings: Settings) -> PlaceholderValues:
     return build_placeholder_values(
         details.business,
@@ -30,7 +26,7 @@ def get_placeholder_values(details: NoticeDetails, settings: Settings) -> Placeh
         first_name=details.client.first_name,
         service=details.service.name,
         therapist=details.member.display_name,
-        manage_link=settings.public_url + get_manage_path(details),
+        manage_link=settings.public_url + details.appointment.manage_path,
     )
 
 
@@ -43,22 +39,22 @@ def get_body_template(details: NoticeDetails) -> str:
     }[details.kind]
 
 
-def get_cutoff_time(details: NoticeDetails) -> datetime:
-    return details.notice.starts_at - timedelta(hours=details.business.cancel_cutoff_hours)
-
-
 def list_links(details: NoticeDetails, current_time: datetime) -> list[EmailLink]:
     if details.kind == MessageKind.CANCELLED:
-        rebooking_link = EmailLink(label="Book another time", path=f"/book/{details.business.slug}")
+        rebooking_link = EmailLink(label="Book another time", path=details.business.booking_path)
         return [rebooking_link] if details.business.is_published else []
-    label = "Reschedule or cancel" if current_time <= get_cutoff_time(details) else "View appointment"
+    label = (
+        "Reschedule or cancel"
+        if current_time <= details.business.get_cutoff_time(details.notice.starts_at)
+        else "View appointment"
+    )
     form_links = [] if details.client.intake_submitted_at else [build_form_link(details.appointment.manage_token)]
-    return [EmailLink(label=label, path=get_manage_path(details)), *form_links]
+    return [EmailLink(label=label, path=details.appointment.manage_path), *form_links]
 
 
 def build_footnote(details: NoticeDetails, practice_phone: str, current_time: datetime) -> str:
     contact_text = f"Questions? Reply to this email{f' or call {practice_phone}' if practice_phone else ''}."
-    cutoff_time = get_cutoff_time(details)
+    cutoff_time = details.business.get_cutoff_time(details.notice.starts_at)
     if details.kind == MessageKind.CANCELLED or current_time > cutoff_time:
         return contact_text
     cutoff_text = format_short_date_time(cutoff_time.astimezone(details.business.zone_info))

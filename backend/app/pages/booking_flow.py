@@ -11,7 +11,6 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from pydantic import BeforeValidator
 
 from app.booking.catalog import get_bookable_service, list_provider_ids, list_providers
-from app.booking.management import get_cutoff_time
 from app.booking.online_slots import SlotSearch
 from app.booking.schemas import BookingSource
 from app.businesses.models import Business
@@ -82,7 +81,7 @@ class BookingFlow:
         """The cancellation cutoff of the chosen time, or None when it has already passed."""
         if self.choice.starts_at is None:
             return None
-        cutoff_time = get_cutoff_time(self.business, self.choice.starts_at)
+        cutoff_time = self.business.get_cutoff_time(self.choice.starts_at)
         return cutoff_time.astimezone(self.business.zone_info) if cutoff_time > self.slot_search.current_time else None
 
     def build_parameters(self, *omitted_fields: str) -> dict[str, str]:

@@ -12,7 +12,6 @@ from app.booking.management import (
     CutoffPassedError,
     ManagedBooking,
     cancel_booking,
-    get_cutoff_time,
     get_managed_booking,
     load_reschedule_search,
     reschedule_booking,
@@ -40,13 +39,9 @@ async def get_page_booking(manage_token: ShortText, db_session: DbSession) -> Ma
 Booking = Annotated[ManagedBooking, Depends(get_page_booking)]
 
 
-def build_manage_path(booking: ManagedBooking) -> str:
-    return f"/manage/{booking.appointment.manage_token}"
-
-
 def redirect_to_appointment(booking: ManagedBooking) -> Response:
     """The appointment's page explains why it cannot be changed, so each refusal leads there."""
-    return RedirectResponse(build_manage_path(booking), 303)
+    return RedirectResponse(booking.appointment.manage_path, 303)
 
 
 def render_manage_page(
@@ -57,7 +52,7 @@ def render_manage_page(
         "business": booking.business,
         "service": booking.service,
         "member": booking.member,
-        "manage_path": build_manage_path(booking),
+        "manage_path": booking.appointment.manage_path,
         "local_start": booking.appointment.starts_at.astimezone(booking.business.zone_info),
     }
     return render_page(template_name, variables, status_code, is_embeddable=True)
@@ -85,7 +80,7 @@ async def show_appointment_page(
         outcome=outcome,
         is_changeable=booking.is_changeable(current_time),
         has_ended=booking.appointment.ends_at <= current_time,
-        cutoff_time=get_cutoff_time(booking.business, booking.appointment.starts_at),
+        cutoff_time=booking.business.get_cutoff_time(booking.appointment.starts_at),
         form_path=build_form_path(booking.appointment.manage_token),
         has_sent_form=await has_appointment_form(db_session, booking.appointment),
         refunded_cents=await sum_refunded_cents(db_session, booking.appointment),
@@ -140,4 +135,4 @@ async def submit_reschedule_page(
     except SlotUnavailableError:
         local_date = get_local_date(starts_at, booking.business.zone_info)
         return await render_reschedule_page(db_session, booking, local_date, current_time, is_slot_lost=True)
-    return RedirectResponse(f"{build_manage_path(booking)}?outcome=moved", 303)
+    return RedirectResponse(f"{booking.appointment.manage_path}?outcome=moved", 303)

@@ -1,5 +1,6 @@
-"""Tells the owner about a failed refund. The worker sends most refunds, so no screen shows their result."""
+"""Tells the owner about a refund that needs their action. No member sees one that a customer or the worker causes."""
 
+from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import select
@@ -15,28 +16,41 @@ from app.notifications.models import Notification
 from app.payments.models import Payment
 from app.payments.responses import load_payment_response
 
-ALERT_TITLE = "A refund didn’t go through"
+
+@dataclass(frozen=True)
+class RefundAlert:
+    title: str
+    instruction: str
 
 
-async def report_failed_refund(
-    db_session: AsyncSession, business: Business, refund: Payment, current_time: datetime
+FAILED_REFUND_ALERT = RefundAlert(
+    "A refund didn’t go through", "Open the original payment to try again, or repay them another way."
+)
+MANUAL_REFUND_ALERT = RefundAlert(
+    "A refund for you to pay",
+    "They cancelled online in time. The refund is recorded, but Effleur can only send card refunds.",
+)
+
+
+async def alert_owner(
+    db_session: AsyncSession, business: Business, alert: RefundAlert, refund: Payment, current_time: datetime
 ) -> None:
     owner = (await db_session.scalars(select(Member).filter_by(business_id=business.id, role=MemberRole.OWNER))).one()
     client_name = (await load_payment_response(db_session, owner, refund)).client_name or "an online customer"
-    text = f"{format_amount(refund.amount_cents, business.currency)} wasn’t returned to {client_name}."
+    text = f"{format_amount(refund.amount_cents, business.currency)} is still owed to {client_name}."
     db_session.add(
         Notification(
             user_id=owner.user_id,
             business_id=business.id,
             appointment_id=refund.appointment_id,
-            title=ALERT_TITLE,
+            title=alert.title,
             body=text,
         )
     )
     content = EmailContent(
-        subject=ALERT_TITLE,
-        heading=ALERT_TITLE,
-        paragraphs=[text, "Open the original payment to try again, or repay them another way."],
+        subject=alert.title,
+        heading=alert.title,
+        paragraphs=[text, alert.instruction],
         links=[EmailLink(label="Open Payments", path="/app/payments")],
     )
     queue_email(db_session, MessageKind.REFUND_ALERT, owner.email, content, current_time, business_id=business.id)

@@ -67,18 +67,28 @@ async def add_refund(
     return await add_payment(db_session, refund)
 
 
-async def refund_remainder(db_session: AsyncSession, payment: Payment, reason: str, current_time: datetime) -> None:
-    if refundable_cents := await calculate_refundable_cents(db_session, payment):
-        await add_refund(db_session, payment, refundable_cents, RefundCreate(id=uuid4(), reason=reason), current_time)
+async def refund_remainder(
+    db_session: AsyncSession, payment: Payment, reason: str, current_time: datetime
+) -> Payment | None:
+    refundable_cents = await calculate_refundable_cents(db_session, payment)
+    if refundable_cents == 0:
+        return None
+    return await add_refund(
+        db_session, payment, refundable_cents, RefundCreate(id=uuid4(), reason=reason), current_time
+    )
 
 
-async def refund_prepayment(db_session: AsyncSession, appointment: Appointment, current_time: datetime) -> None:
+async def refund_prepayment(
+    db_session: AsyncSession, appointment: Appointment, current_time: datetime
+) -> list[Payment]:
     """Refund each charge for appointment, a pending one once it succeeds. The worker sends the card refunds."""
-    payments = await db_session.scalars(select(Payment).where(Payment.appointment_id == appointment.id))
-    for payment in payments.all():
+    refunds = []
+    for payment in await db_session.scalars(select(Payment).where(Payment.appointment_id == appointment.id)):
         if payment.status == PaymentStatus.PENDING and payment.kind != PaymentKind.REFUND:
             payment.is_refunded_on_success = True
-        await refund_remainder(db_session, payment, PREPAYMENT_REFUND_REASON, current_time)
+        elif refund := await refund_remainder(db_session, payment, PREPAYMENT_REFUND_REASON, current_time):
+            refunds.append(refund)
+    return refunds
 
 
 async def save_refund(

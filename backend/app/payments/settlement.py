@@ -13,7 +13,7 @@ from app.payments.gateway import ChargeRequest, GatewayResult, RefundRequest
 from app.payments.gateway_calls import await_gateway_call, get_gateway_account
 from app.payments.ledger import record_success
 from app.payments.models import Payment, PaymentKind, PaymentStatus
-from app.payments.refund_alerts import report_failed_refund
+from app.payments.refund_alerts import FAILED_REFUND_ALERT, alert_owner
 from app.payments.refunds import PREPAYMENT_REFUND_REASON, refund_remainder
 
 # A charge that the gateway has not received after this long is failed, at the time when its slot hold expires.
@@ -54,7 +54,7 @@ async def settle_payment(
     if result.status == PaymentStatus.FAILED:
         payment.status = PaymentStatus.FAILED
         if payment.kind == PaymentKind.REFUND:
-            await report_failed_refund(db_session, business, payment, current_time)
+            await alert_owner(db_session, business, FAILED_REFUND_ALERT, payment, current_time)
         return
 
     if held_booking and (appointment := await confirm_held_booking(db_session, business, held_booking, current_time)):

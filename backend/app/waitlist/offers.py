@@ -80,7 +80,6 @@ def build_offer_email(entry: WaitlistEntry, business: Business, service: Service
             EmailLink(label="Leave the waitlist", path=f"/waitlist/{entry.leave_token}"),
         ],
         sender_name=business.name,
-        reply_to=business.contact_email,
     )
 
 

@@ -5,6 +5,7 @@ import pytest
 from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import TIMEOUT_CARD_NUMBER
 from tests.support.accounts import Mailbox
+from tests.support.actors import read_json
 from tests.support.factories import update_status
 from tests.support.payments import (
     build_card_fields,
@@ -13,6 +14,10 @@ from tests.support.payments import (
     reconcile_after,
     refuse_refund,
 )
+
+
+async def cancel_as_customer(http_client, appointment):
+    read_json(await http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel"))
 
 
 @pytest.fixture
@@ -24,7 +29,7 @@ async def pending_charge(owner, appointment):
 async def failed_refund(context, monkeypatch, owner, appointment):
     await create_payment(owner, appointment, **build_card_fields())
     monkeypatch.setattr(context.adapters.payment_gateway, "refund", refuse_refund)
-    await owner.http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel")
+    await cancel_as_customer(owner.http_client, appointment)
     await reconcile_payments(context)
 
 
@@ -47,7 +52,7 @@ async def test_refund_choice_applies_to_a_pending_charge(
 
 @pytest.mark.usefixtures("pending_charge")
 async def test_customers_cancellation_refunds_a_pending_charge(context, clock, owner, appointment):
-    await owner.http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel")
+    await cancel_as_customer(owner.http_client, appointment)
 
     await settle_charge_and_refund(context, clock)
 
@@ -58,11 +63,20 @@ async def test_customers_cancellation_refunds_a_pending_charge(context, clock, o
 async def test_failed_refund_appears_in_the_owners_activity(owner):
     [notification] = await owner.list_items("/notifications")
 
-    assert notification["body"] == "$80.00 wasn’t returned to Elena Ruiz."
+    assert notification["body"] == "$80.00 is still owed to Elena Ruiz."
 
 
 @pytest.mark.usefixtures("failed_refund")
 async def test_failed_refund_is_emailed_to_the_owner(context, smtp_server, owner):
     bodies = await Mailbox(context, smtp_server).list_bodies(owner.member["email"])
 
-    assert "$80.00 wasn’t returned to Elena Ruiz." in bodies[-1]
+    assert "$80.00 is still owed to Elena Ruiz." in bodies[-1]
+
+
+async def test_owner_is_told_to_return_cash_after_a_customers_cancellation(owner, appointment):
+    await create_payment(owner, appointment, method="cash")
+
+    await cancel_as_customer(owner.http_client, appointment)
+
+    [notification] = await owner.list_items("/notifications")
+    assert notification["title"] == "A refund for you to pay"
