@@ -36,5 +36,9 @@ export default defineConfig(({mode}) => ({
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
   optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: MODULE_TYPES}},
-  build: {emptyOutDir: true, chunkSizeWarningLimit: 5000, rolldownOptions: {moduleTypes: MODULE_TYPES}},
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 5000,
+    rolldownOptions: {moduleTypes: MODULE_TYPES, checks: {moduleLevelDirective: false}},
+  },
 }));

@@ -60,6 +60,7 @@ const buildPlatform = platform => {
     minify: false,
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
+    'assets-dest': platformDirectory,
   });
   checkHasNoTestLogin(bundlePath);
   runCommand(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath]);

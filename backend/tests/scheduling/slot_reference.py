@@ -15,7 +15,7 @@ def read_local_clock(instant, time_zone):
 
 def is_within_hours(clock_reading, weekly_ranges):
     minute_of_day = clock_reading.hour * 60 + clock_reading.minute
-    weekday = int(clock_reading.strftime("%w"))
+    weekday = clock_reading.isoweekday() % 7
     return any(hours.weekday == weekday and hours.start_min <= minute_of_day < hours.end_min for hours in weekly_ranges)
 
 
