@@ -14,7 +14,8 @@ from tests.support.factories import create_client, set_work_hours
 from tests.support.request_templates import RequestTemplate
 from tests.support.sample_records import create_business_records, create_member_records
 
-ID_FILTERS = [template for policy, template in MATRIX if policy == FILTERED_LIST]
+# ANY_ROLE has the same outcomes as FILTERED_LIST, but its requests name no record.
+ID_FILTERS = [template for policy, template in MATRIX if policy == FILTERED_LIST and template.list_record_id_names()]
 RECORD_IDS = [
     (template, id_name)
     for policy, template in MATRIX
