@@ -7,6 +7,7 @@ import {createAutosaver} from './autosaver';
 import {isContentEqual} from './noteContent';
 import {api} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
+import {subscribeToSyncStop} from '../../src/offline/syncContext';
 import {useWaitForSync} from '../../src/offline/useWaitForSync';
 import {useSaveNoteDraft} from '../../src/offline/writeHooks';
 
@@ -39,11 +40,13 @@ export const useNoteDraft = (appointmentId, note) => {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', autosaver.flushEdits);
+    const unsubscribe = dispatch(subscribeToSyncStop(autosaver.flushEdits));
     return () => {
       subscription.remove();
+      unsubscribe();
       autosaver.flushEdits();
     };
-  }, [autosaver]);
+  }, [autosaver, dispatch]);
 
   /** Resolves with the server's note once it has every edit, or rejects with an ApiError. */
   const syncDraft = async () => {

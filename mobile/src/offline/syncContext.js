@@ -73,3 +73,11 @@ export const closeSyncContext =
       return syncContext.storage.close(isSuspended ? [QUEUE_ITEM_NAME] : []);
     });
   };
+
+/** Calls `listener` when the session is about to end, while the queue still accepts writes. Returns `unsubscribe`. */
+export const subscribeToSyncStop =
+  listener =>
+  (dispatch, getState, {syncContext}) => {
+    syncContext?.signal.addEventListener('abort', listener);
+    return () => syncContext?.signal.removeEventListener('abort', listener);
+  };
