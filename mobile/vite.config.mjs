@@ -35,7 +35,10 @@ export default defineConfig(({mode}) => ({
   plugins: [appSourcePlugin],
   define: {global: 'globalThis', __DEV__: mode === 'development'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
-  optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: MODULE_TYPES}},
+  optimizeDeps: {
+    include: ['react/jsx-runtime'],
+    rolldownOptions: {resolve: {extensions: EXTENSIONS}, moduleTypes: MODULE_TYPES},
+  },
   build: {
     emptyOutDir: true,
     chunkSizeWarningLimit: 5000,

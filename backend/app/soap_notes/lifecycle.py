@@ -32,6 +32,14 @@ def check_note_is_editable(note: SoapNote, current_member: Member) -> None:
         raise NoteSignedError(f"note id={note.id} has status=signed")
 
 
+def check_client_is_unchanged(upsert: SoapNoteUpsert, client_id: UUID) -> None:
+    """Keep text that was written offline out of the record of a client who has since taken over the appointment."""
+    if upsert.client_id not in (None, client_id):
+        raise ValidationFailedError(
+            {"clientId": "This appointment is now for another client. Copy the text to keep it."}
+        )
+
+
 def update_note(note: SoapNote, column_values: dict[str, Any], current_time: datetime) -> None:
     assign_columns(note, column_values | {"version": note.version + 1, "updated_at": current_time})
 
@@ -40,6 +48,7 @@ async def create_draft(
     db_session: AsyncSession, current_member: Member, note_id: UUID, upsert: SoapNoteUpsert, current_time: datetime
 ) -> SoapNote:
     appointment = await get_visible_appointment(db_session, current_member, upsert.appointment_id)
+    check_client_is_unchanged(upsert, appointment.client_id)
     if upsert.base_content is None:
         check_version(0, upsert.version)
     note = SoapNote(
@@ -57,6 +66,7 @@ async def create_draft(
 
 def edit_draft(note: SoapNote, current_member: Member, upsert: SoapNoteUpsert, current_time: datetime) -> None:
     check_note_is_editable(note, current_member)
+    check_client_is_unchanged(upsert, note.client_id)
     column_values = upsert.model_dump(include=CONTENT_FIELDS, exclude_unset=True)
     if upsert.base_content is None:
         check_version(note.version, upsert.version)

@@ -23,6 +23,7 @@ class SoapNoteUpsert(SoapNoteContent):
     """On update, an omitted optional field keeps its stored value."""
 
     appointment_id: UUID
+    client_id: UUID | None = Field(default=None, description="When set, it must be the appointment's client.")
     version: Version = Field(description="0 creates the note.")
     base_content: SoapNoteContent | None = Field(
         default=None,

@@ -2,7 +2,7 @@ import pytest
 
 from app.soap_notes.merging import CONFLICT_SEPARATOR, merge_body_areas, merge_text
 from tests.support.actors import read_error, read_json
-from tests.support.factories import create_appointment, send_appointment_edit
+from tests.support.factories import create_appointment, create_client, send_appointment_edit
 from tests.support.soap_notes import create_note, send_note, send_note_edit
 
 
@@ -20,6 +20,15 @@ async def test_stale_version_without_base_content_is_a_conflict(owner, draft):
     await send_note_edit(owner, draft, plan="Rest.")
 
     assert read_error(await send_note_edit(owner, draft, plan="Stretch.")) == (409, "version_conflict")
+
+
+async def test_note_about_the_appointments_previous_client_is_refused(owner, service):
+    appointment = await create_appointment(owner, service)
+    await send_appointment_edit(owner, appointment, clientId=(await create_client(owner))["id"])
+
+    response = await send_note(owner, appointment, clientId=appointment["clientId"])
+
+    assert list(response.json()["fieldErrors"]) == ["clientId"]
 
 
 async def test_author_cannot_create_a_second_note_on_one_appointment(owner, appointment, draft):

@@ -4384,6 +4384,11 @@ export interface components {
              */
             appointmentId: string;
             /**
+             * Clientid
+             * @description When set, it must be the appointment's client.
+             */
+            clientId?: string | null;
+            /**
              * Version
              * @description 0 creates the note.
              */
