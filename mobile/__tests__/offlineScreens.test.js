@@ -107,6 +107,19 @@ test('three notes written offline survive restarts and a booking conflict', asyn
   await expectServerItems('/soap-notes', [{plan: 'Stretch.'}, {plan: 'Rest.'}, {plan: 'Ice.'}]);
 });
 
+test('a note written offline is held for review when its appointment went to another client', async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('09:00'));
+  const {adapters} = await prepareOfflinePhone();
+  await writeNoteAndQuit(adapters, appointment, 'Ice.');
+  await owner.put(`/appointments/${appointment.id}`, {...appointment, clientId: client.id});
+
+  await reconnectAndReview(adapters);
+
+  await screen.findByText(/now for another client/);
+  expect(screen.getByText('Ice.')).toBeOnTheScreen();
+  expect(await owner.listItems('/soap-notes')).toEqual([]);
+});
+
 describe('a booking whose time was taken', () => {
   beforeEach(async () => {
     const {adapters} = await prepareOfflinePhone(device => device.bookAppointment(client, service, '09:00'));

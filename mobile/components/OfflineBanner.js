@@ -9,22 +9,16 @@ import {selectLastSyncedAt} from '../src/offline/connectionSlice';
 import {selectQueuedCount, selectRefusedCount} from '../src/offline/queueSelectors';
 import {useIsOnline} from '../src/offline/useIsOnline';
 import {CONTENT_COLUMN, SPACING} from '../src/theme/scales';
-import {formatClockTime, formatShortDate} from '../src/utils/dateFormats';
-import {getLocalDate, getToday} from '../src/utils/dates';
+import {formatNearbyTime} from '../src/utils/dateFormats';
+import {getCurrentInstant} from '../src/utils/dates';
 import {formatCount} from '../src/utils/text';
-
-const formatSyncTime = (instant, timeZone) => {
-  const clockTime = formatClockTime(instant, timeZone);
-  const isToday = getLocalDate(instant, timeZone) === getToday(timeZone);
-  return isToday ? clockTime : `${formatShortDate(instant, timeZone)}, ${clockTime}`;
-};
 
 const formatQueuedText = queuedCount => `${formatCount(queuedCount, 'change is', 'changes are')} waiting to sync.`;
 
 const DisconnectedBanner = ({subject, queuedCount, onReview}) => {
   const {timeZone} = useSession().business;
   const lastSyncedAt = useSelector(selectLastSyncedAt);
-  const cacheText = `Showing ${subject}${lastSyncedAt ? ` as of ${formatSyncTime(lastSyncedAt, timeZone)}` : ''}.`;
+  const cacheText = `Showing ${subject}${lastSyncedAt ? ` as of ${formatNearbyTime(lastSyncedAt, getCurrentInstant(), timeZone)}` : ''}.`;
   return (
     <OfflineNotice
       text={queuedCount > 0 ? `${cacheText} ${formatQueuedText(queuedCount)}` : cacheText}

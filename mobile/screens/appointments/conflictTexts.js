@@ -1,7 +1,6 @@
 import moment from 'moment-timezone';
 
-import {formatNearbyTime} from './appointmentTexts';
-import {formatClockTime} from '../../src/utils/dateFormats';
+import {formatClockTime, formatNearbyTime} from '../../src/utils/dateFormats';
 import {getFirstName} from '../../src/utils/text';
 
 const describeSessionConflict = (conflict, {firstName, startsAt, timeZone}) => {

@@ -1,9 +1,9 @@
-import {formatNearbyTime} from './appointmentTexts';
 import {useLiveQueryArguments} from './useLiveQueryArguments';
 import {useCheckSlotQuery} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useIsOnline} from '../../src/offline/useIsOnline';
 import {useOfflineConflicts} from '../../src/offline/useOfflineConflicts';
+import {formatNearbyTime} from '../../src/utils/dateFormats';
 
 /**
  * Checks `slot` (`{appointmentId, memberId, serviceId, startsAt, durationMin, bufferMin}`, or null) before a save.

@@ -47,7 +47,7 @@ const ContentFields = ({content, onChange}) => {
 const NoteEditor = ({appointmentId, session, note, previousNote, onSigned, children}) => {
   const {timeZone} = useSession().business;
   const isWideLayout = useIsWideLayout();
-  const draft = useNoteDraft(appointmentId, note);
+  const draft = useNoteDraft({appointmentId, clientId: session.clientId}, note);
   const [copiedNote, setCopiedNote] = useState(null);
   const emptyFieldNames = listEqualFields(draft.content, EMPTY_CONTENT);
 

@@ -18,7 +18,7 @@ const SoapNoteScreen = ({route}) => {
     <QueryScreen title="SOAP note" queries={queries}>
       {session => (
         <SessionNotes
-          key={session.id}
+          key={`${session.id}/${session.clientId}`}
           appointmentId={appointmentId}
           session={session}
           clientNotes={notesQuery.currentData?.items ?? (noteId ? [session] : [])}

@@ -22,14 +22,16 @@ const getSaveStatus = ({content, baseContent, savedNote, saveCount, error}) => {
 };
 
 /** Edits the member's draft for the appointment. `note` is the fetched draft, or undefined while there is none. */
-export const useNoteDraft = (appointmentId, note) => {
+export const useNoteDraft = ({appointmentId, clientId}, note) => {
   const dispatch = useDispatch();
   const {member} = useSession();
   const saveNoteDraft = useSaveNoteDraft();
   const waitForSync = useWaitForSync();
   // Every device derives the same id, so two devices that start this note offline write to one record.
   const [noteId] = useState(() => note?.id ?? deriveUuid(`${appointmentId}/${member.id}`, deriveUuid.URL));
-  const [autosaver] = useState(() => createAutosaver(note, body => saveNoteDraft(noteId, {...body, appointmentId})));
+  const [autosaver] = useState(() =>
+    createAutosaver(note, body => saveNoteDraft(noteId, {...body, appointmentId, clientId})),
+  );
   const state = useSyncExternalStore(autosaver.subscribe, autosaver.getState);
 
   useEffect(() => {

@@ -36,3 +36,10 @@ export const formatRelativeDate = (instant, timeZone) => {
 /** "Today, 1:00 PM" */
 export const formatRelativeDateTime = (instant, timeZone) =>
   `${formatRelativeDate(instant, timeZone)}, ${formatClockTime(instant, timeZone)}`;
+
+/** "4:15 PM" on the local date of `referenceInstant`, else "Jun 8, 9:00 AM". */
+export const formatNearbyTime = (instant, referenceInstant, timeZone) => {
+  const clockTime = formatClockTime(instant, timeZone);
+  const isSameDate = getLocalDate(instant, timeZone) === getLocalDate(referenceInstant, timeZone);
+  return isSameDate ? clockTime : `${formatShortDate(instant, timeZone)}, ${clockTime}`;
+};
