@@ -13,10 +13,16 @@ const StatSummary = ({stats}) => (
       <Fragment key={label}>
         {index > 0 && <Divider />}
         <View accessible style={styles.stat}>
-          <AppText variant="titleLarge" isCentered isTabular numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="titleLarge"
+            isCentered
+            isTabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            adjustsFontSizeToFit>
             {value}
           </AppText>
-          <AppText variant="bodySmall" color="onSurfaceMuted" isCentered>
+          <AppText variant="bodySmall" color="onSurfaceMuted" isCentered maxFontSizeMultiplier={1.4}>
             {label}
           </AppText>
         </View>
