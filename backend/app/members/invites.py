@@ -54,7 +54,7 @@ async def check_daily_invite_limit(db_session: AsyncSession, inviter: Member, cu
     query = select(func.count()).where(
         MessageLog.business_id == inviter.business_id,
         MessageLog.kind == MessageKind.ACCOUNT,
-        MessageLog.created_at > current_time - timedelta(days=1),
+        MessageLog.due_at > current_time - timedelta(days=1),
     )
     if (await db_session.scalars(query)).one() >= MAX_DAILY_INVITE_COUNT:
         raise RateLimitedError(f"business has sent {MAX_DAILY_INVITE_COUNT} invites within 24 hours")

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
+from app.core.database import force_custom_plans
 from app.members.models import Member
 from app.payments.amounts import calculate_ratio_percent
 from app.payments.models import Payment, PaymentKind, PaymentStatus
@@ -78,6 +79,7 @@ def sum_groups(rows: Sequence[RowMapping], key_column: str, name_column: str) ->
 async def build_payment_report(
     db_session: AsyncSession, current_member: Member, period: Period, current_time: datetime
 ) -> PaymentReport:
+    await force_custom_plans(db_session)
     bucket_starts = list_bucket_starts(period)
     # The boundaries come from Python, because PostgreSQL's time zone rules can be outdated.
     bucket_number = func.width_bucket(Payment.created_at, literal(bucket_starts, ARRAY(DateTime(timezone=True))))
