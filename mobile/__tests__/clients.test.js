@@ -90,7 +90,7 @@ test('restores a deleted client', async () => {
   expect(await screen.findByRole('button', {name: 'Book'})).toBeOnTheScreen();
 });
 
-test('acceptance check 2: imports two of three rows and lists the failed one', async () => {
+test('imports two of three rows and lists the failed one', async () => {
   const owner = await signUpOwner();
   await openImportFile(owner, 'Name,Email,Phone\nAna Silva,ana@example.com,\nBen Carter,,\nCara Diaz,,202-555-0123');
 

@@ -54,7 +54,7 @@ const renderSecondDevice = async () => {
   return view;
 };
 
-test('acceptance check 12: an appointment created offline syncs and appears on a second device', async () => {
+test('an appointment created offline syncs and appears on a second device', async () => {
   const {adapters} = await prepareOfflinePhone();
   const secondDevice = await renderSecondDevice();
   await renderApp({adapters, path: `appointment-form?clientId=${client.id}&startsAt=${buildInstant('10:00')}`});

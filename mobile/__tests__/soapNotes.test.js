@@ -31,7 +31,7 @@ const signNote = async () => {
 const moveAppToBackground = () =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
 
-test('acceptance check 9: a signed note is locked and takes an addendum', async () => {
+test('a signed note is locked and takes an addendum', async () => {
   const {owner, appointment} = await createSession();
   await createNote(owner, appointment);
   await openNote(owner, appointment);

@@ -1,14 +1,16 @@
 """Selects appointments together with the names and flags that screens show."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, null, or_
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Enum, Row, Select, Text, Uuid, and_, cast, null, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
-from app.appointments.schemas import AppointmentResponse
+from app.appointments.schemas import AppointmentAction, AppointmentResponse
 from app.appointments.status_rules import is_within_undo_window, list_allowed_actions
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
@@ -16,8 +18,9 @@ from app.members.models import Member, MemberStatus
 from app.series.models import AppointmentSeries
 from app.services.models import Service
 
+# UUIDs and enums are selected as text, which is much faster to decode and to serialize.
 STORED_COLUMNS = [
-    column
+    cast(column, Text).label(column.name) if isinstance(column.type, Uuid | Enum) else column
     for column in Appointment.__table__.columns
     if column.name in AppointmentResponse.model_fields and column.name != "manage_token"
 ]
@@ -50,12 +53,37 @@ def select_appointment_rows(current_member: Member, current_time: datetime) -> S
     )
 
 
+def list_member_actions(
+    current_member: Member,
+    status: AppointmentStatus,
+    balance_cents: int,
+    status_changed_at: datetime | None,
+    current_time: datetime,
+) -> list[AppointmentAction]:
+    can_undo = is_within_undo_window(status_changed_at, current_time) and current_member.has_full_access
+    return list_allowed_actions(status, balance_cents, can_undo=can_undo)
+
+
+def build_appointment_items(
+    rows: Sequence[Row[*tuple[Any, ...]]], current_member: Member, current_time: datetime
+) -> list[dict[str, Any]]:
+    """Return rows as AppointmentResponse serializes them. Constructing the models would double a week's latency."""
+    keys = [to_camel(name) for name in rows[0]._fields] if rows else []
+    items = [dict(zip(keys, row, strict=True)) for row in rows]
+    for item in items:
+        item["allowedActions"] = list_member_actions(
+            current_member, item["status"], item["balanceCents"], item.pop("statusChangedAt"), current_time
+        )
+    return items
+
+
 def build_appointment_response(
     values: dict[str, Any], current_member: Member, current_time: datetime
 ) -> AppointmentResponse:
     """values is a row of select_appointment_rows."""
-    can_undo = is_within_undo_window(values["status_changed_at"], current_time) and current_member.has_full_access
-    values["allowed_actions"] = list_allowed_actions(values["status"], values["balance_cents"], can_undo=can_undo)
+    values["allowed_actions"] = list_member_actions(
+        current_member, values["status"], values["balance_cents"], values["status_changed_at"], current_time
+    )
     return AppointmentResponse.model_validate(values)
 
 

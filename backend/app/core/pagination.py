@@ -67,16 +67,18 @@ class PageRequest:
         await force_custom_plans(db_session)
         return await db_session.execute(self.restrict_query(query, sort_columns, is_descending=is_descending))
 
+    def encode_next_cursor(self, rows: Sequence[Any], sort_columns: SortColumns) -> str | None:
+        if len(rows) <= self.limit:
+            return None
+        sort_values = [getattr(rows[self.limit - 1], column.key) for column in sort_columns]
+        return urlsafe_b64encode(to_json(sort_values)).decode()
+
     def build_page(
         self, build_item: Callable[[Any], ItemT], rows: Sequence[Any], sort_columns: SortColumns
     ) -> Page[ItemT]:
         """Return the page for the rows or entities of a query that restrict_query produced."""
-        page_rows = rows[: self.limit]
-        next_cursor = None
-        if len(rows) > self.limit:
-            sort_values = [getattr(page_rows[-1], column.key) for column in sort_columns]
-            next_cursor = urlsafe_b64encode(to_json(sort_values)).decode()
-        return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+        items = [build_item(row) for row in rows[: self.limit]]
+        return Page(items=items, next_cursor=self.encode_next_cursor(rows, sort_columns))
 
     def build_row_page(
         self, build_item: Callable[[dict[str, Any]], ItemT], result: Result[*tuple[Any, ...]], sort_columns: SortColumns
