@@ -1,5 +1,6 @@
 """What an entry point hands to the API and the worker."""
 
+import asyncio
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
@@ -26,8 +27,11 @@ class ServerContext:
     adapters: Adapters
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    # The pool does not serve waiters in order, so under load a request could starve. This semaphore is FIFO.
+    checkout_semaphore: asyncio.Semaphore
 
 
 def create_server_context(settings: Settings, adapters: Adapters) -> ServerContext:
     engine = create_database_engine(settings.database_url, settings.database_pool_size)
-    return ServerContext(settings, adapters, engine, async_sessionmaker(engine, expire_on_commit=False))
+    session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    return ServerContext(settings, adapters, engine, session_factory, asyncio.Semaphore(settings.database_pool_size))

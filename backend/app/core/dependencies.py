@@ -1,5 +1,6 @@
 """FastAPI dependencies that are independent of authentication."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from datetime import UTC, datetime
 from typing import Annotated
@@ -9,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
 from app.core.context import ServerContext
+
+CHECKOUT_TIMEOUT_SECONDS = 30
 
 
 async def get_server_context(connection: HTTPConnection) -> ServerContext:
@@ -21,6 +24,8 @@ Context = Annotated[ServerContext, Depends(get_server_context)]
 
 async def get_db_session(context: Context) -> AsyncIterator[AsyncSession]:
     async with context.session_factory() as db_session:
+        async with asyncio.timeout(CHECKOUT_TIMEOUT_SECONDS), context.checkout_semaphore:
+            await db_session.connection()
         yield db_session
         await db_session.commit()
 

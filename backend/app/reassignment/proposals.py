@@ -18,8 +18,8 @@ from app.reassignment.schemas import ReassignmentProposal
 from app.scheduling.affected_appointments import Absence, list_affected_appointments
 from app.scheduling.conflicts import find_conflicts
 from app.scheduling.schedule_queries import load_schedules
-from app.scheduling.schedules import BusyKind, BusyPeriod, MemberSchedule, count_booked_minutes
-from app.scheduling.slots import select_least_booked_schedule
+from app.scheduling.schedules import BusyKind, BusyPeriod, MemberSchedule
+from app.scheduling.slots import filter_by_daily_limit, select_least_booked_schedule
 from app.services.visibility import select_visible_services
 
 
@@ -33,19 +33,12 @@ def filter_free_schedules(
     ]
 
 
-def is_within_daily_limit(schedule: MemberSchedule, appointment: AppointmentResponse) -> bool:
-    if schedule.max_daily_booked_min is None:
-        return True
-    booked_min = count_booked_minutes(schedule)[get_local_date(appointment.starts_at, schedule.time_zone)]
-    return booked_min + appointment.duration_min <= schedule.max_daily_booked_min
-
-
 def reserve_colleague(schedules: Sequence[MemberSchedule], appointment: AppointmentResponse) -> UUID | None:
     """Add appointment to the least booked schedule that it fits, so that no later proposal can overlap it."""
     eligible_schedules = [
         schedule
         for schedule in filter_free_schedules(schedules, appointment)
-        if is_within_daily_limit(schedule, appointment)
+        if filter_by_daily_limit(schedule, [appointment.starts_at], appointment.duration_min)
     ]
     if not eligible_schedules:
         return None

@@ -43,11 +43,8 @@ def list_free_starts(
     return starts
 
 
-def list_online_starts(
-    schedule: MemberSchedule, duration_min: int, buffer_min: int, start_range: Interval
-) -> list[datetime]:
-    """Return the free starts that also keep the member within max_daily_booked_min."""
-    starts = list_free_starts(schedule, duration_min, buffer_min, start_range)
+def filter_by_daily_limit(schedule: MemberSchedule, starts: list[datetime], duration_min: int) -> list[datetime]:
+    """Return the starts at which a session keeps the member within max_daily_booked_min."""
     if schedule.max_daily_booked_min is None:
         return starts
     booked_minutes = count_booked_minutes(schedule)
@@ -56,6 +53,13 @@ def list_online_starts(
         for start in starts
         if booked_minutes[get_local_date(start, schedule.time_zone)] + duration_min <= schedule.max_daily_booked_min
     ]
+
+
+def list_online_starts(
+    schedule: MemberSchedule, duration_min: int, buffer_min: int, start_range: Interval
+) -> list[datetime]:
+    starts = list_free_starts(schedule, duration_min, buffer_min, start_range)
+    return filter_by_daily_limit(schedule, starts, duration_min)
 
 
 def select_least_booked_schedule(schedules: Sequence[MemberSchedule], starts_at: datetime) -> MemberSchedule:
