@@ -24,32 +24,35 @@ STORED_COLUMNS = [
     for column in Appointment.__table__.columns
     if column.name in AppointmentResponse.model_fields and column.name != "manage_token"
 ]
+# Repeating business_id lets PostgreSQL hash the business's few services and members instead of looking up each row.
+JOINED_TABLES = (
+    Appointment.__table__.join(Client, Client.id == Appointment.client_id)
+    .join(Service, and_(Service.id == Appointment.service_id, Service.business_id == Appointment.business_id))
+    .join(Member, and_(Member.id == Appointment.member_id, Member.business_id == Appointment.business_id))
+    .outerjoin(AppointmentSeries, AppointmentSeries.id == Appointment.series_id)
+)
+JOINED_COLUMNS = (
+    Client.full_name.label("client_name"),
+    Service.name.label("service_name"),
+    Member.display_name.label("member_name"),
+    AppointmentSeries.interval_weeks.label("series_interval_weeks"),
+    or_(Client.medical_alerts != "", Client.reported_alerts != "").label("has_medical_alerts"),
+)
+HAS_DEACTIVATED_MEMBER = and_(Member.status == MemberStatus.DEACTIVATED, Appointment.status == AppointmentStatus.BOOKED)
 
 
 def select_appointment_rows(current_member: Member, current_time: datetime) -> Select[*tuple[Any, ...]]:
     """Select columns instead of entities, because a week for all staff has hundreds of rows."""
-    needs_reassignment = and_(
-        Member.status == MemberStatus.DEACTIVATED,
-        Appointment.status == AppointmentStatus.BOOKED,
-        Appointment.starts_at > current_time,
-    )
     return (
         select_visible_appointments(current_member)
-        .join(Client, Client.id == Appointment.client_id)
-        .join(Service, Service.id == Appointment.service_id)
-        .join(Member, Member.id == Appointment.member_id)
-        .outerjoin(AppointmentSeries, AppointmentSeries.id == Appointment.series_id)
         .with_only_columns(
             *STORED_COLUMNS,
+            *JOINED_COLUMNS,
             Appointment.status_changed_at,
             (Appointment.manage_token if current_member.has_full_access else null()).label("manage_token"),
-            Client.full_name.label("client_name"),
-            Service.name.label("service_name"),
-            Member.display_name.label("member_name"),
-            AppointmentSeries.interval_weeks.label("series_interval_weeks"),
-            or_(Client.medical_alerts != "", Client.reported_alerts != "").label("has_medical_alerts"),
-            needs_reassignment.label("needs_reassignment"),
+            and_(HAS_DEACTIVATED_MEMBER, Appointment.starts_at > current_time).label("needs_reassignment"),
         )
+        .select_from(JOINED_TABLES)
     )
 
 
@@ -59,9 +62,9 @@ def list_member_actions(
     balance_cents: int,
     status_changed_at: datetime | None,
     current_time: datetime,
-) -> list[AppointmentAction]:
+) -> tuple[AppointmentAction, ...]:
     can_undo = is_within_undo_window(status_changed_at, current_time) and current_member.has_full_access
-    return list_allowed_actions(status, balance_cents, can_undo=can_undo)
+    return list_allowed_actions(status, has_balance=balance_cents > 0, can_undo=can_undo)
 
 
 def build_appointment_items(

@@ -1,8 +1,8 @@
 from typing import Annotated
 from uuid import UUID
 
+import orjson
 from fastapi import APIRouter, Query, Response
-from pydantic_core import to_json
 
 from app.appointments.filters import AppointmentFilter, apply_appointment_filter
 from app.appointments.models import Appointment
@@ -41,7 +41,7 @@ async def list_appointments(
         "items": build_appointment_items(rows[: pagination.limit], current_member, current_time),
         "nextCursor": pagination.encode_next_cursor(rows, SORT_COLUMNS),
     }
-    return Response(to_json(page), media_type="application/json")
+    return Response(orjson.dumps(page, option=orjson.OPT_UTC_Z), media_type="application/json")
 
 
 @router.get("/{appointment_id}", tags=[*JOINED_RESOURCES])

@@ -2,6 +2,7 @@
 
 from collections.abc import Set
 from datetime import datetime, timedelta
+from functools import cache
 
 from app.appointments.models import AppointmentStatus
 from app.appointments.schemas import AppointmentAction
@@ -36,14 +37,17 @@ def is_within_undo_window(status_changed_at: datetime | None, current_time: date
     return status_changed_at is not None and current_time - status_changed_at <= UNDO_WINDOW
 
 
-def list_allowed_actions(status: AppointmentStatus, balance_cents: int, *, can_undo: bool) -> list[AppointmentAction]:
+@cache
+def list_allowed_actions(
+    status: AppointmentStatus, *, has_balance: bool, can_undo: bool
+) -> tuple[AppointmentAction, ...]:
     actions = [ACTION_BY_NEXT_STATUS[next_status] for next_status in NEXT_STATUSES.get(status, ())]
     if status == AppointmentStatus.BOOKED:
         actions.append(AppointmentAction.RESCHEDULE)
     if status != AppointmentStatus.CANCELLED:
         actions.append(AppointmentAction.EDIT)
-        if balance_cents > 0:
+        if has_balance:
             actions.append(AppointmentAction.COLLECT_PAYMENT)
     if can_undo:
         actions.append(AppointmentAction.UNDO)
-    return actions
+    return tuple(actions)

@@ -2,7 +2,7 @@
 
 import asyncio
 
-from sqlalchemy import Text, any_, insert, literal, or_, update
+from sqlalchemy import Text, any_, func, insert, literal, or_, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -44,14 +44,17 @@ def add_search_columns(client: ClientValues) -> ClientValues:
     return client | build_search_columns(get_full_name(client), client["email"], client["phone"])
 
 
+async def insert_clients(db_session: AsyncSession, clients: list[ClientValues]) -> None:
+    """Insert clients in one statement, with one array parameter for each column."""
+    columns = [Client.__table__.columns[column_name] for column_name in clients[0]]
+    arrays = [literal([client[column.name] for client in clients], ARRAY(column.type)) for column in columns]
+    await db_session.execute(insert(Client).from_select(columns, select(*map(func.unnest, arrays))))
+
+
 async def apply_plan(db_session: AsyncSession, current_member: Member, plan: ImportPlan) -> None:
     if new_clients := plan.new_clients.values():
-        # The connection skips the ORM's per-row processing.
-        connection = await db_session.connection()
-        await connection.execute(
-            insert(Client),
-            [add_search_columns(client) | {"business_id": current_member.business_id} for client in new_clients],
-        )
+        business_values = {"business_id": current_member.business_id}
+        await insert_clients(db_session, [add_search_columns(client) | business_values for client in new_clients])
     if changed_clients := plan.changed_clients.values():
         await db_session.execute(
             update(Client),

@@ -63,9 +63,11 @@ class PageRequest:
     async def fetch_rows(
         self, db_session: AsyncSession, query: SelectT, sort_columns: SortColumns, *, is_descending: bool = False
     ) -> Result[*tuple[Any, ...]]:
-        """Execute the restricted query on a table whose row count varies widely between businesses."""
+        """Execute the restricted column query on a table whose row count varies widely between businesses."""
         await force_custom_plans(db_session)
-        return await db_session.execute(self.restrict_query(query, sort_columns, is_descending=is_descending))
+        # The connection skips the ORM's per-row processing.
+        connection = await db_session.connection()
+        return await connection.execute(self.restrict_query(query, sort_columns, is_descending=is_descending))
 
     def encode_next_cursor(self, rows: Sequence[Any], sort_columns: SortColumns) -> str | None:
         if len(rows) <= self.limit:

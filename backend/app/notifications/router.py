@@ -20,8 +20,10 @@ async def list_notifications(
 ) -> Page[NotificationResponse]:
     """Return the member's notifications, newest first."""
     query = select_visible_notifications(current_member)
-    rows = await pagination.fetch_rows(db_session, query, SORT_COLUMNS, is_descending=True)
-    return pagination.build_page(NotificationResponse.model_validate, rows.scalars().all(), SORT_COLUMNS)
+    rows = await pagination.fetch_rows(
+        db_session, query.with_only_columns(*Notification.__table__.columns), SORT_COLUMNS, is_descending=True
+    )
+    return pagination.build_page(NotificationResponse.model_validate, rows.all(), SORT_COLUMNS)
 
 
 @router.post("/read", status_code=204)
