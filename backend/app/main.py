@@ -58,7 +58,7 @@ def build_api() -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(DefaultHeadersMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=1, thread_minimum_size=512 * 1024)
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=1)
     register_error_handlers(app)
     register_page_error_handler(app)
     for router in ROUTERS:
