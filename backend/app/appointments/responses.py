@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Enum, Row, Select, Text, Uuid, and_, cast, null, or_
+from sqlalchemy import Enum, Row, Select, Text, Uuid, and_, bindparam, cast, null, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
@@ -25,10 +25,11 @@ STORED_COLUMNS = [
     if column.name in AppointmentResponse.model_fields and column.name != "manage_token"
 ]
 # Repeating business_id lets PostgreSQL hash the business's few services and members instead of looking up each row.
+# Outer joins keep appointments as the first table of the plan, so that a page reads only its own rows.
 JOINED_TABLES = (
-    Appointment.__table__.join(Client, Client.id == Appointment.client_id)
-    .join(Service, and_(Service.id == Appointment.service_id, Service.business_id == Appointment.business_id))
-    .join(Member, and_(Member.id == Appointment.member_id, Member.business_id == Appointment.business_id))
+    Appointment.__table__.outerjoin(Client, Client.id == Appointment.client_id)
+    .outerjoin(Service, and_(Service.id == Appointment.service_id, Service.business_id == Appointment.business_id))
+    .outerjoin(Member, and_(Member.id == Appointment.member_id, Member.business_id == Appointment.business_id))
     .outerjoin(AppointmentSeries, AppointmentSeries.id == Appointment.series_id)
 )
 JOINED_COLUMNS = (
@@ -37,22 +38,23 @@ JOINED_COLUMNS = (
     Member.display_name.label("member_name"),
     AppointmentSeries.interval_weeks.label("series_interval_weeks"),
     or_(Client.medical_alerts != "", Client.reported_alerts != "").label("has_medical_alerts"),
+    and_(
+        Member.status == MemberStatus.DEACTIVATED,
+        Appointment.status == AppointmentStatus.BOOKED,
+        Appointment.starts_at > bindparam("current_time"),
+    ).label("needs_reassignment"),
 )
-HAS_DEACTIVATED_MEMBER = and_(Member.status == MemberStatus.DEACTIVATED, Appointment.status == AppointmentStatus.BOOKED)
+JSON_KEYS_BY_NAME = {name: to_camel(name) for name in AppointmentResponse.model_fields}
 
 
 def select_appointment_rows(current_member: Member, current_time: datetime) -> Select[*tuple[Any, ...]]:
     """Select columns instead of entities, because a week for all staff has hundreds of rows."""
+    manage_token = Appointment.manage_token if current_member.has_full_access else null().label("manage_token")
     return (
         select_visible_appointments(current_member)
-        .with_only_columns(
-            *STORED_COLUMNS,
-            *JOINED_COLUMNS,
-            Appointment.status_changed_at,
-            (Appointment.manage_token if current_member.has_full_access else null()).label("manage_token"),
-            and_(HAS_DEACTIVATED_MEMBER, Appointment.starts_at > current_time).label("needs_reassignment"),
-        )
+        .with_only_columns(*STORED_COLUMNS, *JOINED_COLUMNS, manage_token, Appointment.status_changed_at)
         .select_from(JOINED_TABLES)
+        .params(current_time=current_time)
     )
 
 
@@ -71,11 +73,11 @@ def build_appointment_items(
     rows: Sequence[Row[*tuple[Any, ...]]], current_member: Member, current_time: datetime
 ) -> list[dict[str, Any]]:
     """Return rows as AppointmentResponse serializes them. Constructing the models would double a week's latency."""
-    keys = [to_camel(name) for name in rows[0]._fields] if rows else []
+    keys = [JSON_KEYS_BY_NAME.get(name, name) for name in rows[0]._fields] if rows else []
     items = [dict(zip(keys, row, strict=True)) for row in rows]
     for item in items:
         item["allowedActions"] = list_member_actions(
-            current_member, item["status"], item["balanceCents"], item.pop("statusChangedAt"), current_time
+            current_member, item["status"], item["balanceCents"], item.pop("status_changed_at"), current_time
         )
     return items
 

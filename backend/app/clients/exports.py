@@ -1,14 +1,12 @@
 """Exports clients under column headers that the app's import recognizes."""
 
-import asyncio
-
 from sqlalchemy import case
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clients.models import Client
 from app.clients.search import SORT_COLUMNS
 from app.clients.visibility import select_visible_clients
-from app.documents.spreadsheets import write_csv
+from app.documents.spreadsheets import build_csv
 from app.members.models import Member
 
 EXPORT_COLUMNS = (
@@ -24,10 +22,10 @@ EXPORT_COLUMNS = (
 
 
 async def build_client_csv(db_session: AsyncSession, current_member: Member) -> bytes:
-    rows = await db_session.execute(
+    query = (
         select_visible_clients(current_member)
         .with_only_columns(*EXPORT_COLUMNS)
         .where(Client.deleted_at.is_(None))
         .order_by(*SORT_COLUMNS)
     )
-    return await asyncio.to_thread(write_csv, list(rows.keys()), rows.all())
+    return await build_csv(db_session, [column.name for column in EXPORT_COLUMNS], query)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, Text, event, func
+from sqlalchemy import BigInteger, ColumnElement, ForeignKey, Identity, Index, Text, event, func, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,6 +21,7 @@ class Client(BusinessRecord):
         ),
         Index(None, "business_id", "deleted_at"),
         Index(None, "business_id", "email"),
+        Index("ix_clients_partition_revision", "business_id", text("left(id::text, 1)"), "revision"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 
@@ -37,6 +38,8 @@ class Client(BusinessRecord):
     email_opt_in: Mapped[bool] = mapped_column(default=True)
     owner_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     version: Mapped[int] = mapped_column(default=1)
+    # Every write takes the next number. Writers hold the business lock, so a business's numbers commit in order.
+    revision: Mapped[int] = mapped_column(BigInteger, Identity(), onupdate=text("DEFAULT"))
     deleted_at: Mapped[datetime | None]
     sort_name: Mapped[str] = mapped_column(Text(collation="C"))
     search_text: Mapped[str]

@@ -43,8 +43,8 @@ CLIENT_COLUMNS = (
 )
 
 
-def select_client_rows(current_member: Member) -> Select[*tuple[Any, ...]]:
-    """Select the fields of ClientResponse. Execute it with the parameter current_time."""
+def select_client_rows(clients: Select[Client], current_member: Member) -> Select[*tuple[Any, ...]]:
+    """Select the fields of ClientResponse for clients. Execute it with the parameter current_time."""
     statistics = (
         select_visible_appointments(current_member)
         .with_only_columns(*STATISTIC_COLUMNS)
@@ -52,16 +52,12 @@ def select_client_rows(current_member: Member) -> Select[*tuple[Any, ...]]:
         .correlate(Client)
         .lateral()
     )
-    return (
-        select_visible_clients(current_member)
-        .with_only_columns(*CLIENT_COLUMNS, statistics)
-        .join_from(Client, statistics, true())
-    )
+    return clients.with_only_columns(*CLIENT_COLUMNS, statistics).join_from(Client, statistics, true())
 
 
 async def load_client_response(
     db_session: AsyncSession, current_member: Member, client_id: UUID, current_time: datetime
 ) -> ClientResponse:
     """Return the response for a client that the caller has resolved as visible to current_member."""
-    query = select_client_rows(current_member).where(Client.id == client_id)
+    query = select_client_rows(select_visible_clients(current_member).where(Client.id == client_id), current_member)
     return ClientResponse.model_validate((await db_session.execute(query, {"current_time": current_time})).one())

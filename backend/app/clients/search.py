@@ -1,21 +1,20 @@
 """Lists, searches and counts clients."""
 
 import re
-from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
 import phonenumbers
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, func, or_, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.clients.models import Client
 from app.clients.responses import select_client_rows
 from app.clients.schemas import ClientCounts, ClientResponse
-from app.clients.visibility import select_visible_clients
+from app.clients.visibility import select_linked_client_ids, select_visible_clients
 from app.core.database import force_custom_plans
 from app.core.errors import AccessDeniedError
-from app.core.pagination import MAX_PAGE_SIZE, Page, PageRequest
+from app.core.pagination import Page, PageRequest, decode_cursor
 from app.core.text import fold_text
 from app.members.models import Member
 
@@ -40,29 +39,26 @@ def build_term_condition(term: str) -> ColumnElement[bool]:
     return func.strpos(Client.search_text, term) > 0
 
 
-def build_search_condition(query: str, country_code: str) -> ColumnElement[bool]:
+def build_search_condition(folded_query: str, country_code: str) -> ColumnElement[bool]:
     """Match a phone number by its digits, and any other query by all of its words, in any order."""
-    folded_query = fold_text(query)
     digits = PHONE_PUNCTUATION_PATTERN.sub("", folded_query)
     if digits.isdigit():
         return or_(*map(build_term_condition, list_phone_terms(digits, country_code)))
     return and_(true(), *map(build_term_condition, folded_query.split()))
 
 
-def select_page_ids(matches: Select[UUID, str], query: str, pagination: PageRequest) -> Select[UUID]:
-    """Select the ids of one page of matches, plus one.
-
-    Under a small LIMIT the planner reads the name index in order, assuming evenly spread matches. Those of "zoe" are
-    all at the end. Under the CTE's larger LIMIT it prefers the trigram index unless the term is very common.
-    """
-    inner_limit = MAX_PAGE_SIZE if TRIGRAM_PATTERN.search(query) else pagination.limit
-    inner_query = replace(pagination, limit=inner_limit).restrict_query(matches, SORT_COLUMNS)
-    sorted_matches = inner_query.cte().prefix_with("MATERIALIZED")
-    return (
-        select(sorted_matches.c.id)
-        .order_by(sorted_matches.c.sort_name, sorted_matches.c.id)
-        .limit(pagination.limit + 1)
-    )
+def select_page_ids(
+    matches: Select[UUID], name_prefix: str, pagination: PageRequest
+) -> Select[UUID] | CompoundSelect[UUID]:
+    """Select the ids of one page of matches, plus one. Names that start with name_prefix precede the others."""
+    if not name_prefix:
+        return pagination.restrict_query(matches, SORT_COLUMNS)
+    has_prefix = Client.sort_name.startswith(name_prefix, autoescape=True)
+    if pagination.cursor and not decode_cursor(pagination.cursor, SORT_COLUMNS)[0].startswith(name_prefix):
+        return pagination.restrict_query(matches.where(~has_prefix), SORT_COLUMNS)
+    prefix_ids = pagination.restrict_query(matches.where(has_prefix), SORT_COLUMNS).cte()
+    remaining_count = select(pagination.limit + 1 - func.count(prefix_ids.c.id)).scalar_subquery()
+    return union_all(select(prefix_ids), matches.where(~has_prefix).order_by(*SORT_COLUMNS).limit(remaining_count))
 
 
 async def search_clients(
@@ -76,16 +72,19 @@ async def search_clients(
 ) -> Page[ClientResponse]:
     if is_deleted and not current_member.has_full_access:
         raise AccessDeniedError(f"role={current_member.role} cannot set isDeleted")
+    folded_query = fold_text(query)
     matches = (
         select_visible_clients(current_member)
-        .with_only_columns(Client.id, Client.sort_name)
+        .with_only_columns(Client.id)
         .where(
             Client.deleted_at.is_not(None) if is_deleted else Client.deleted_at.is_(None),
-            build_search_condition(query, current_member.business.country_code),
+            build_search_condition(folded_query, current_member.business.country_code),
         )
     )
-    page_ids = select_page_ids(matches, query, pagination)
-    page_query = select_client_rows(current_member).where(Client.id.in_(page_ids)).order_by(*SORT_COLUMNS)
+    page_ids = select_page_ids(matches, folded_query, pagination)
+    page_query = select_client_rows(select(Client).where(Client.id.in_(page_ids)), current_member).order_by(
+        func.starts_with(Client.sort_name, folded_query).desc(), *SORT_COLUMNS
+    )
 
     await force_custom_plans(db_session)
     rows = await db_session.execute(page_query, {"current_time": current_time})
@@ -94,9 +93,14 @@ async def search_clients(
 
 async def count_clients(db_session: AsyncSession, current_member: Member) -> ClientCounts:
     client_count = select_visible_clients(current_member).with_only_columns(func.count())
+    # Counting a partial member's links needs no client row.
+    link_count = select(func.count()).select_from(select_linked_client_ids(current_member).subquery())
     count_query = select(
-        client_count.where(Client.deleted_at.is_(None)).scalar_subquery(),
+        (client_count if current_member.has_full_access else link_count).scalar_subquery(),
         client_count.where(Client.deleted_at.is_not(None)).scalar_subquery(),
     )
-    active_count, deleted_count = (await db_session.execute(count_query)).one()
-    return ClientCounts(active_count=active_count, deleted_count=deleted_count if current_member.has_full_access else 0)
+    await force_custom_plans(db_session)
+    total_count, deleted_count = (await db_session.execute(count_query)).one()
+    return ClientCounts(
+        active_count=total_count - deleted_count, deleted_count=deleted_count if current_member.has_full_access else 0
+    )

@@ -1,12 +1,25 @@
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
+from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
 from app.clients.models import Client
 from app.core.visibility import get_visible_record
 from app.members.models import Member
+
+MEMBER_ID = bindparam("linked_member_id", type_=Uuid)
+IS_ASSIGNED = Client.owner_member_id == MEMBER_ID
+BOOKED_CLIENT_IDS = select(Appointment.client_id).where(
+    Appointment.member_id == MEMBER_ID, Appointment.status != AppointmentStatus.CANCELLED
+)
+IS_LINKED = IS_ASSIGNED | BOOKED_CLIENT_IDS.where(Appointment.client_id == Client.id).correlate(Client).exists()
+LINKED_CLIENT_IDS = union(BOOKED_CLIENT_IDS, select(Client.id).where(IS_ASSIGNED))
+
+
+def select_linked_client_ids(partial_member: Member) -> CompoundSelect[UUID]:
+    """Select the ids that select_visible_clients would, without reading the business's other clients."""
+    return LINKED_CLIENT_IDS.params(linked_member_id=partial_member.id)
 
 
 def select_visible_clients(current_member: Member) -> Select[Client]:
@@ -15,18 +28,9 @@ def select_visible_clients(current_member: Member) -> Select[Client]:
     Soft-deleted clients are included, because their appointments and notes remain. Lists filter on deleted_at.
     """
     query = select(Client).where(Client.business_id == current_member.business_id)
-    if current_member.has_full_access:
-        return query
-    has_appointment = (
-        exists()
-        .where(
-            Appointment.client_id == Client.id,
-            Appointment.member_id == current_member.id,
-            Appointment.status != AppointmentStatus.CANCELLED,
-        )
-        .correlate(Client)
+    return (
+        query if current_member.has_full_access else query.where(IS_LINKED).params(linked_member_id=current_member.id)
     )
-    return query.where(or_(Client.owner_member_id == current_member.id, has_appointment))
 
 
 async def get_visible_client(db_session: AsyncSession, current_member: Member, client_id: UUID) -> Client:

@@ -10,7 +10,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Result, Select, literal, tuple_
+from sqlalchemy import Result, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -40,7 +40,7 @@ class Page(ApiSchema, Generic[ItemT]):
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> list[Any]:
     try:
         return [
-            literal(SORT_VALUE_ADAPTERS[column.type.python_type].validate_python(value), column.type)
+            SORT_VALUE_ADAPTERS[column.type.python_type].validate_python(value)
             for column, value in zip(sort_columns, from_json(urlsafe_b64decode(cursor)), strict=True)
         ]
     except (ValueError, TypeError) as error:
@@ -55,7 +55,7 @@ class PageRequest:
     def restrict_query(self, query: SelectT, sort_columns: SortColumns, *, is_descending: bool = False) -> SelectT:
         """Order query by sort_columns, which must be unique together, and select this page plus one row."""
         if self.cursor:
-            sort_key, cursor_key = tuple_(*sort_columns), tuple_(*decode_cursor(self.cursor, sort_columns))
+            sort_key, cursor_key = tuple_(*sort_columns), tuple(decode_cursor(self.cursor, sort_columns))
             query = query.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
         ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
         return query.order_by(*ordering).limit(self.limit + 1)

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select
+from sqlalchemy import ColumnElement, Select, and_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
@@ -14,25 +14,25 @@ from app.payments.visibility import select_visible_payments
 from app.services.models import Service
 
 SORT_COLUMNS = (Payment.created_at, Payment.id)
+JOINED_TABLES = (
+    Payment.__table__.outerjoin(Appointment, Appointment.id == Payment.appointment_id)
+    .outerjoin(Client, Client.id == Payment.client_id)
+    .outerjoin(Service, and_(Service.id == Appointment.service_id, Service.business_id == Payment.business_id))
+    .outerjoin(Member, and_(Member.id == Appointment.member_id, Member.business_id == Payment.business_id))
+    .outerjoin(Receipt, Receipt.appointment_id == Payment.appointment_id)
+)
+ROW_COLUMNS = (
+    *Payment.__table__.columns,
+    Client.full_name.label("client_name"),
+    Service.name.label("service_name"),
+    Member.display_name.label("member_name"),
+    Appointment.starts_at.label("appointment_starts_at"),
+    Receipt.number.label("receipt_number"),
+)
 
 
 def select_payment_rows(current_member: Member) -> Select[*tuple[Any, ...]]:
-    return (
-        select_visible_payments(current_member)
-        .outerjoin(Appointment, Appointment.id == Payment.appointment_id)
-        .outerjoin(Client, Client.id == Payment.client_id)
-        .outerjoin(Service, Service.id == Appointment.service_id)
-        .outerjoin(Member, Member.id == Appointment.member_id)
-        .outerjoin(Receipt, Receipt.appointment_id == Payment.appointment_id)
-        .with_only_columns(
-            *Payment.__table__.columns,
-            Client.full_name.label("client_name"),
-            Service.name.label("service_name"),
-            Member.display_name.label("member_name"),
-            Appointment.starts_at.label("appointment_starts_at"),
-            Receipt.number.label("receipt_number"),
-        )
-    )
+    return select_visible_payments(current_member).with_only_columns(*ROW_COLUMNS).select_from(JOINED_TABLES)
 
 
 async def load_payment_responses(

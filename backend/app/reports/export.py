@@ -1,6 +1,6 @@
 """The CSV file of a period's succeeded payments. Refunds are negative, so each amount column can be summed."""
 
-import asyncio
+from functools import partial
 from typing import Any
 
 from sqlalchemy import Row
@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.businesses.models import Business
 from app.core.formatting import convert_to_major_units
-from app.documents.spreadsheets import write_csv
+from app.documents.spreadsheets import build_csv
 from app.members.models import Member
 from app.payments.labels import METHOD_LABELS
 from app.payments.models import PaymentKind
@@ -42,6 +42,5 @@ def build_export_row(payment: Row[*tuple[Any, ...]], business: Business) -> list
 
 async def build_payment_export(db_session: AsyncSession, current_member: Member, period: Period) -> bytes:
     query = select_succeeded_payments(current_member, period.interval).order_by(*SORT_COLUMNS)
-    payments = (await db_session.execute(query)).all()
-    rows = (build_export_row(payment, current_member.business) for payment in payments)
-    return await asyncio.to_thread(write_csv, DESCRIPTION_HEADERS + AMOUNT_HEADERS, rows)
+    build_cells = partial(build_export_row, business=current_member.business)
+    return await build_csv(db_session, DESCRIPTION_HEADERS + AMOUNT_HEADERS, query, build_cells)

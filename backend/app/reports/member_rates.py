@@ -1,5 +1,6 @@
 """Each member's utilization, no-show rate and rebooking rate over the appointments that start in a period."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import timedelta
 from typing import NamedTuple
@@ -65,12 +66,19 @@ async def count_appointments(
     return {row.member_id: AppointmentCounts._make(row[1:]) for row in rows}
 
 
+async def load_weekly_ranges(db_session: AsyncSession, current_member: Member) -> defaultdict[UUID, list[WeeklyRange]]:
+    query = select_visible_availability_rules(current_member).with_only_columns(
+        AvailabilityRule.member_id, AvailabilityRule.weekday, AvailabilityRule.start_min, AvailabilityRule.end_min
+    )
+    ranges_by_member_id = defaultdict(list)
+    for row in (await db_session.execute(query)).all():
+        ranges_by_member_id[row.member_id].append(WeeklyRange._make(row[1:]))
+    return ranges_by_member_id
+
+
 def count_work_minutes(
-    member: Member, rules: Sequence[AvailabilityRule], time_off: Sequence[TimeOff], period: Period
+    member: Member, weekly_ranges: Sequence[WeeklyRange], time_off: Sequence[TimeOff], period: Period
 ) -> int:
-    weekly_ranges = [
-        WeeklyRange(rule.weekday, rule.start_min, rule.end_min) for rule in rules if rule.member_id == member.id
-    ]
     absences = [(block.starts_at, block.ends_at) for block in time_off if block.member_id == member.id]
     return sum(
         (gap.end - gap.start) // timedelta(minutes=1)
@@ -92,7 +100,7 @@ def build_member_rates(member: Member, counts: AppointmentCounts, work_min: int)
 async def calculate_member_rates(db_session: AsyncSession, current_member: Member, period: Period) -> list[MemberRates]:
     """Return the rates of each visible member who is active or has an appointment in period."""
     counts_by_member_id = await count_appointments(db_session, current_member, period)
-    rules = (await db_session.scalars(select_visible_availability_rules(current_member))).all()
+    ranges_by_member_id = await load_weekly_ranges(db_session, current_member)
     time_off_query = select_visible_time_off(current_member).where(
         TimeOff.ends_at > period.interval.start, TimeOff.starts_at < period.interval.end
     )
@@ -101,7 +109,7 @@ async def calculate_member_rates(db_session: AsyncSession, current_member: Membe
         build_member_rates(
             member,
             counts_by_member_id.get(member.id, AppointmentCounts()),
-            count_work_minutes(member, rules, time_off, period),
+            count_work_minutes(member, ranges_by_member_id[member.id], time_off, period),
         )
         for member in await db_session.scalars(select_visible_members(current_member).order_by(Member.created_at))
         if member.status == MemberStatus.ACTIVE or member.id in counts_by_member_id

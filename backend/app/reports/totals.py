@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from operator import itemgetter
 from typing import Any
 
-from sqlalchemy import ColumnElement, DateTime, RowMapping, Select, SQLColumnExpression, func, literal
+from sqlalchemy import ColumnElement, DateTime, Row, Select, SQLColumnExpression, func, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -47,6 +48,9 @@ GROUP_COLUMNS = (
     Payment.method,
 )
 
+# TOTAL_COLUMNS, followed by the columns that the row is grouped by.
+TotalsRow = Row[*tuple[Any, ...]]
+
 
 def select_succeeded_payments(current_member: Member, interval: Interval) -> Select[*tuple[Any, ...]]:
     return select_payment_rows(current_member).where(
@@ -56,21 +60,21 @@ def select_succeeded_payments(current_member: Member, interval: Interval) -> Sel
     )
 
 
-def sum_rows(rows: Sequence[RowMapping]) -> dict[str, int]:
-    return {column.name: sum(row[column.name] for row in rows) for column in TOTAL_COLUMNS}
+def sum_rows(rows: Sequence[TotalsRow]) -> dict[str, int]:
+    return {column.name: sum(map(itemgetter(index), rows)) for index, column in enumerate(TOTAL_COLUMNS)}
 
 
-def group_rows(rows: Sequence[RowMapping], key_column: str) -> defaultdict[Any, list[RowMapping]]:
+def group_rows(rows: Sequence[TotalsRow], key_column: str) -> defaultdict[Any, list[TotalsRow]]:
     rows_by_key = defaultdict(list)
     for row in rows:
-        rows_by_key[row[key_column]].append(row)
+        rows_by_key[getattr(row, key_column)].append(row)
     return rows_by_key
 
 
-def sum_groups(rows: Sequence[RowMapping], key_column: str, name_column: str) -> list[GroupTotals]:
+def sum_groups(rows: Sequence[TotalsRow], key_column: str, name_column: str) -> list[GroupTotals]:
     """Return the totals for each value of key_column, largest first."""
     groups = [
-        GroupTotals(key=key and str(key), name=group[0][name_column], **sum_rows(group))
+        GroupTotals(key=key and str(key), name=getattr(group[0], name_column), **sum_rows(group))
         for key, group in group_rows(rows, key_column).items()
     ]
     return sorted(groups, key=lambda group: (-group.net_cents, group.name or ""))
@@ -84,8 +88,8 @@ async def build_payment_report(
     # The boundaries come from Python, because PostgreSQL's time zone rules can be outdated.
     bucket_number = func.width_bucket(Payment.created_at, literal(bucket_starts, ARRAY(DateTime(timezone=True))))
     group_columns = (*GROUP_COLUMNS, bucket_number.label("bucket_number"))
-    query = select_succeeded_payments(current_member, period.interval).with_only_columns(*group_columns, *TOTAL_COLUMNS)
-    rows = (await db_session.execute(query.group_by(*group_columns))).mappings().all()
+    query = select_succeeded_payments(current_member, period.interval).with_only_columns(*TOTAL_COLUMNS, *group_columns)
+    rows = (await db_session.execute(query.group_by(*group_columns))).all()
     prior_query = select_succeeded_payments(current_member, get_comparison_interval(period, current_time))
     prior_net_cents = (await db_session.scalars(prior_query.with_only_columns(NET_CENTS))).one()
 
@@ -98,7 +102,7 @@ async def build_payment_report(
         prior_net_cents=prior_net_cents,
         change_percent=calculate_ratio_percent(totals.net_cents - prior_net_cents, prior_net_cents),
         buckets=[
-            BucketTotal(starts_at=starts_at, net_cents=sum(row["net_cents"] for row in rows_by_bucket[number]))
+            BucketTotal(starts_at=starts_at, net_cents=sum(row.net_cents for row in rows_by_bucket[number]))
             for number, starts_at in enumerate(bucket_starts, start=1)
         ],
         by_member=sum_groups(rows, "member_id", "member_name"),

@@ -3,17 +3,19 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, cast, func
+from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from app.appointments.models import Appointment, AppointmentStatus
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
-from app.clients.visibility import select_visible_clients
+from app.clients.visibility import select_linked_client_ids
+from app.core.database import force_custom_plans
 from app.members.models import Member
 from app.soap_notes.models import SoapNote
 from app.soap_notes.visibility import select_visible_notes
+from app.sync.schemas import RevisionsResponse
 
 PARTITIONS = "0123456789abcdef"
 # Yesterday's notes are often written today.
@@ -27,65 +29,56 @@ def build_partition_condition(partition: str) -> ColumnElement[bool]:
     return Client.id.between(UUID(partition.ljust(32, "0")), UUID(partition.ljust(32, "f")))
 
 
-def aggregate_revision(
-    version: InstrumentedAttribute[int], changed_at: InstrumentedAttribute[datetime | None]
-) -> ColumnElement[str]:
-    return func.concat_ws("/", func.count(), func.sum(version), func.max(changed_at), type_=Text)
+def extract_partition(client_id: SQLColumnExpression[UUID]) -> ColumnElement[str]:
+    return func.left(cast(client_id, Text), literal_column("1"), type_=Text)
+
+
+def aggregate_revision(model: type[Appointment | SoapNote]) -> ColumnElement[str]:
+    return func.concat_ws("/", func.count(), func.sum(model.version), func.max(model.updated_at), type_=Text)
+
+
+async def load_link_checksums(db_session: AsyncSession, member: Member) -> dict[str, int]:
+    """Return, by partition, a value that changes when member gains or loses access to a client."""
+    client_id = select_linked_client_ids(member).subquery().c.client_id
+    partition = extract_partition(client_id)
+    rows = await db_session.execute(select(partition, func.sum(func.uuid_hash(client_id))).group_by(partition))
+    return {row[0]: row[1] for row in rows}
 
 
 async def load_partition_revisions(db_session: AsyncSession, current_member: Member) -> dict[str, str]:
-    partition = func.left(cast(Client.id, Text), 1, type_=Text).label("partition")
-    rows = await db_session.execute(
-        select_visible_clients(current_member)
-        .with_only_columns(partition, aggregate_revision(Client.version, Client.intake_submitted_at))
-        .group_by(partition)
+    partition = func.unnest(literal(list(PARTITIONS), ARRAY(Text))).column_valued("partition")
+    latest_revision = select(func.max(Client.revision)).where(
+        Client.business_id == current_member.business_id, extract_partition(Client.id) == partition
     )
-    return dict.fromkeys(PARTITIONS, "") | {row[0]: row[1] for row in rows}
+    rows = await db_session.execute(select(partition, latest_revision.scalar_subquery()))
+    checksums = {} if current_member.has_full_access else await load_link_checksums(db_session, current_member)
+    return {digit: f"{revision or 0}/{checksums.get(digit, 0)}" for digit, revision in rows}
 
 
-def select_upcoming_client_ids(current_member: Member, current_time: datetime) -> Select[UUID]:
-    return (
-        select_visible_appointments(current_member)
-        .with_only_columns(Appointment.client_id)
-        .where(
-            Appointment.starts_at.between(current_time - LOOKBACK, current_time + LOOKAHEAD),
-            Appointment.status != AppointmentStatus.CANCELLED,
-        )
-        .correlate(None)
+async def load_revisions(db_session: AsyncSession, current_member: Member, current_time: datetime) -> RevisionsResponse:
+    appointments, notes = select_visible_appointments(current_member), select_visible_notes(current_member)
+    upcoming_appointments = appointments.where(
+        Appointment.starts_at.between(current_time - LOOKBACK, current_time + LOOKAHEAD),
+        Appointment.status != AppointmentStatus.CANCELLED,
+    )
+    client_id = upcoming_appointments.with_only_columns(Appointment.client_id).distinct().subquery().c.client_id
+    history_revision = appointments.with_only_columns(aggregate_revision(Appointment)).where(
+        Appointment.client_id == client_id
+    )
+    note_revision = notes.with_only_columns(aggregate_revision(SoapNote)).where(SoapNote.client_id == client_id)
+    form_revision = select(cast(Client.revision, Text)).where(
+        Client.id == client_id, Client.intake_submitted_at.is_not(None)
+    )
+    query = select(
+        cast(client_id, Text),
+        history_revision.scalar_subquery() + "/" + note_revision.scalar_subquery(),
+        form_revision.scalar_subquery(),
     )
 
-
-async def load_intake_form_revisions(
-    db_session: AsyncSession, current_member: Member, current_time: datetime
-) -> dict[UUID, str]:
-    rows = await db_session.execute(
-        select_visible_clients(current_member)
-        .with_only_columns(Client.id, Client.version, Client.intake_submitted_at)
-        .where(
-            Client.id.in_(select_upcoming_client_ids(current_member, current_time)),
-            Client.intake_submitted_at.is_not(None),
-        )
+    await force_custom_plans(db_session)
+    rows = (await db_session.execute(query)).all()
+    return RevisionsResponse(
+        client_partitions=await load_partition_revisions(db_session, current_member),
+        upcoming_clients={row[0]: row[1] for row in rows},
+        intake_forms={row[0]: row[2] for row in rows if row[2]},
     )
-    return {client_id: f"{version}/{submitted_at}" for client_id, version, submitted_at in rows}
-
-
-async def load_upcoming_client_revisions(
-    db_session: AsyncSession, current_member: Member, current_time: datetime
-) -> dict[UUID, str]:
-    appointments = select_visible_appointments(current_member)
-    client_ids = select_upcoming_client_ids(current_member, current_time)
-    history_rows = await db_session.execute(
-        appointments.with_only_columns(
-            Appointment.client_id, aggregate_revision(Appointment.version, Appointment.updated_at)
-        )
-        .where(Appointment.client_id.in_(client_ids))
-        .group_by(Appointment.client_id)
-    )
-    note_rows = await db_session.execute(
-        select_visible_notes(current_member)
-        .with_only_columns(SoapNote.client_id, aggregate_revision(SoapNote.version, SoapNote.updated_at))
-        .where(SoapNote.client_id.in_(client_ids))
-        .group_by(SoapNote.client_id)
-    )
-    note_revisions = {row[0]: row[1] for row in note_rows}
-    return {client_id: f"{revision}/{note_revisions.get(client_id, '')}" for client_id, revision in history_rows}

@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from app.documents.spreadsheets import write_csv
+from app.documents.spreadsheets import BATCH_ROW_COUNT, encode_rows
 from tests.support.factories import create_client
 
 
@@ -30,8 +30,15 @@ async def test_partial_member_cannot_export_colleague_clients(owner, partial_mem
     assert await export_data_lines(partial_member) == []
 
 
-def test_csv_starts_with_a_byte_order_mark():
-    assert write_csv(["Name"], []).startswith(codecs.BOM_UTF8)
+async def test_export_continues_past_one_batch(owner):
+    rows = [{"firstName": "Ana", "email": f"ana{index}@example.com"} for index in range(BATCH_ROW_COUNT + 1)]
+    await owner.post("/clients/import", {"rows": rows, "duplicateStrategy": "skip"})
+
+    assert len(await export_data_lines(owner)) == len(rows)
+
+
+async def test_csv_starts_with_a_byte_order_mark(owner):
+    assert (await owner.get("/clients/export")).content.startswith(codecs.BOM_UTF8)
 
 
 @pytest.mark.parametrize(
@@ -39,4 +46,4 @@ def test_csv_starts_with_a_byte_order_mark():
     [("=SUM(A1)", "'=SUM(A1)"), ("@home", "'@home"), ("\t=1", "'\t=1"), ("'=1", "''=1"), (Decimal("-1.50"), "-1.50")],
 )
 def test_csv_escapes_text_that_a_spreadsheet_would_evaluate(cell, expected_text):
-    assert write_csv(["Value"], [[cell]]).decode().splitlines()[1] == expected_text
+    assert encode_rows([[cell]]).decode().splitlines() == [expected_text]

@@ -45,6 +45,28 @@ async def test_next_page_continues_after_the_cursor(owner):
     assert await list_first_names(owner, cursor=cursor) == ["Ben"]
 
 
+@pytest.fixture
+async def owner_with_matches(owner):
+    await create_client(owner, firstName="Enzo")
+    await create_client(owner, firstName="Zora")
+    await create_client(owner, firstName="Alonzo")
+    await create_client(owner, firstName="Zoë")
+    return owner
+
+
+async def test_names_that_start_with_the_query_come_first(owner_with_matches):
+    assert await list_first_names(owner_with_matches, query="zo") == ["Zoë", "Zora", "Alonzo", "Enzo"]
+
+
+@pytest.mark.parametrize(
+    ("limit", "expected_names"), [(1, ["Zora", "Alonzo", "Enzo"]), (2, ["Alonzo", "Enzo"]), (3, ["Enzo"])]
+)
+async def test_next_page_of_a_search_has_the_remaining_matches(owner_with_matches, limit, expected_names):
+    cursor = read_json(await owner_with_matches.get("/clients", query="zo", limit=limit))["nextCursor"]
+
+    assert await list_first_names(owner_with_matches, query="zo", cursor=cursor) == expected_names
+
+
 async def test_partial_member_finds_only_their_own_clients(owner, partial_member):
     await create_client(owner, firstName="Ana")
     await create_client(partial_member, firstName="Ben")

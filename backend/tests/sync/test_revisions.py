@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.actors import read_error, read_json
-from tests.support.factories import create_appointment, create_client, update_status
+from tests.support.factories import create_appointment, create_client, create_service, update_status
 from tests.support.intake_forms import create_form
 from tests.support.times import build_instant
 
@@ -33,6 +33,26 @@ async def test_client_deletion_changes_its_partition(owner):
     await owner.delete(f"/clients/{client['id']}")
 
     assert await list_changed_keys(owner, previous_revisions, "clientPartitions") == [client["id"][0]]
+
+
+async def test_import_that_merges_changes_the_partition(owner):
+    client = await create_client(owner, email="elena@example.com")
+    previous_revisions = await get_revisions(owner)
+    row = {"firstName": "Elena", "email": "elena@example.com", "notes": "Prefers mornings"}
+
+    await owner.post("/clients/import", {"rows": [row], "duplicateStrategy": "merge"})
+
+    assert await list_changed_keys(owner, previous_revisions, "clientPartitions") == [client["id"][0]]
+
+
+async def test_booking_with_a_partial_member_changes_their_partition(owner, partial_member):
+    service = await create_service(owner, memberIds=[partial_member.member["id"]])
+    client = await create_client(owner)
+    previous_revisions = await get_revisions(partial_member)
+
+    await create_appointment(owner, service, clientId=client["id"], memberId=partial_member.member["id"])
+
+    assert await list_changed_keys(partial_member, previous_revisions, "clientPartitions") == [client["id"][0]]
 
 
 async def test_partition_has_the_same_record_as_the_detail(owner):
