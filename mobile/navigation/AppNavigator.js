@@ -47,7 +47,8 @@ const AppNavigator = () => {
   }
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {/* "lastUnhandled" opens, after sign-in, a link that arrived while signed out. */}
+      <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
         {member ? (
           <Stack.Group navigationKey={memberId}>
             <Stack.Screen name="Tabs" component={TabNavigator} layout={renderSessionBoundary} />
