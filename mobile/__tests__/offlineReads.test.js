@@ -70,6 +70,17 @@ describe('a device that has synced', () => {
     await expect(device.readWeek('2027-08-09')).rejects.toMatchObject({code: 'not_cached'});
   });
 
+  test('lists the names that start with a search text first', async () => {
+    await createClient(owner, {firstName: 'Alonzo'});
+    const syncedDevice = await startDevice(owner, {isLive: true});
+    await waitForPrefetch(syncedDevice.adapters);
+    syncedDevice.setIsConnected(false);
+
+    const {items} = await syncedDevice.readQuery('listClients', {query: 'zo'});
+
+    expect(items).toMatchObject([{firstName: 'Zoë'}, {firstName: 'Alonzo'}]);
+  });
+
   test('stores no readable name, alert, note or search text', async () => {
     await device.readQuery('listClients', {query: 'Lindqvist'});
     device.setIsConnected(false);

@@ -7,7 +7,7 @@ import {fillField, pressButton, pressRole, setIsConnected} from './support/inter
 import {renderApp} from './support/renderApp';
 import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
-import {createLiveWebSocket} from './support/webSockets';
+import {createIdleWebSocket, createLiveWebSocket} from './support/webSockets';
 import {createAppointment, createClient, createPractice, signIn} from '../../test-support/records';
 import {createNote} from '../../test-support/soapNotes';
 import App from '../App';
@@ -53,6 +53,35 @@ const renderSecondDevice = async () => {
   await view.findByRole('button', {name: 'New appointment'});
   return view;
 };
+
+describe('a search on a phone that has synced', () => {
+  let device;
+
+  beforeEach(async () => {
+    await createClient(owner, {firstName: 'Ben', lastName: 'Carter'});
+    device = await startDevice(owner, {isLive: true});
+    await waitForPrefetch(device.adapters);
+    device.stopApp();
+    await renderApp({adapters: {...device.adapters, createWebSocket: createIdleWebSocket}, path: 'clients'});
+    await screen.findByText('2 clients');
+  });
+
+  test('shows the matches without waiting for the server', async () => {
+    device.proxy.selectFault = () => 'hang';
+
+    await fillField('Search clients', 'jo');
+
+    expect(screen.getByText(/Park|Carter/)).toHaveTextContent('Jordan Park');
+  });
+
+  test('adds a match that only the server has', async () => {
+    await createClient(owner, {firstName: 'Josie', lastName: 'Bell'});
+
+    await fillField('Search clients', 'jo');
+
+    expect(await screen.findByText('Josie Bell')).toBeOnTheScreen();
+  });
+});
 
 test('an appointment created offline syncs and appears on a second device', async () => {
   const {adapters} = await prepareOfflinePhone();

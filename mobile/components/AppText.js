@@ -1,18 +1,19 @@
 import {memo} from 'react';
 import {StyleSheet, Text} from 'react-native';
-import {useTheme} from 'react-native-paper';
 
+import {LIGHT_COLORS} from '../src/theme/colors';
 import {TYPOGRAPHY} from '../src/theme/scales';
+import {useThemedStyles} from '../src/theme/useThemedStyles';
 
 /** `variant` is a key of TYPOGRAPHY and `color` a color token. Times and amounts set `isTabular`. */
 const AppText = ({variant = 'bodyLarge', color = 'onSurface', isBold, isCentered, isTabular, style, ...textProps}) => {
-  const {colors} = useTheme();
+  const colorStyles = useThemedStyles(createColorStyles);
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[
         styles[variant],
-        {color: colors[color]},
+        colorStyles[color],
         isBold && styles.bold,
         isCentered && styles.centered,
         isTabular && styles.tabular,
@@ -22,6 +23,9 @@ const AppText = ({variant = 'bodyLarge', color = 'onSurface', isBold, isCentered
     />
   );
 };
+
+const createColorStyles = colors =>
+  StyleSheet.create(Object.fromEntries(Object.keys(LIGHT_COLORS).map(token => [token, {color: colors[token]}])));
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

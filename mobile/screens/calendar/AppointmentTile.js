@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {shallowEqual} from 'react-redux';
 
 import {useCalendarActions} from './calendarActionsContext';
 import {useGridPress} from './grid/useGridPress';
@@ -15,59 +16,69 @@ import {RADIUS, SPACING} from '../../src/theme/scales';
 import {APPOINTMENT_STATUSES} from '../../src/utils/appointmentStatuses';
 import {getFirstName} from '../../src/utils/text';
 
-const renderIcons = (icons, size) =>
-  icons.map(({icon, tone}) => <AppIcon key={icon} name={icon} size={size} color={tone} />);
+const ICON_SIZES = {full: 13, compact: 11};
+const ICON_GAP = 1;
+
+const TileIcons = memo(
+  ({icons, size, style}) => (
+    <View style={style}>
+      {icons.map(({icon, tone}) => (
+        <AppIcon key={icon} name={icon} size={size} color={tone} />
+      ))}
+    </View>
+  ),
+  (previousProps, props) => shallowEqual(previousProps.icons, props.icons),
+);
 
 // Most appointments are booked, so a narrow tile leaves that icon out and the exceptions stand out.
 const listCompactIcons = (appointment, status) =>
   appointment.status === 'booked' ? listMarkers(appointment) : [status, ...listMarkers(appointment)];
 
 const FullContent = ({appointment, startText, status, lineCount}) => {
-  const name = (
-    <GridText
-      variant="bodySmall"
-      isBold
-      style={[lineCount === 1 && styles.fill, isCancelled(appointment) && styles.struck]}>
-      {appointment.clientName}
-    </GridText>
-  );
-  const time = (
-    <GridText variant="labelSmall" color={status.tone} isBold isTabular style={styles.fill}>
-      {startText}
-    </GridText>
-  );
+  const icons = [...listMarkers(appointment), status];
+  const besideIcons = {marginRight: icons.length * (ICON_SIZES.full + ICON_GAP)};
   return (
     <>
-      <View style={styles.line}>
-        {lineCount === 1 ? name : time}
-        {renderIcons([...listMarkers(appointment), status], 13)}
-      </View>
-      {lineCount > 1 && name}
+      {lineCount > 1 && (
+        <GridText variant="labelSmall" color={status.tone} isBold isTabular style={besideIcons}>
+          {startText}
+        </GridText>
+      )}
+      <GridText
+        variant="bodySmall"
+        isBold
+        style={[lineCount === 1 && besideIcons, isCancelled(appointment) && styles.struck]}>
+        {appointment.clientName}
+      </GridText>
       {lineCount > 2 && (
         <GridText variant="labelSmall" color="onSurfaceVariant" style={styles.regular}>
           {appointment.serviceName}
         </GridText>
       )}
+      <TileIcons icons={icons} size={ICON_SIZES.full} style={[styles.icons, styles.corner]} />
     </>
   );
 };
 
-const CompactContent = ({appointment, startText, status, lineCount}) => (
-  <>
-    <GridText variant="labelSmall" isBold style={[styles.condensed, isCancelled(appointment) && styles.struck]}>
-      {getFirstName(appointment.clientName)}
-    </GridText>
-    {lineCount > 1 && (
-      <GridText variant="labelSmall" color={status.tone} style={[styles.condensed, styles.regular]}>
-        {startText}
+const CompactContent = ({appointment, startText, status, lineCount}) => {
+  const icons = listCompactIcons(appointment, status);
+  return (
+    <>
+      <GridText variant="labelSmall" isBold style={[styles.condensed, isCancelled(appointment) && styles.struck]}>
+        {getFirstName(appointment.clientName)}
       </GridText>
-    )}
-    {lineCount > 2 && <View style={styles.line}>{renderIcons(listCompactIcons(appointment, status), 11)}</View>}
-  </>
-);
+      {lineCount > 1 && (
+        <GridText variant="labelSmall" color={status.tone} style={[styles.condensed, styles.regular]}>
+          {startText}
+        </GridText>
+      )}
+      {lineCount > 2 && icons.length > 0 && <TileIcons icons={icons} size={ICON_SIZES.compact} style={styles.icons} />}
+    </>
+  );
+};
 
 /** An appointment in the day and week views, with up to `lineCount` lines. `isCompact` suits a narrow column. */
-const AppointmentTile = ({appointment, isCompact, lineCount = 3}) => {
+const AppointmentTile = ({appointment, isCompact, lineCount = 3, style}) => {
   const {colors} = useTheme();
   const {timeZone} = useSession().business;
   const {openAppointment} = useCalendarActions();
@@ -82,6 +93,7 @@ const AppointmentTile = ({appointment, isCompact, lineCount = 3}) => {
         styles.tile,
         isCompact && styles.compactTile,
         {borderColor: colors[status.tone], backgroundColor: getContainerColor(colors, status.tone)},
+        style,
       ]}
       {...pressProps}>
       <Content
@@ -105,8 +117,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
   },
   compactTile: {paddingTop: SPACING.xxs, paddingLeft: SPACING.xxs, paddingRight: 0, borderRadius: RADIUS.small - 2},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 1},
-  fill: {flex: 1},
+  icons: {flexDirection: 'row', gap: ICON_GAP},
+  corner: {position: 'absolute', top: SPACING.xs, right: SPACING.xs},
   regular: {fontWeight: '400'},
   condensed: {letterSpacing: -0.2},
   struck: {textDecorationLine: 'line-through'},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import GridText from './GridText';
@@ -12,37 +13,41 @@ import Touchable from '../../components/Touchable';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {SIZE, SPACING} from '../../src/theme/scales';
 import {formatCalendarDate} from '../../src/utils/dateFormats';
-import {addDays} from '../../src/utils/dates';
+import {addDays, isSameYear} from '../../src/utils/dates';
 import ActivityButton from '../messaging/ActivityButton';
 
-const formatMonth = (localDate, today) =>
-  formatCalendarDate(localDate, localDate.slice(0, 4) === today.slice(0, 4) ? 'MMMM' : 'MMM YYYY');
+const MonthButton = memo(({monthText, onPress}) => (
+  <Touchable aria-label={`${monthText}, choose a date`} onPress={onPress} style={styles.title}>
+    <GridText variant="headlineMedium" adjustsFontSizeToFit style={styles.month}>
+      {monthText}
+    </GridText>
+    <AppIcon name="chevron-down" size={22} color="onSurfaceMuted" />
+  </Touchable>
+));
 
-const CalendarHeader = ({localDate, today, onChangeDate, hasWeekStrip, controls}) => {
+const HeaderActions = memo(({onChangeWeek}) => {
   const navigation = useNavigation();
-  const datePicker = useDisclosure();
-  const monthText = formatMonth(localDate, today);
-  const changeWeek = direction => onChangeDate(addDays(localDate, direction * 7));
-
-  const title = (
-    <Touchable aria-label={`${monthText}, choose a date`} onPress={datePicker.open} style={styles.title}>
-      <GridText variant="headlineMedium" adjustsFontSizeToFit style={styles.month}>
-        {monthText}
-      </GridText>
-      <AppIcon name="chevron-down" size={22} color="onSurfaceMuted" />
-    </Touchable>
-  );
-  const actions = (
+  return (
     <View style={styles.actions}>
-      <IconButton icon="chevron-left" label="Previous week" color="onSurfaceMuted" onPress={() => changeWeek(-1)} />
-      <IconButton icon="chevron-right" label="Next week" color="onSurfaceMuted" onPress={() => changeWeek(1)} />
+      <IconButton icon="chevron-left" label="Previous week" color="onSurfaceMuted" onPress={() => onChangeWeek(-1)} />
+      <IconButton icon="chevron-right" label="Next week" color="onSurfaceMuted" onPress={() => onChangeWeek(1)} />
       <IconButton icon="calendar-search-outline" label="Find a time" onPress={() => navigation.navigate('FindTime')} />
       <ActivityButton />
     </View>
   );
+});
+
+/** `onChangeDate` receives a local date, or a function from the current one to the next. */
+const CalendarHeader = ({localDate, today, onChangeDate, hasWeekStrip, controls}) => {
+  const datePicker = useDisclosure();
+  const monthText = formatCalendarDate(localDate, isSameYear(localDate, today) ? 'MMMM' : 'MMM YYYY');
+  const changeWeek = useCallback(direction => onChangeDate(date => addDays(date, direction * 7)), [onChangeDate]);
 
   return (
-    <ScreenHeader variant="tab" title={title} actions={actions}>
+    <ScreenHeader
+      variant="tab"
+      title={<MonthButton monthText={monthText} onPress={datePicker.open} />}
+      actions={<HeaderActions onChangeWeek={changeWeek} />}>
       {controls}
       {hasWeekStrip && (
         <SwipeArea testID="week-strip-swipe" onSwipe={changeWeek} style={styles.strip}>

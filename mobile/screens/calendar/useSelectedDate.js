@@ -3,13 +3,19 @@ import {useCallback, useState} from 'react';
 
 const parseDateParam = params => (moment.utc(params?.date ?? '', 'YYYY-MM-DD', true).isValid() ? params.date : null);
 
+const resolveDate = (selection, params, today) =>
+  (selection.params === params ? null : parseDateParam(params)) ?? selection.localDate ?? today;
+
 /** Like `useState` for the calendar's date. New route `params` replace it, and today advances at midnight. */
 export const useSelectedDate = (params, today) => {
-  const [selection, setSelection] = useState({params, localDate: parseDateParam(params)});
-  const requestedDate = selection.params === params ? null : parseDateParam(params);
+  const [selection, setSelection] = useState(() => ({params, localDate: parseDateParam(params)}));
   const selectDate = useCallback(
-    localDate => setSelection({params, localDate: localDate === today ? null : localDate}),
+    update =>
+      setSelection(currentSelection => {
+        const localDate = typeof update === 'function' ? update(resolveDate(currentSelection, params, today)) : update;
+        return {params, localDate: localDate === today ? null : localDate};
+      }),
     [params, today],
   );
-  return [requestedDate ?? selection.localDate ?? today, selectDate];
+  return [resolveDate(selection, params, today), selectDate];
 };

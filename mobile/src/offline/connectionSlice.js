@@ -12,6 +12,7 @@ export const connectionSlice = createSlice({
     resumeCount: 0,
     // The resources that have changed since the last prefetch.
     changedResources: [],
+    finishedPrefetchCount: 0,
   },
   reducers: {
     networkChanged(state, {payload: isConnected}) {
@@ -38,12 +39,16 @@ export const connectionSlice = createSlice({
     prefetchStarted(state) {
       state.changedResources = [];
     },
+    prefetchFinished(state) {
+      state.finishedPrefetchCount += 1;
+    },
     connectionReset(state, {payload: {lastSyncedAt}}) {
       Object.assign(state, {isReachable: true, lastSyncedAt, changedResources: []});
     },
   },
   selectors: {
     selectChangedResources: state => state.changedResources,
+    selectFinishedPrefetchCount: state => state.finishedPrefetchCount,
     selectIsConnected: state => state.isConnected,
     selectIsOnline: state => state.isConnected && state.isReachable,
     selectLastSyncedAt: state => state.lastSyncedAt,
@@ -55,13 +60,20 @@ export const {
   appResumed,
   connectionReset,
   networkChanged,
+  prefetchFinished,
   prefetchStarted,
   resourcesChanged,
   serverLost,
   serverReached,
 } = connectionSlice.actions;
 
-export const {selectChangedResources, selectIsConnected, selectIsOnline, selectLastSyncedAt, selectResumeCount} =
-  connectionSlice.selectors;
+export const {
+  selectChangedResources,
+  selectFinishedPrefetchCount,
+  selectIsConnected,
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectResumeCount,
+} = connectionSlice.selectors;
 
 export const selectIsOffline = state => !selectIsOnline(state);

@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import {shallowEqual} from 'react-redux';
 
 import {
+  prefetchFinished,
   prefetchStarted,
   resourcesChanged,
   selectChangedResources,
@@ -88,6 +89,7 @@ export const runPrefetcher = syncContext => async (dispatch, getState) => {
       return;
     }
     dispatch(isComplete ? syncedOperationsPruned(startedAt) : resourcesChanged(changedResources));
+    dispatch(prefetchFinished());
     await waitWhileConnected(MIN_INTERVAL_MS);
   }
 };

@@ -1,21 +1,21 @@
-import moment from 'moment-timezone';
+import {getLocalDate, getMinuteOfDay, getToday, isSameYear, MINUTES_PER_DAY, parseUtc} from './dates';
 
-import {getLocalDate, getLocalTime, getToday, parseUtc} from './dates';
-
-const CLOCK_FORMAT = 'h:mm A';
 const DAY_NAMES_BY_OFFSET = {'-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow'};
 
-/** "1:00 PM" */
-export const formatClockTime = (instant, timeZone) => getLocalTime(instant, timeZone).format(CLOCK_FORMAT);
-
 /** 780 gives "1:00 PM". */
-export const formatMinuteOfDay = minuteOfDay => moment.utc(0).add(minuteOfDay, 'minutes').format(CLOCK_FORMAT);
+export const formatMinuteOfDay = minuteOfDay => {
+  const hour = Math.floor((minuteOfDay % MINUTES_PER_DAY) / 60);
+  return `${hour % 12 || 12}:${String(minuteOfDay % 60).padStart(2, '0')} ${hour < 12 ? 'AM' : 'PM'}`;
+};
+
+/** "1:00 PM" */
+export const formatClockTime = (instant, timeZone) => formatMinuteOfDay(getMinuteOfDay(instant, timeZone));
 
 /** "1:00 – 2:00 PM", or "11:30 AM – 12:30 PM" */
 export const formatClockRange = (startsAt, endsAt, timeZone) => {
-  const start = getLocalTime(startsAt, timeZone);
-  const end = getLocalTime(endsAt, timeZone);
-  return `${start.format(start.format('A') === end.format('A') ? 'h:mm' : CLOCK_FORMAT)} – ${end.format(CLOCK_FORMAT)}`;
+  const [startText, endText] = [startsAt, endsAt].map(instant => formatClockTime(instant, timeZone));
+  const [startDigits, startMeridiem] = startText.split(' ');
+  return `${endText.endsWith(startMeridiem) ? startDigits : startText} – ${endText}`;
 };
 
 /** Formats `localDate` with a moment pattern; by default "Tue, Jan 12". */
@@ -23,8 +23,8 @@ export const formatCalendarDate = (localDate, pattern = 'ddd, MMM D') => parseUt
 
 /** "Dec 15" in the current year, else "Dec 15, 2026". `currentYearPattern` replaces the first form. */
 export const formatShortDate = (instant, timeZone, currentYearPattern = 'MMM D') => {
-  const localTime = getLocalTime(instant, timeZone);
-  return localTime.format(localTime.year() === moment.tz(timeZone).year() ? currentYearPattern : 'MMM D, YYYY');
+  const localDate = getLocalDate(instant, timeZone);
+  return formatCalendarDate(localDate, isSameYear(localDate, getToday(timeZone)) ? currentYearPattern : 'MMM D, YYYY');
 };
 
 /** "Today", "Tomorrow", "Yesterday", "Fri, Jan 15" or "Dec 15, 2026" */

@@ -4,39 +4,53 @@ import moment from 'moment-timezone';
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
 
 export const MINUTES_PER_DAY = 1440;
+export const MS_PER_MINUTE = 60_000;
+
+const formatUtcDate = date => date.toISOString().slice(0, LOCAL_DATE_FORMAT.length);
 
 export const getCurrentInstant = () => moment().toISOString();
 
 /** Returns a UTC moment for an instant or a local date. Date parses it, because moment's ISO 8601 parser is slow. */
 export const parseUtc = value => moment.utc(new Date(value));
 
-export const getLocalTime = (instant, timeZone) => parseUtc(instant).tz(timeZone);
+/** Returns a Date whose UTC fields are the clock reading in `timeZone`. moment's tz() is much slower. */
+const shiftToZone = (instant, timeZone) => {
+  const epochMs = new Date(instant).getTime();
+  return new Date(epochMs - moment.tz.zone(timeZone).utcOffset(epochMs) * MS_PER_MINUTE);
+};
 
-export const getLocalDate = (instant, timeZone) => getLocalTime(instant, timeZone).format(LOCAL_DATE_FORMAT);
+export const getLocalDate = (instant, timeZone) => formatUtcDate(shiftToZone(instant, timeZone));
 
-export const getToday = timeZone => moment.tz(timeZone).format(LOCAL_DATE_FORMAT);
+export const getToday = timeZone => getLocalDate(moment.now(), timeZone);
 
 /** Returns the local clock time of `instant` in minutes after 00:00. */
 export const getMinuteOfDay = (instant, timeZone) => {
-  const localTime = getLocalTime(instant, timeZone);
-  return localTime.hours() * 60 + localTime.minutes();
+  const clockReading = shiftToZone(instant, timeZone);
+  return clockReading.getUTCHours() * 60 + clockReading.getUTCMinutes();
 };
+
+export const addMinutes = (instant, minuteCount) =>
+  new Date(new Date(instant).getTime() + minuteCount * MS_PER_MINUTE).toISOString();
 
 /** Returns the instant at which the clock in `timeZone` reads `minuteOfDay` (0 to 1440) on `localDate`. */
 export const resolveLocalTime = (localDate, minuteOfDay, timeZone) => {
-  const clockReading = parseUtc(localDate).add(minuteOfDay, 'minutes').toArray();
-  return moment.tz(clockReading, timeZone).toISOString();
+  const clockReadingMs = Date.parse(localDate) + minuteOfDay * MS_PER_MINUTE;
+  return addMinutes(clockReadingMs, moment.tz.zone(timeZone).parse(clockReadingMs));
 };
 
-export const addMinutes = (instant, minuteCount) => parseUtc(instant).add(minuteCount, 'minutes').toISOString();
-
-export const addDays = (localDate, dayCount) => parseUtc(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+export const addDays = (localDate, dayCount) =>
+  formatUtcDate(new Date(Date.parse(localDate) + dayCount * MINUTES_PER_DAY * MS_PER_MINUTE));
 
 export const addMonths = (localDate, monthCount) =>
   parseUtc(localDate).add(monthCount, 'months').format(LOCAL_DATE_FORMAT);
 
+export const isSameYear = (leftDate, rightDate) => leftDate.slice(0, 4) === rightDate.slice(0, 4);
+
+/** Sunday is 0. */
+export const getWeekday = localDate => new Date(localDate).getUTCDay();
+
 /** Returns the Monday on or before `localDate`. */
-export const getWeekStart = localDate => parseUtc(localDate).startOf('isoWeek').format(LOCAL_DATE_FORMAT);
+export const getWeekStart = localDate => addDays(localDate, -((getWeekday(localDate) + 6) % 7));
 
 export const getMonthStart = localDate => parseUtc(localDate).startOf('month').format(LOCAL_DATE_FORMAT);
 

@@ -1,14 +1,18 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js';
+import {getCountryCallingCode, parsePhoneNumberFromString, PhoneNumber} from 'libphonenumber-js';
 
+const E164_PATTERN = /^\+\d{7,}$/;
+const ASCII_PATTERN = /^[ -~]*$/;
 const UNDECOMPOSED_CHARACTERS = {ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', '’': "'"};
 
 /** Removes case and accents: "Zoë" gives "zoe". */
 export const foldText = text =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđıß’]/g, character => UNDECOMPOSED_CHARACTERS[character]);
+  ASCII_PATTERN.test(text)
+    ? text.toLowerCase()
+    : text
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[øłđıß’]/g, character => UNDECOMPOSED_CHARACTERS[character]);
 
 /** A sort comparator. On Android, localeCompare constructs a Java collator for each comparison. */
 export const compareCodeUnits = (left, right) => (left > right) - (left < right);
@@ -37,11 +41,11 @@ export const formatCount = (count, singular, plural = `${singular}s`) =>
 /** Joins the truthy parts: "60 min · $95". */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
 
-/** Returns `e164Phone` in national format when it belongs to `countryCode`, else in international format. */
-export const formatPhone = (e164Phone, countryCode) => {
-  const phoneNumber = parsePhoneNumberFromString(e164Phone);
-  if (!phoneNumber) {
-    return e164Phone;
+/** Returns `phone` in national format when it has the calling code of `countryCode`, else in international format. */
+export const formatPhone = (phone, countryCode) => {
+  // A queued client's phone is still as it was typed. The constructor skips the parser's slow search for a country.
+  if (E164_PATTERN.test(phone) && phone.startsWith(`+${getCountryCallingCode(countryCode)}`)) {
+    return new PhoneNumber(phone).formatNational();
   }
-  return phoneNumber.country === countryCode ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 };

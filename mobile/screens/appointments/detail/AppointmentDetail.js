@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useDeferredValue} from 'react';
+import {memo} from 'react';
 
 import AppointmentMenu from './AppointmentMenu';
 import AppointmentRows from './AppointmentRows';
@@ -17,6 +17,7 @@ import ScreenHeader from '../../../components/ScreenHeader';
 import ScreenLayout from '../../../components/ScreenLayout';
 import SectionHeading from '../../../components/SectionHeading';
 import {useGetClientQuery} from '../../../src/api/generated/endpoints';
+import {useIsFirstFrame} from '../../../src/hooks/useIsFirstFrame';
 import BookingBlockBanner from '../../bookingBlocks/BookingBlockBanner';
 import ContactTile from '../../clients/ContactTile';
 import MedicalAlertBanner from '../../clients/MedicalAlertBanner';
@@ -25,18 +26,17 @@ import AppointmentMessages from '../../messaging/AppointmentMessages';
 import PreviousPlanSection from '../../notes/PreviousPlanSection';
 
 // Changes of the other fields, such as isFetching, then cause no render.
-const CLIENT_QUERY_OPTIONS = {selectFromResult: ({currentData, isError}) => ({currentData, isError})};
+const selectClientResult = ({currentData, isError}) => ({currentData, isError});
 
 const AppointmentDetail = ({appointment, onRefresh}) => {
   const {id: appointmentId, allowedActions} = appointment;
   const navigation = useNavigation();
+  const isFirstFrame = useIsFirstFrame();
   const {currentData: client, isError: isClientUnavailable} = useGetClientQuery(
     {clientId: appointment.clientId},
-    CLIENT_QUERY_OPTIONS,
+    {selectFromResult: selectClientResult, skip: isFirstFrame},
   );
   const {changeStatus, undoChange, undoDialogProps} = useStatusChange(appointment);
-  // The last sections are mostly below the viewport, so they mount after the first frame.
-  const hasLastSections = useDeferredValue(true, false);
   const openForm = () => navigation.navigate('AppointmentForm', {appointmentId});
 
   const headerActions = (
@@ -98,8 +98,8 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
           </Card>
         </>
       ) : null}
-      {hasLastSections && <PreviousPlanSection appointment={appointment} />}
-      {hasLastSections && <AppointmentMessages appointmentId={appointmentId} />}
+      {!isFirstFrame && <PreviousPlanSection appointment={appointment} />}
+      {!isFirstFrame && <AppointmentMessages appointmentId={appointmentId} />}
       <ConfirmDialog {...undoDialogProps} />
     </ScreenLayout>
   );

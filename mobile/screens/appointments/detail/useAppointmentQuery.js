@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useStore} from 'react-redux';
 
 import {api, useGetAppointmentQuery} from '../../../src/api/generated/endpoints';
+import {useIsFirstFrame} from '../../../src/hooks/useIsFirstFrame';
 
 const findListedAppointment = (state, appointmentId) =>
   api.util
@@ -12,10 +13,10 @@ const findListedAppointment = (state, appointmentId) =>
 /** Like useGetAppointmentQuery. Until the response arrives, its data is the appointment from an already loaded list. */
 export const useAppointmentQuery = appointmentId => {
   const store = useStore();
-  const query = useGetAppointmentQuery({appointmentId});
   const listedAppointment = useMemo(
     () => findListedAppointment(store.getState(), appointmentId),
     [store, appointmentId],
   );
+  const query = useGetAppointmentQuery({appointmentId}, {skip: useIsFirstFrame() && listedAppointment !== undefined});
   return query.currentData || query.isError ? query : {...query, currentData: listedAppointment};
 };

@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -15,30 +16,34 @@ const AppointmentBlock = ({block, layout: {columnWidth, minuteHeight, fontScale}
   const {colors} = useTheme();
   const {appointment, laneIndex, laneCount} = block;
   const laneWidth = (columnWidth - BLOCK_INSET * 2) / laneCount;
-  const lane = {left: BLOCK_INSET + laneIndex * laneWidth, width: laneWidth - 1};
+  const left = BLOCK_INSET + laneIndex * laneWidth;
+  const width = laneWidth - 1;
   const {top, height} = getSpanFrame(block, minuteHeight);
   const isCompact = laneWidth < MIN_FULL_WIDTH;
   const lineHeight = LINE_HEIGHTS[isCompact ? 'compact' : 'full'] * fontScale;
-  const bufferFrame = {top: top + height, height: appointment.bufferMin * minuteHeight - 1};
+  const bufferFrame = {left, width, top: top + height, height: appointment.bufferMin * minuteHeight - 1};
+  const tileFrame = useMemo(
+    () => [styles.block, {left, width, top: top + 1, height: height - 2}],
+    [left, width, top, height],
+  );
 
   return (
     <>
       {appointment.bufferMin > 0 && !isCancelled(appointment) && (
-        <View style={[styles.buffer, lane, bufferFrame, {borderColor: colors.outline}]} />
+        <View style={[styles.buffer, bufferFrame, {borderColor: colors.outline}]} />
       )}
-      <View style={[styles.block, lane, {top, height}]}>
-        <AppointmentTile
-          appointment={appointment}
-          isCompact={isCompact}
-          lineCount={Math.max(1, Math.floor(height / lineHeight))}
-        />
-      </View>
+      <AppointmentTile
+        appointment={appointment}
+        isCompact={isCompact}
+        lineCount={Math.max(1, Math.floor(height / lineHeight))}
+        style={tileFrame}
+      />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  block: {position: 'absolute', paddingVertical: 1},
+  block: {position: 'absolute'},
   buffer: {
     position: 'absolute',
     borderWidth: 1,

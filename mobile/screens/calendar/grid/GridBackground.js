@@ -11,27 +11,24 @@ const HourLines = memo(({hourCount, hourHeight}) => {
   ));
 });
 
+const OpenSpan = memo(frame => <View style={[useThemedStyles(createStyles).openSpan, frame]} />);
+
 /** Covers the hatch pattern during work hours, and draws the hour lines. */
-const GridBackground = ({layout: {columns, columnWidth, minuteHeight}}) => {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      {columns.flatMap((column, columnIndex) =>
-        column.openSpans.map((span, spanIndex) => (
-          <View
-            key={`${columnIndex}:${spanIndex}`}
-            style={[
-              styles.openSpan,
-              getSpanFrame(span, minuteHeight),
-              {left: columnIndex * columnWidth, width: columnWidth},
-            ]}
-          />
-        )),
-      )}
-      <HourLines hourCount={Math.ceil(columns[0].scale.minuteCount / 60)} hourHeight={minuteHeight * 60} />
-    </View>
-  );
-};
+const GridBackground = ({layout: {columns, columnWidth, minuteHeight}}) => (
+  <View style={StyleSheet.absoluteFill}>
+    {columns.flatMap((column, columnIndex) =>
+      column.openSpans.map((span, spanIndex) => (
+        <OpenSpan
+          key={`${columnIndex}:${spanIndex}`}
+          left={columnIndex * columnWidth}
+          width={columnWidth}
+          {...getSpanFrame(span, minuteHeight)}
+        />
+      )),
+    )}
+    <HourLines hourCount={Math.ceil(columns[0].scale.minuteCount / 60)} hourHeight={minuteHeight * 60} />
+  </View>
+);
 
 const createStyles = colors =>
   StyleSheet.create({

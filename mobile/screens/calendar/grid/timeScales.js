@@ -1,6 +1,6 @@
 import {formatClockTime, formatMinuteOfDay} from '../../../src/utils/dateFormats';
-import {getMinuteOfDay, MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
-import {formatInstant, MS_PER_MINUTE} from '../schedules/intervals';
+import {getMinuteOfDay, MINUTES_PER_DAY, MS_PER_MINUTE, resolveLocalTime} from '../../../src/utils/dates';
+import {formatInstant} from '../schedules/intervals';
 
 /**
  * Converts between instants and minutes from the top of a column.

@@ -1,5 +1,6 @@
+import {MS_PER_MINUTE} from '../../../src/utils/dates';
 import {omitCancelled, SLOT_STEP_MIN} from '../schedules/daySchedules';
-import {MS_PER_MINUTE, parseInterval, subtractIntervals} from '../schedules/intervals';
+import {parseInterval, subtractIntervals} from '../schedules/intervals';
 
 const MIN_GAP_MS = 30 * MS_PER_MINUTE;
 const SLOT_STEP_MS = SLOT_STEP_MIN * MS_PER_MINUTE;

@@ -1,7 +1,5 @@
-import moment from 'moment-timezone';
-
-import {isOverlapping, MS_PER_MINUTE, parseInterval, subtractIntervals} from './intervals';
-import {MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
+import {isOverlapping, parseInterval, subtractIntervals} from './intervals';
+import {getWeekday, MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
 import {getMemberRules, listDayRules} from '../../availability/workHours';
 
 /**
@@ -22,15 +20,6 @@ export const isCancelled = appointment => appointment.status === 'cancelled';
 
 export const omitCancelled = appointments => appointments.filter(appointment => !isCancelled(appointment));
 
-/** Returns a function from a clock minute of `localDate` to epoch milliseconds. */
-const createMinuteResolver = (localDate, timeZone) => {
-  const resolveInZone = minuteOfDay => Date.parse(resolveLocalTime(localDate, minuteOfDay, timeZone));
-  const startMs = resolveInZone(0);
-  const addToStart = minuteOfDay => startMs + minuteOfDay * MS_PER_MINUTE;
-  // Only a day with a clock change needs the slower time zone lookup for each minute.
-  return addToStart(MINUTES_PER_DAY) === resolveInZone(MINUTES_PER_DAY) ? addToStart : resolveInZone;
-};
-
 /** Returns the active members, and any other member who still has one of `appointments`. */
 export const listCalendarMembers = (members, appointments) => {
   const bookedMemberIds = new Set(omitCancelled(appointments).map(appointment => appointment.memberId));
@@ -39,21 +28,23 @@ export const listCalendarMembers = (members, appointments) => {
 
 /** @returns {DaySchedule[]} One for each of `members`. */
 export const buildDaySchedules = ({members, appointments, timeOff, availability, timeZone}, localDate) => {
-  const resolveMinute = createMinuteResolver(localDate, timeZone);
+  const resolveMinute = minuteOfDay => Date.parse(resolveLocalTime(localDate, minuteOfDay, timeZone));
   const resolveRange = ({startMin, endMin}) => ({startMs: resolveMinute(startMin), endMs: resolveMinute(endMin)});
   const dayInterval = resolveRange({startMin: 0, endMin: MINUTES_PER_DAY});
-  const weekday = moment.utc(localDate).day();
+  const weekday = getWeekday(localDate);
+  const isOnDay = record => isOverlapping(parseInterval(record), dayInterval);
+  const [dayAppointments, dayTimeOff] = [appointments.filter(isOnDay), timeOff.filter(isOnDay)];
 
   return members.map(member => {
-    const isInSchedule = record => record.memberId === member.id && isOverlapping(parseInterval(record), dayInterval);
+    const isInSchedule = record => record.memberId === member.id;
     const rules = member.status === 'active' ? listDayRules(getMemberRules(availability, member.id), weekday) : [];
     const offHours = subtractIntervals([dayInterval], rules.map(resolveRange));
-    const memberTimeOff = timeOff.filter(isInSchedule);
+    const memberTimeOff = dayTimeOff.filter(isInSchedule);
     return {
       localDate,
       member,
       dayInterval,
-      appointments: appointments
+      appointments: dayAppointments
         .filter(isInSchedule)
         .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt)),
       timeOff: memberTimeOff,

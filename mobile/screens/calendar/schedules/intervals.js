@@ -1,7 +1,5 @@
 // An interval is `{startMs, endMs}` in epoch milliseconds, and excludes its end.
 
-export const MS_PER_MINUTE = 60_000;
-
 export const parseInterval = ({startsAt, endsAt}) => ({startMs: Date.parse(startsAt), endMs: Date.parse(endsAt)});
 
 export const formatInstant = epochMs => new Date(epochMs).toISOString();
