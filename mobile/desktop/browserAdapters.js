@@ -8,6 +8,14 @@ const wrapWebStorage = webStorage => ({
   removeItem: async key => webStorage.removeItem(key),
 });
 
+/** Leaves text as it is, so it suits only an `offlineStorage` that stays in memory. */
+const identityCipher = {
+  generateKey: () => 'none',
+  hashText: (key, text) => text,
+  encryptText: (key, text) => text,
+  decryptText: (key, encryptedText) => encryptedText,
+};
+
 const subscribeToEvents = (eventTarget, eventNames, listener) => {
   const abortController = new AbortController();
   eventNames.forEach(eventName => eventTarget.addEventListener(eventName, listener, {signal: abortController.signal}));
@@ -69,6 +77,7 @@ export const createBrowserAdapters = serverUrl => ({
   preferenceStorage: wrapWebStorage(localStorage),
   // A browser has no keychain to protect an encryption key, so client data is never written to its disk.
   offlineStorage: createMemoryStorage(),
+  cipher: identityCipher,
   networkStatus,
   createWebSocket: url => new WebSocket(url),
   deviceSettings,

@@ -1,9 +1,20 @@
+import nodeCrypto from 'node:crypto';
+
 import {Text} from 'react-native';
 
 import {TIME_ZONE} from './times';
 import {createIdleWebSocket} from './webSockets';
 import {createFakeCardReader} from '../../dev/fakeCardReader';
+import {createCipher} from '../../src/adapters/cipher';
 import {createMemoryStorage} from '../../src/adapters/memoryStorage';
+
+// react-native-quick-crypto has the API of node:crypto, and these three exports besides.
+const crypto = {
+  ...nodeCrypto,
+  Buffer,
+  stringToBuffer: (text, encoding) => new Uint8Array(Buffer.from(text, encoding)).buffer,
+  bufferToString: (arrayBuffer, encoding, start, end) => Buffer.from(arrayBuffer).toString(encoding, start, end),
+};
 
 const createNetworkStatus = () => {
   const listeners = new Set();
@@ -27,6 +38,7 @@ export const createTestAdapters = overrides => ({
   secureStorage: createMemoryStorage(),
   preferenceStorage: createMemoryStorage(),
   offlineStorage: createMemoryStorage(),
+  cipher: createCipher(crypto),
   networkStatus: createNetworkStatus(),
   createWebSocket: createIdleWebSocket,
   deviceSettings: {

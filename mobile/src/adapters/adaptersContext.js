@@ -8,6 +8,15 @@ import {createContext, useContext} from 'react';
  */
 
 /**
+ * @typedef {object} Cipher
+ * @property {() => string} generateKey
+ * @property {(key: string, text: string) => string} hashText
+ * @property {(key: string, text: string, associatedText: string) => string} encryptText
+ * @property {(key: string, encryptedText: string, associatedText: string) => string} decryptText
+ *   Throws when `encryptedText` fails authentication with `key` and `associatedText`.
+ */
+
+/**
  * What an entry point passes to `App`. A picker resolves to null when the user cancels it.
  *
  * @typedef {object} Adapters
@@ -16,6 +25,7 @@ import {createContext, useContext} from 'react';
  * @property {KeyValueStorage} secureStorage Holds the session token and encryption keys.
  * @property {KeyValueStorage} preferenceStorage
  * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
+ * @property {Cipher} cipher Encrypts the items of `offlineStorage`.
  * @property {{subscribe: (listener: (isConnected: boolean) => void) => () => void}} networkStatus
  * @property {(url: string) => WebSocket} createWebSocket
  * @property {object} deviceSettings

@@ -1,6 +1,8 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import QuickCrypto from 'react-native-quick-crypto';
 
 import {createCardReader} from './cardReader';
+import {createCipher} from './cipher';
 import {clipboard} from './clipboard';
 import {deviceSettings} from './deviceSettings';
 import {filePicker} from './filePicker';
@@ -19,6 +21,7 @@ export const createNativeAdapters = serverUrl => ({
   secureStorage: createSecureStorage(preferenceStorage),
   preferenceStorage,
   offlineStorage: createAsyncStorage('offline'),
+  cipher: createCipher(QuickCrypto),
   networkStatus,
   createWebSocket: url => new WebSocket(url),
   deviceSettings,
