@@ -62,6 +62,16 @@ test('the local copy of a picked file is deleted after reading', async () => {
   expect(unlink).toHaveBeenCalledWith('file:///caches/copy');
 });
 
+test('a virtual file is converted to CSV', async () => {
+  // The library sets isVirtual only when allowVirtualFiles is set.
+  pick.mockImplementationOnce(async options => [{uri: 'content://sheet', isVirtual: options?.allowVirtualFiles}]);
+
+  await readPickedBytes();
+
+  const [{files}] = keepLocalCopy.mock.lastCall;
+  expect(files).toMatchObject([{uri: 'content://sheet', convertVirtualFileToType: 'text/csv'}]);
+});
+
 test('a cancelled file picker resolves to null', async () => {
   pick.mockRejectedValue({code: 'OPERATION_CANCELED'});
 
@@ -78,6 +88,12 @@ test('an image picker error rejects', async () => {
   launchImageLibrary.mockResolvedValue({errorCode: 'permission'});
 
   await expect(imagePicker.pickImage()).rejects.toThrow('errorCode=permission');
+});
+
+test('a picked photo that has no data rejects', async () => {
+  launchImageLibrary.mockResolvedValue({assets: [{width: 0, height: 0}]});
+
+  await expect(imagePicker.pickImage()).rejects.toThrow('without base64');
 });
 
 test('a missing keychain entry is null', async () => {
@@ -114,6 +130,12 @@ test('a shared file is written and opened under a name that is valid in a URL', 
 
   expect(writeFile).toHaveBeenCalledWith(expectedPath, '/wA=', 'base64');
   expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({url: `file://${expectedPath}`}));
+});
+
+test('shared text carries its title as the email subject', async () => {
+  await createSharing().shareText({title: 'Your health form', text: 'Please fill it in'});
+
+  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({subject: 'Your health form'}));
 });
 
 test('files that were shared earlier are deleted at launch', async () => {

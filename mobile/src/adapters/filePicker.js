@@ -23,7 +23,7 @@ export const filePicker = {
   // Every type can be picked: providers label CSV files inconsistently, and the importer explains a wrong format.
   async pickFile() {
     try {
-      const [pickedFile] = await pick();
+      const [pickedFile] = await pick({allowVirtualFiles: true});
       return {
         name: pickedFile.name ?? '',
         byteCount: pickedFile.size ?? 0,

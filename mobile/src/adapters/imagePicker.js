@@ -16,6 +16,14 @@ export const imagePicker = {
     if (errorCode) {
       throw new Error(`launchImageLibrary failed with errorCode=${errorCode} errorMessage=${errorMessage}`);
     }
-    return didCancel ? null : {base64: assets[0].base64};
+    if (didCancel) {
+      return null;
+    }
+    // When iOS cannot load the photo, such as one in iCloud while offline, the asset has no data and no errorCode.
+    const [{base64}] = assets;
+    if (!base64) {
+      throw new Error('launchImageLibrary returned an asset without base64');
+    }
+    return {base64};
   },
 };

@@ -30,7 +30,8 @@ export const createSharing = () => {
       await Share.open({url: `file://${filePath}`, type: mimeType, failOnCancel: false});
     },
     async shareText({title, text}) {
-      await Share.open({title, message: text, failOnCancel: false});
+      // `title` labels only Android's share sheet. A mail app receives `subject`.
+      await Share.open({title, subject: title, message: text, failOnCancel: false});
     },
   };
 };
