@@ -1,4 +1,4 @@
-// Hermes lacks these globals, and the browser build would hide their use.
+// Hermes lacks these globals and methods, and the browser build would hide their use.
 const NON_HERMES_GLOBALS = [
   'window',
   'document',
@@ -13,6 +13,8 @@ const NON_HERMES_GLOBALS = [
   'Intl',
 ];
 
+const NON_HERMES_METHODS = ['toSorted', 'groupBy', 'fromAsync'];
+
 const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@notifee/react-native',
@@ -24,6 +26,7 @@ const NATIVE_LIBRARIES = [
   'react-native-image-picker',
   'react-native-keychain',
   'react-native-localize',
+  'react-native-quick-crypto',
   'react-native-share',
   'react-native-webview',
 ];
@@ -63,6 +66,7 @@ module.exports = {
       files: ['mobile/{App,index}.js', 'mobile/{components,navigation,screens,src}/**'],
       rules: {
         'no-restricted-globals': ['error', ...NON_HERMES_GLOBALS],
+        'no-restricted-properties': ['error', ...NON_HERMES_METHODS.map(property => ({property}))],
         'no-restricted-imports': ['error', {paths: NATIVE_LIBRARIES, patterns: DEV_IMPORT_PATTERNS}],
       },
     },

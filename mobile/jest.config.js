@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 const {transform} = require('@react-native/jest-preset');
 
 // These packages publish ES modules or JSX only.
@@ -6,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs',
-  '@noble',
   '@exodus',
   'react-redux',
   'react-error-boundary',
@@ -31,5 +32,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
   globalTeardown: '<rootDir>/__tests__/support/globalTeardown.js',
+  // A test spends much of its time waiting for the server, so no core needs to stay free.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   testTimeout: 120_000,
 };

@@ -14,6 +14,9 @@ Platform.constants.reactNativeVersion = ReactNativeVersion;
 // A session's requests share one AbortSignal, and Node warns above 10 listeners.
 setMaxListeners(100);
 
+// React's development build captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 configure({asyncUtilTimeout: 20_000});
 
 // The app reads the time only through moment, so this aligns its clock with the test server's.
