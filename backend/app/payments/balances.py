@@ -1,6 +1,7 @@
 """Derives an appointment's tax, paid amount, balance and payment state."""
 
 from collections.abc import Sequence
+from datetime import datetime
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -20,6 +21,11 @@ def sum_without_tips(payments: Sequence[Payment]) -> int:
     return sum(payment.amount_cents - payment.tip_cents for payment in payments)
 
 
+def is_finished_at(appointment: Appointment, instant: datetime) -> bool:
+    """Return whether appointment already had its final status at instant."""
+    return appointment.status not in OPEN_STATUSES and (appointment.status_changed_at or instant) <= instant
+
+
 def derive_payment_state(charges: Sequence[Payment], refunds: Sequence[Payment], balance_cents: int) -> PaymentState:
     if charges and sum_amounts(refunds) == sum_amounts(charges):
         return PaymentState.REFUNDED
@@ -36,8 +42,9 @@ def assign_balance(appointment: Appointment, succeeded_payments: Sequence[Paymen
 
     appointment.tax_cents = apply_rate(subtotal_cents, appointment.tax_rate_ppm)
     appointment.paid_cents = charged_cents - sum_without_tips(refunds)
-    # A refund reopens the balance only while the appointment is still open.
-    credited_cents = appointment.paid_cents if appointment.status in OPEN_STATUSES else charged_cents
+    # Only a refund that is made while the appointment is still open reopens its balance.
+    reopening_refunds = [refund for refund in refunds if not is_finished_at(appointment, refund.created_at)]
+    credited_cents = charged_cents - sum_without_tips(reopening_refunds)
     total_cents = subtotal_cents + appointment.tax_cents
     # Only money that the business still holds can make the balance negative.
     overpaid_cents = max(appointment.paid_cents - total_cents, 0)

@@ -6,9 +6,9 @@ from app.appointments.models import Appointment, AppointmentStatus
 from app.core.errors import ValidationFailedError
 from app.members.models import Member
 from app.payments.amounts import calculate_percentage
-from app.payments.balances import OPEN_STATUSES, refresh_balance, sum_reserved_cents
+from app.payments.balances import is_finished_at, refresh_balance, sum_reserved_cents
 from app.payments.charges import check_appointment_is_payable
-from app.payments.models import Payment
+from app.payments.models import Payment, PaymentKind
 from app.payments.responses import load_payment_responses
 from app.payments.schemas import CheckoutResponse, DiscountUpdate, TipOption
 
@@ -17,18 +17,20 @@ TIP_PERCENTS = (15, 20, 25)
 
 async def load_checkout(db_session: AsyncSession, current_member: Member, appointment: Appointment) -> CheckoutResponse:
     due_cents = max(appointment.balance_cents - await sum_reserved_cents(db_session, appointment), 0)
+    payments = await load_payment_responses(db_session, current_member, Payment.appointment_id == appointment.id)
+    refunds = [payment for payment in payments if payment.kind == PaymentKind.REFUND]
     return CheckoutResponse(
         price_cents=appointment.price_cents,
         discount_cents=appointment.discount_cents,
         tax_cents=appointment.tax_cents,
         tax_rate_ppm=appointment.tax_rate_ppm,
         due_cents=0 if appointment.status == AppointmentStatus.CANCELLED else due_cents,
-        refunds_reopen_balance=appointment.status in OPEN_STATUSES,
+        refunds_reopen_balance=not any(is_finished_at(appointment, refund.created_at) for refund in refunds),
         tip_options=[
             TipOption(percent=percent, tip_cents=calculate_percentage(appointment.price_cents, percent))
             for percent in TIP_PERCENTS
         ],
-        payments=await load_payment_responses(db_session, current_member, Payment.appointment_id == appointment.id),
+        payments=payments,
     )
 
 

@@ -6,7 +6,7 @@ import pytest
 from dev.fake_gateway import DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER
 from tests.support.actors import read_error, read_json
 from tests.support.appointments import complete_appointment
-from tests.support.factories import send_appointment_edit
+from tests.support.factories import send_appointment_edit, update_status
 from tests.support.payments import (
     build_card_fields,
     create_payment,
@@ -56,6 +56,31 @@ async def test_refund_reopens_the_balance_of_an_upcoming_appointment(owner, appo
     await create_refund(owner, payment, amountCents=3000)
 
     assert await get_balance(owner, appointment) == ("deposit_paid", 3000)
+
+
+async def test_completion_keeps_the_balance_that_a_refund_reopened(owner, appointment, payment):
+    await create_refund(owner, payment, amountCents=3000)
+
+    await complete_appointment(owner, appointment)
+
+    assert await get_balance(owner, appointment) == ("deposit_paid", 3000)
+
+
+async def test_checkout_of_a_completed_visit_counts_an_earlier_refund(owner, appointment, payment):
+    await create_refund(owner, payment, amountCents=3000)
+    await complete_appointment(owner, appointment)
+
+    checkout = read_json(await owner.get(f"/appointments/{appointment['id']}/checkout"))
+
+    assert checkout["refundsReopenBalance"] is True
+
+
+async def test_refund_with_a_no_show_does_not_reopen_the_balance(owner, appointment):
+    await create_payment(owner, appointment)
+
+    await update_status(owner, appointment, "no_show", refundPrepayment=True)
+
+    assert await get_balance(owner, appointment) == ("refunded", 0)
 
 
 async def test_refund_settles_an_overpayment_after_a_price_reduction(owner, appointment, payment):
