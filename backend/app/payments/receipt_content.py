@@ -58,6 +58,10 @@ def sum_lines(lines: Sequence[AmountLine]) -> int:
     return sum(amount_cents for _label, amount_cents in lines)
 
 
+def sum_retained_tips(payments: Sequence[Payment]) -> int:
+    return sum(-payment.tip_cents if payment.kind == PaymentKind.REFUND else payment.tip_cents for payment in payments)
+
+
 def format_tax_label(appointment: Appointment) -> str:
     return f"Tax ({Decimal(appointment.tax_rate_ppm).scaleb(-4).normalize():f}%)"
 
@@ -115,7 +119,7 @@ async def load_receipt_content(
     adjustments = [
         ("Discount", -visit.discount_cents),
         (format_tax_label(appointment), visit.tax_cents),
-        ("Tip", sum(payment.tip_cents for payment in payments if payment.kind != PaymentKind.REFUND)),
+        ("Tip", sum_retained_tips(payments)),
     ]
     return ReceiptContent(
         number=f"{number:05}",

@@ -50,6 +50,13 @@ async def test_kept_deposit_does_not_read_as_a_treatment(owner, appointment, sta
     assert "Deep tissue" not in receipt_text
 
 
+async def test_refunded_tip_is_not_listed_as_a_charge(owner, appointment):
+    await create_payment(owner, appointment, amountCents=9500, tipCents=1500)
+    await update_status(owner, appointment, "cancelled", refundPrepayment=True)
+
+    assert "Cancellation fee $0.00 Total $0.00" in await get_receipt_text(owner, appointment)
+
+
 async def test_payment_before_check_in_reads_as_a_prepayment(owner, appointment):
     await create_payment(owner, appointment)
 
