@@ -9,8 +9,8 @@ from app.auth.dependencies import CurrentMember, CurrentSession, CurrentUser
 from app.auth.invite_acceptance import activate_membership
 from app.auth.models import AuthSession
 from app.auth.schemas import InviteRequest, MembershipSwitchRequest, SessionRenewal, SessionResponse, SignInResponse
-from app.auth.sessions import extend_session, invalidate_sessions
-from app.auth.sign_in import select_active_memberships, start_session
+from app.auth.sessions import extend_session, invalidate_sessions, reassign_session
+from app.auth.sign_in import complete_sign_in, select_active_memberships
 from app.core.dependencies import CurrentTime, DbSession
 from app.core.errors import NotFoundError
 from app.core.resources import Resource
@@ -20,12 +20,11 @@ from app.rate_limits.limiter import PUBLIC_RATE_LIMIT
 router = APIRouter(prefix="/auth")
 
 
-async def replace_session(
+async def switch_session(
     db_session: AsyncSession, current_session: AuthSession, member: Member, current_time: datetime
 ) -> SignInResponse:
     """A new token per membership keeps a request that is still in flight from reaching the wrong business."""
-    await invalidate_sessions(db_session, AuthSession.id == current_session.id)
-    return start_session(db_session, member, current_session.user_agent, current_time)
+    return complete_sign_in(member, await reassign_session(db_session, current_session, member), current_time)
 
 
 @router.get("/session", tags=[Resource.ACCOUNT, Resource.BUSINESSES, Resource.MEMBERS])
@@ -50,7 +49,7 @@ async def switch_membership(
     member = await db_session.scalar(query)
     if member is None:
         raise NotFoundError(f"account has no active membership with memberId={request.member_id}")
-    return await replace_session(db_session, current_session, member, current_time)
+    return await switch_session(db_session, current_session, member, current_time)
 
 
 @router.post("/invite/join", dependencies=[PUBLIC_RATE_LIMIT])
@@ -63,7 +62,7 @@ async def accept_invite_with_session(
 ) -> SignInResponse:
     """Accept an invite for the signed-in account's email, and switch to the business that sent it."""
     member = await activate_membership(db_session, current_user, request.invite_token, current_time)
-    return await replace_session(db_session, current_session, member, current_time)
+    return await switch_session(db_session, current_session, member, current_time)
 
 
 @router.post("/logout", status_code=204)

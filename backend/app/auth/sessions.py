@@ -35,6 +35,11 @@ def create_session(db_session: AsyncSession, member: Member, current_time: datet
     return token
 
 
+def check_member_is_active(member: Member) -> None:
+    if member.status != MemberStatus.ACTIVE:
+        raise SessionRevokedError(f"member id={member.id} has status={member.status}")
+
+
 async def authenticate_token(db_session: AsyncSession, token: str, current_time: datetime) -> AuthSession:
     """Return the valid session for token, with `member` and `member.business` loaded."""
     token_hash = hash_token(token)
@@ -43,8 +48,7 @@ async def authenticate_token(db_session: AsyncSession, token: str, current_time:
         if await db_session.get(RevokedToken, token_hash):
             raise SessionRevokedError("bearer token is revoked")
         raise InvalidSessionError("bearer token matches no session")
-    if auth_session.member.status != MemberStatus.ACTIVE:
-        raise SessionRevokedError(f"member id={auth_session.member_id} has status={auth_session.member.status}")
+    check_member_is_active(auth_session.member)
     if auth_session.expires_at <= current_time:
         raise InvalidSessionError(f"session id={auth_session.id} expired at {auth_session.expires_at}")
     return auth_session
@@ -60,6 +64,23 @@ async def extend_session(
         .where(AuthSession.id == auth_session.id)
         .values(device_name=device_name, renewed_at=current_time, expires_at=current_time + SESSION_LIFETIME)
     )
+
+
+async def reassign_session(db_session: AsyncSession, auth_session: AuthSession, member: Member) -> str:
+    """Make auth_session act as member, and return the token that replaces its previous one.
+
+    The row is updated instead of replaced, so that a concurrent password reset or remote sign-out still ends it.
+    """
+    token = generate_token()
+    session_id = await db_session.scalar(
+        update(AuthSession)
+        .where(AuthSession.token_hash == auth_session.token_hash)
+        .values(member_id=member.id, token_hash=hash_token(token))
+        .returning(AuthSession.id)
+    )
+    if session_id is None:
+        raise InvalidSessionError(f"session id={auth_session.id} ended during the request")
+    return token
 
 
 async def invalidate_sessions(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> None:

@@ -59,7 +59,10 @@ async def get_latest_membership(db_session: AsyncSession, user: User) -> Member:
     return member
 
 
-def start_session(db_session: AsyncSession, member: Member, user_agent: str, current_time: datetime) -> SignInResponse:
+def complete_sign_in(member: Member, token: str, current_time: datetime) -> SignInResponse:
     member.last_selected_at = current_time
-    token = create_session(db_session, member, current_time, user_agent)
     return SignInResponse.model_validate({"token": token, "member": member, "business": member.business})
+
+
+def start_session(db_session: AsyncSession, member: Member, user_agent: str, current_time: datetime) -> SignInResponse:
+    return complete_sign_in(member, create_session(db_session, member, current_time, user_agent), current_time)

@@ -1,13 +1,14 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 
 from app.auth.expiry import purge_expired_credentials
 from app.auth.models import AuthSession, EmailCode
 from app.auth.user_agents import describe_browser
-from tests.support.accounts import NEW_PASSWORD, join_practice, send_member_edit, sign_in_again
+from tests.support.accounts import NEW_PASSWORD, build_actor, join_practice, send_member_edit, sign_in_again
 from tests.support.actors import PASSWORD, read_error, read_json, sign_up_owner
+from tests.support.races import commit_during_request
 
 
 async def get_current_device(actor):
@@ -120,3 +121,20 @@ async def test_purge_deletes_only_expired_rows(http_client, context, db_session,
     await purge_expired_credentials(context)
 
     assert await db_session.scalar(select(func.count()).select_from(model)) == 1
+
+
+async def test_switch_cannot_outlast_the_end_of_its_session(db_session, new_owner):
+    await db_session.execute(delete(AuthSession))
+    request = new_owner.post("/auth/session/switch", {"memberId": new_owner.member["id"]})
+
+    assert read_error(await commit_during_request(db_session, request)) == (401, "invalid_session")
+
+
+async def test_remote_sign_out_reaches_a_device_that_has_switched_since_it_was_listed(http_client, new_owner):
+    lost_phone = await sign_in_again(new_owner)
+    device = await get_current_device(lost_phone)
+    response = await lost_phone.post("/auth/session/switch", {"memberId": new_owner.member["id"]})
+
+    await new_owner.delete(f"/account/devices/{device['id']}")
+
+    assert read_error(await build_actor(http_client, response).get("/auth/session")) == (401, "session_revoked")

@@ -11,7 +11,7 @@ from app.messaging.delivery import deliver_due_messages
 from dev.processes import run_server_process
 from tests.support.actors import read_error
 from tests.support.factories import build_booking_body, create_appointment, send_booking
-from tests.support.polling import wait_until
+from tests.support.races import commit_during_request
 from tests.support.times import INITIAL_TIME, build_instant
 
 
@@ -64,12 +64,7 @@ async def test_database_refuses_an_overlap_that_bypasses_the_lock(db_session, ow
 
 async def test_booking_that_waits_for_the_deletion_of_its_business_is_not_found(db_session, owner, service):
     await db_session.execute(delete(Business))
-    booking_task = asyncio.create_task(send_booking(owner, service))
-    waiting_count = text(
-        "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    await wait_until(lambda: db_session.scalar(waiting_count))
 
-    await db_session.commit()
+    response = await commit_during_request(db_session, send_booking(owner, service))
 
-    assert read_error(await booking_task) == (404, "not_found")
+    assert read_error(response) == (404, "not_found")

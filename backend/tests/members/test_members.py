@@ -1,10 +1,14 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
+from app.businesses.locking import lock_business
+from app.members.models import Member
 from tests.support.accounts import create_invite, join_practice, send_invite, send_member_edit, send_sign_in
 from tests.support.actors import generate_email, read_error, read_json
 from tests.support.factories import create_appointment, create_service, list_slots, update_status
+from tests.support.races import commit_during_request
 from tests.support.times import build_instant
 
 
@@ -126,3 +130,18 @@ async def test_online_slots_respect_the_daily_limit(owner, service, max_daily_bo
     await send_member_edit(owner, owner.member, maxDailyBookedMin=max_daily_booked_min)
 
     assert bool(await list_slots(owner, service)) is has_slots
+
+
+@pytest.mark.parametrize(
+    ("column_values", "expected_error"),
+    [({"status": "deactivated"}, (401, "session_revoked")), ({"role": "partial"}, (403, "access_denied"))],
+)
+async def test_invite_that_waits_for_its_senders_loss_of_access_is_refused(
+    db_session, full_member, column_values, expected_error
+):
+    await lock_business(db_session, full_member.business["id"])
+    await db_session.execute(update(Member).filter_by(id=full_member.member["id"]).values(column_values))
+
+    response = await commit_during_request(db_session, send_invite(full_member, role="full"))
+
+    assert read_error(response) == expected_error

@@ -11,13 +11,13 @@ from dev.processes import find_free_port, wait_until_healthy
 from tests.support.actors import generate_email, read_error, sign_up_owner
 from tests.support.factories import create_booking, create_service, publish_practice
 from tests.support.polling import wait_until
+from tests.support.races import COUNT_BLOCKED_QUERIES
 from tests.support.times import build_instant
 
 TERMINATE_CONNECTIONS = """
     SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
 """
-COUNT_BLOCKED_QUERIES = "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 
 
 @pytest.fixture
