@@ -1,25 +1,49 @@
 """The worker jobs that send due messages.
 
-A batch stays locked until its results are committed. A killed worker therefore loses no message, but the next worker
-sends again those of its batch that had already gone.
+Each message is locked, sent and committed in a transaction of its own. A killed worker therefore loses no message, and
+one is sent twice only when the gateway has accepted it and the commit has not yet followed.
 """
 
 import asyncio
-from collections import defaultdict
 from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 
 import structlog
-from sqlalchemy import select, text
+from sqlalchemy import bindparam, exists, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from app.core.context import ServerContext
 from app.messaging.models import MessageChannel, MessageKind, MessageLog, MessageStatus
-from app.messaging.send_operations import SendOperation, SendOperationBuilder
+from app.messaging.send_operations import SendOperationBuilder
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=25))
-BATCH_SIZE = 8
 SEND_TIMEOUT_SECONDS = 60
+NOTICE_KINDS = (MessageKind.CONFIRMED, MessageKind.RESCHEDULED, MessageKind.CANCELLED)
+EARLIER_NOTICE = aliased(MessageLog)
+# Without this order, the retry of a confirmation could arrive after the cancellation.
+FOLLOWS_QUEUED_NOTICE = exists().where(
+    MessageLog.kind.in_(NOTICE_KINDS),
+    EARLIER_NOTICE.kind.in_(NOTICE_KINDS),
+    EARLIER_NOTICE.status == MessageStatus.QUEUED,
+    EARLIER_NOTICE.appointment_id == MessageLog.appointment_id,
+    EARLIER_NOTICE.channel == MessageLog.channel,
+    EARLIER_NOTICE.recipient == MessageLog.recipient,
+    EARLIER_NOTICE.created_at < MessageLog.created_at,
+)
+NEXT_MESSAGE_QUERY = (
+    select(MessageLog)
+    .where(
+        # A prepared statement can use the partial index only when the status is a literal.
+        text("status = 'queued'"),
+        MessageLog.channel == bindparam("channel"),
+        MessageLog.due_at <= bindparam("current_time"),
+        ~FOLLOWS_QUEUED_NOTICE,
+    )
+    .order_by(MessageLog.due_at)
+    .limit(1)
+    .with_for_update(skip_locked=True)
+)
 
 logger = structlog.get_logger()
 
@@ -39,56 +63,49 @@ def record_failure(message_log: MessageLog, error: Exception) -> None:
         message_log.due_at = datetime.now(UTC) + RETRY_DELAYS[message_log.attempt_count - 1]
 
 
-async def send_in_order(operations: list[tuple[MessageLog, SendOperation]]) -> None:
-    for message_log, send_message in operations:
-        try:
-            await asyncio.wait_for(send_message(), SEND_TIMEOUT_SECONDS)
-        except Exception as error:
-            record_failure(message_log, error)
-        else:
-            message_log.sent_at = datetime.now(UTC)
-            set_final_status(message_log, MessageStatus.SENT)
-
-
-async def deliver_batch(context: ServerContext, db_session: AsyncSession, message_logs: Iterable[MessageLog]) -> None:
-    """Send to different recipients concurrently, and to one recipient in order. Delete what is obsolete."""
-    operations_by_recipient = defaultdict(list)
-    for message_log in message_logs:
-        message_log.attempt_count += 1
-        builder = SendOperationBuilder(context, db_session, message_log, datetime.now(UTC))
-        try:
-            operation = await builder.build_operation()
-        except Exception as error:
-            record_failure(message_log, error)
-            continue
-        if operation is None:
+async def attempt_delivery(context: ServerContext, db_session: AsyncSession, message_log: MessageLog) -> None:
+    """Send message_log and record the outcome, or delete it when it is obsolete."""
+    message_log.attempt_count += 1
+    try:
+        send_message = await SendOperationBuilder(context, db_session, message_log, datetime.now(UTC)).build_operation()
+        if send_message is None:
             await db_session.delete(message_log)
-        else:
-            operations_by_recipient[message_log.recipient].append((message_log, operation))
-    await asyncio.gather(*map(send_in_order, operations_by_recipient.values()))
+            return
+        await asyncio.wait_for(send_message(), SEND_TIMEOUT_SECONDS)
+    except Exception as error:
+        record_failure(message_log, error)
+    else:
+        message_log.sent_at = datetime.now(UTC)
+        set_final_status(message_log, MessageStatus.SENT)
+
+
+async def deliver_next_message(context: ServerContext, channel: MessageChannel) -> bool:
+    """Return False when channel has no due message that can be claimed."""
+    async with context.session_factory(autoflush=False) as db_session, db_session.begin():
+        parameters = {"channel": channel, "current_time": datetime.now(UTC)}
+        message_log = await db_session.scalar(NEXT_MESSAGE_QUERY, parameters)
+        if message_log:
+            await attempt_delivery(context, db_session, message_log)
+    return message_log is not None
+
+
+def calculate_channel_concurrency(pool_size: int) -> int:
+    """A send holds a connection, so each channel gets an equal share of the pool."""
+    return max(pool_size // len(MessageChannel), 1)
 
 
 async def drain_channel(context: ServerContext, channel: MessageChannel) -> None:
-    while True:
-        async with context.session_factory(autoflush=False) as db_session, db_session.begin():
-            query = (
-                select(MessageLog)
-                # A prepared statement can use the partial index only when the status is a literal.
-                .where(text("status = 'queued'"), MessageLog.channel == channel, MessageLog.due_at <= datetime.now(UTC))
-                .order_by(MessageLog.due_at, MessageLog.created_at)
-                .limit(BATCH_SIZE)
-                .with_for_update(skip_locked=True)
-            )
-            message_logs = (await db_session.scalars(query)).all()
-            if not message_logs:
-                return
-            await deliver_batch(context, db_session, message_logs)
+    while await deliver_next_message(context, channel):
+        pass
 
 
 async def deliver_due_messages(context: ServerContext, channels: Iterable[MessageChannel] = MessageChannel) -> None:
     """Send every due message of channels. The worker has a job for each, so that a hung gateway delays no other."""
+    concurrency = calculate_channel_concurrency(context.settings.database_pool_size)
     for channel in channels:
-        await drain_channel(context, channel)
+        # Polling an idle channel costs one query.
+        if await deliver_next_message(context, channel):
+            await asyncio.gather(*(drain_channel(context, channel) for _ in range(concurrency)))
 
 
 async def deliver_due_emails(context: ServerContext) -> None:

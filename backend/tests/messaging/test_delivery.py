@@ -6,13 +6,13 @@ import pytest
 from sqlalchemy import select
 from structlog.testing import capture_logs
 
-from app.messaging.delivery import BATCH_SIZE, deliver_due_messages
+from app.messaging.delivery import calculate_channel_concurrency, deliver_due_messages
 from app.messaging.email_content import EmailAttachment, EmailContent
 from app.messaging.models import MessageKind, MessageLog
 from app.messaging.outbox import queue_email
 from app.worker import run_worker
 from dev.processes import run_python_process
-from tests.support.factories import create_booking, send_appointment_edit
+from tests.support.factories import create_booking, send_appointment_edit, update_status
 from tests.support.messages import (
     CLIENT_EMAIL,
     deliver_all_attempts,
@@ -24,6 +24,7 @@ from tests.support.smtp_catcher import SmtpCatcher
 from tests.support.times import build_instant
 
 CONTENT = EmailContent(subject="Your code", heading="Your code", code="123456")
+WORKER_POOL_SIZE = 10
 
 
 class StallingSmtpCatcher(SmtpCatcher):
@@ -32,11 +33,11 @@ class StallingSmtpCatcher(SmtpCatcher):
     def __init__(self, accepted_count):
         super().__init__()
         self.accepted_count = accepted_count
-        self.is_stalled = False
+        self.stalled_count = 0
 
     async def handle_DATA(self, *arguments):  # noqa: N802 (aiosmtpd defines this name)
         if len(self.messages) >= self.accepted_count:
-            self.is_stalled = True
+            self.stalled_count += 1
             await asyncio.Event().wait()
         return await super().handle_DATA(*arguments)
 
@@ -67,7 +68,7 @@ async def worker_with_hung_smtp(context, clock, replace_adapters, appointment):
 
 @pytest.fixture
 def stalling_smtp_server():
-    smtp_catcher = StallingSmtpCatcher(accepted_count=BATCH_SIZE + 3)
+    smtp_catcher = StallingSmtpCatcher(accepted_count=11)
     smtp_catcher.start()
     yield smtp_catcher
     smtp_catcher.stop()
@@ -76,7 +77,8 @@ def stalling_smtp_server():
 def run_worker_process(settings, smtp_url):
     setting_names = {"database_url", "public_url", "mail_from_address", "support_email"}
     environment = {name.upper(): value for name, value in settings.model_dump(include=setting_names).items()}
-    return run_python_process(["-m", "app", "worker"], environment | {"SMTP_URL": smtp_url})
+    environment |= {"DATABASE_POOL_SIZE": str(WORKER_POOL_SIZE), "SMTP_URL": smtp_url}
+    return run_python_process(["-m", "app", "worker"], environment)
 
 
 async def test_email_goes_when_smtp_returns(context, context_without_smtp, clock, smtp_server, owner, service):
@@ -87,6 +89,17 @@ async def test_email_goes_when_smtp_returns(context, context_without_smtp, clock
     await deliver_due_messages(context)
 
     assert len(smtp_server.list_messages(CLIENT_EMAIL)) == 1
+
+
+async def test_cancellation_does_not_overtake_the_retry_of_its_confirmation(
+    context, context_without_smtp, clock, smtp_server, owner, appointment
+):
+    await deliver_due_messages(context_without_smtp)
+    await update_status(owner, appointment, "cancelled")
+
+    await deliver_all_attempts(context, clock)
+
+    assert list_subjects(smtp_server, owner.member["email"]) == ["New booking", "Appointment cancelled"]
 
 
 async def test_retry_waits_for_its_delay(context, context_without_smtp, smtp_server, appointment):
@@ -180,7 +193,7 @@ async def test_two_workers_send_each_message_of_a_backlog_once(context, smtp_ser
 async def test_hung_smtp_server_does_not_delay_sms(worker_with_hung_smtp, clock, sent_sms):
     clock.move_to(datetime.fromisoformat(build_instant("08:00")))
 
-    await wait_until(lambda: len(sent_sms) == 1)
+    assert len(await wait_until(lambda: sent_sms)) == 1
 
 
 async def test_reschedule_does_not_wait_for_a_reminder_that_is_being_sent(worker_with_hung_smtp, owner, appointment):
@@ -189,14 +202,14 @@ async def test_reschedule_does_not_wait_for_a_reminder_that_is_being_sent(worker
     assert (await asyncio.wait_for(request, TIMEOUT_SECONDS)).is_success
 
 
-async def test_worker_killed_during_a_batch_loses_no_message(
+async def test_killed_worker_loses_and_repeats_no_message(
     context, clock, smtp_server, stalling_smtp_server, db_session
 ):
     # The child process has the system's clock, on which this instant has passed.
     clock.move_to(datetime(2020, 1, 1, tzinfo=UTC))
-    await queue_emails(db_session, 3 * BATCH_SIZE)
+    await queue_emails(db_session, 24)
     with run_worker_process(context.settings, stalling_smtp_server.url) as process:
-        await wait_until(lambda: stalling_smtp_server.is_stalled)
+        await wait_until(lambda: stalling_smtp_server.stalled_count >= calculate_channel_concurrency(WORKER_POOL_SIZE))
         process.kill()
     # This returns once PostgreSQL has released the locks of the killed process.
     await db_session.execute(select(MessageLog.id).with_for_update())
@@ -205,4 +218,4 @@ async def test_worker_killed_during_a_batch_loses_no_message(
     await deliver_due_messages(context)
 
     messages = stalling_smtp_server.messages + smtp_server.messages
-    assert len({message["Message-ID"] for message in messages}) == 3 * BATCH_SIZE
+    assert len(messages) == len({message["To"] for message in messages}) == 24
