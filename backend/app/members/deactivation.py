@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete, func, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,15 +11,29 @@ from app.auth.sessions import revoke_sessions
 from app.calendar_feeds.models import CalendarFeed
 from app.members.invites import clear_invite, expire_sent_invites
 from app.members.models import Member, MemberStatus
+from app.messaging.models import MessageLog, MessageStatus
 from app.services.models import Service
 
 
+async def delete_queued_emails(db_session: AsyncSession, member: Member) -> None:
+    """Delete member's invites and series summaries, unless one is being sent. The worker drops appointment notices."""
+    queued_ids = (
+        select(MessageLog.id)
+        .filter_by(
+            business_id=member.business_id, recipient=member.email, status=MessageStatus.QUEUED, appointment_id=None
+        )
+        .with_for_update(skip_locked=True)
+    )
+    await db_session.execute(delete(MessageLog).where(MessageLog.id.in_(queued_ids)))
+
+
 async def deactivate_member(db_session: AsyncSession, member: Member, current_time: datetime) -> None:
-    """End the member's invites, sessions and calendar feed. Reactivation restores none of them."""
+    """End the member's invites, sessions, messages and calendar feed. Reactivation restores none of them."""
     member.status = MemberStatus.DEACTIVATED
     clear_invite(member)
     await expire_sent_invites(db_session, member, current_time)
     await revoke_sessions(db_session, AuthSession.member_id == member.id, current_time)
+    await delete_queued_emails(db_session, member)
     await db_session.execute(delete(CalendarFeed).where(CalendarFeed.member_id == member.id))
 
 

@@ -21,7 +21,7 @@ from app.members.visibility import get_visible_member
 from app.messaging.models import MessageKind
 from app.series.models import AppointmentSeries
 from app.series.schemas import FollowingVisitsUpdate, VisitAdjustment, VisitPreviewQuery, VisitPreviewResponse
-from app.series.summaries import build_visit_origin, queue_series_summary
+from app.series.summaries import build_visit_origin, queue_reassignment_summary, queue_series_summary
 from app.series.visit_checks import authorize_visits, preview_visits, resolve_preview_columns
 from app.series.visit_plans import PlannedVisit, SeriesPattern, plan_visit_changes
 
@@ -95,6 +95,11 @@ async def apply_following_changes(
     rescheduled_appointments = [appointment for appointment, visit in changed_pairs if visit.changes_schedule]
     await release_slots(db_session, rescheduled_appointments)
     origin = ChangeOrigin(current_member.business, current_time, current_member.id, update.notify_client)
+    reassigned_appointments = [
+        appointment for appointment, visit in changed_pairs if "member_id" in visit.column_values
+    ]
+    if reassigned_appointments:
+        await queue_reassignment_summary(db_session, reassigned_appointments, origin)
     for index, (appointment, visit) in enumerate(changed_pairs):
         check_price_covers_discount(appointment, visit.column_values)
         if visit.changes_schedule:

@@ -81,19 +81,25 @@ def compose_client_summary(
     )
 
 
-def compose_member_summaries(
-    kind: MessageKind, entries: Sequence[SummaryEntry], client: Client, business: Business
-) -> dict[str, EmailContent]:
-    """Return the list of their own visits for each active member, by email address."""
+def queue_member_summaries(
+    db_session: AsyncSession,
+    kind: MessageKind,
+    outcome: str,
+    entries: Sequence[SummaryEntry],
+    client: Client,
+    origin: ChangeOrigin,
+) -> None:
+    """Queue the list of their own visits for each active member. The usual notice covers a single visit."""
+    if len(entries) == 1:
+        return
     details_by_email = defaultdict(list)
     for entry in entries:
         if entry.member.status == MemberStatus.ACTIVE:
-            details_by_email[entry.member.email].append(build_detail_row(entry, business))
-    subject = f"{client.full_name}’s recurring visits {OUTCOMES_BY_KIND[kind]}"
-    return {
-        email: EmailContent(subject=subject, heading=subject, details=details)
-        for email, details in details_by_email.items()
-    }
+            details_by_email[entry.member.email].append(build_detail_row(entry, origin.business))
+    subject = f"{client.full_name}’s recurring visits {outcome}"
+    for email, details in details_by_email.items():
+        content = EmailContent(subject=subject, heading=subject, details=details)
+        queue_email(db_session, kind, email, content, origin.current_time, business_id=origin.business.id)
 
 
 async def queue_series_summary(
@@ -114,6 +120,13 @@ async def queue_series_summary(
             business_id=business.id,
             appointment_id=appointments[0].id,
         )
-    if len(entries) > 1:
-        for email, content in compose_member_summaries(kind, entries, client, business).items():
-            queue_email(db_session, kind, email, content, origin.current_time, business_id=business.id)
+    queue_member_summaries(db_session, kind, OUTCOMES_BY_KIND[kind], entries, client, origin)
+
+
+async def queue_reassignment_summary(
+    db_session: AsyncSession, appointments: Sequence[Appointment], origin: ChangeOrigin
+) -> None:
+    """Queue the list of appointments for the members who lose them. Call it before member_id changes."""
+    client = await db_session.get_one(Client, appointments[0].client_id)
+    entries = await load_entries(db_session, appointments)
+    queue_member_summaries(db_session, MessageKind.CANCELLED, "have moved to a colleague", entries, client, origin)

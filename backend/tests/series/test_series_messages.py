@@ -1,6 +1,7 @@
 import pytest
 
 from app.messaging.delivery import deliver_due_messages
+from tests.support.accounts import send_member_edit
 from tests.support.appointments import create_visits, send_following_cancel, send_following_edit
 from tests.support.messages import CLIENT_EMAIL
 from tests.support.smtp_catcher import get_text_body
@@ -62,3 +63,19 @@ async def test_cancellation_sends_one_summary(list_subjects, owner, unannounced_
     await send_following_cancel(owner, unannounced_visits[0])
 
     assert await list_subjects() == ["Your visits at Alder Street Bodywork are cancelled"]
+
+
+async def test_previous_member_gets_the_list_of_reassigned_visits(
+    list_subjects, owner, full_member, unannounced_visits
+):
+    await send_following_edit(owner, unannounced_visits[0], memberId=full_member.member["id"])
+
+    assert "Elena Ruiz’s recurring visits have moved to a colleague" in await list_subjects(owner.member["email"])
+
+
+async def test_deactivated_member_gets_no_summary_that_was_queued(list_subjects, owner, full_member, service):
+    await create_visits(full_member, service)
+
+    await send_member_edit(owner, full_member.member, status="deactivated")
+
+    assert await list_subjects(full_member.member["email"]) == []
