@@ -61,12 +61,16 @@ class PaymentScenario:
 
     async def send_request(self, path, body):
         self.requests.append((path, body))
-        assert (await self.owner.post(path, body)).status_code in (200, 422)
+        response = await self.owner.post(path, body)
+        assert response.status_code in (200, 422)
+        return response
 
     async def charge_card(self, amount_cents, tip_cents, card_number):
-        self.charge_ids.append(str(uuid4()))
-        body = {"id": self.charge_ids[-1], "appointmentId": self.appointment["id"], **build_card_fields(card_number)}
-        await self.send_request("/payments", body | {"amountCents": amount_cents + tip_cents, "tipCents": tip_cents})
+        body = {"id": str(uuid4()), "appointmentId": self.appointment["id"], **build_card_fields(card_number)}
+        body |= {"amountCents": amount_cents + tip_cents, "tipCents": tip_cents}
+        # A charge above the balance is refused and not stored, so it cannot be refunded.
+        if (await self.send_request("/payments", body)).is_success:
+            self.charge_ids.append(body["id"])
 
     async def refund_charge(self, index, amount_cents):
         charge_id = self.charge_ids[index % len(self.charge_ids)]
