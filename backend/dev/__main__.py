@@ -17,6 +17,7 @@ from app.worker import run_worker
 from dev.application import create_dev_app
 from dev.databases import create_temporary_database, prepare_database
 from dev.demo.seed import seed_demo_practice
+from dev.password_hashing import use_low_cost_hasher
 from dev.settings import DevSettings
 
 
@@ -34,7 +35,9 @@ async def serve_with_worker(settings: DevSettings) -> None:
 
 
 def run_dev_server(
-    temporary_database: Annotated[bool, typer.Option(help="Use a new database, and drop it on exit.")] = False,
+    temporary_database: Annotated[
+        bool, typer.Option(help="Use a new database with cheap password hashes, and drop it on exit.")
+    ] = False,
 ) -> None:
     # uvicorn raises SIGTERM again after its shutdown; as an exception it still lets the database be dropped.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -44,6 +47,7 @@ def run_dev_server(
         try:
             if temporary_database:
                 settings.database_url = exit_stack.enter_context(create_temporary_database("effleur_temporary"))
+                exit_stack.enter_context(use_low_cost_hasher())
             else:
                 prepare_database(settings.database_url)
         except (OSError, asyncpg.PostgresError) as error:

@@ -44,11 +44,17 @@ def prepare_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[str]:
-    """Yield the URL of a new, migrated database on the server of DATABASE_URL, and drop it afterwards."""
+def create_temporary_database(name_prefix: str, *, is_durable: bool = True) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server of DATABASE_URL, and drop it afterwards.
+
+    Without is_durable, a commit does not wait for the disk.
+    """
     database_url = replace_database_name(DevSettings().database_url, f"{name_prefix}_{secrets.token_hex(4)}")
     try:
         prepare_database(database_url)
+        if not is_durable:
+            statement = f"ALTER DATABASE {quote_database_name(database_url)} SET synchronous_commit = off"
+            asyncio.run(execute_maintenance_statement(database_url, statement))
         yield database_url
     finally:
         statement = f"DROP DATABASE IF EXISTS {quote_database_name(database_url)} WITH (FORCE)"

@@ -25,11 +25,12 @@ def find_free_port() -> int:
 
 def wait_until_healthy(server_url: str, process: subprocess.Popen[bytes]) -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
-    while time.monotonic() < deadline and process.poll() is None:
-        with suppress(httpx.HTTPError):
-            httpx.get(f"{server_url}/health").raise_for_status()
-            return
-        time.sleep(POLL_INTERVAL_SECONDS)
+    with httpx.Client(base_url=server_url) as http_client:
+        while time.monotonic() < deadline and process.poll() is None:
+            with suppress(httpx.HTTPError):
+                http_client.get("/health").raise_for_status()
+                return
+            time.sleep(POLL_INTERVAL_SECONDS)
     raise RuntimeError(f"server_url={server_url} did not become healthy; exit code={process.poll()}")
 
 

@@ -1,17 +1,21 @@
 """Each test process has its own migrated database, which is emptied after every test."""
 
+import gc
+
 import httpx
 import pytest
+import uvloop
 from hypothesis import settings as hypothesis_settings
 from time_machine import travel
 
 from app.members.models import MemberRole
 from dev.application import create_dev_app
 from dev.databases import create_temporary_database
+from dev.password_hashing import use_low_cost_hasher
 from dev.settings import DevSettings
-from tests.support.actors import add_member, sign_up_owner
 from tests.support.database import delete_all_rows
-from tests.support.factories import create_appointment, create_service, publish_practice, set_work_hours
+from tests.support.factories import create_appointment, create_service
+from tests.support.members import add_member, add_owner
 from tests.support.sample_practice import create_sample_practice
 from tests.support.smtp_catcher import SmtpCatcher
 from tests.support.times import INITIAL_TIME
@@ -20,8 +24,24 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 
+def pytest_asyncio_loop_factories():
+    return {"uvloop": uvloop.new_event_loop}
+
+
+def pytest_collection_finish():
+    # Each full garbage collection would otherwise traverse every module and collected test.
+    gc.freeze()
+
+
 def create_http_client(app):
     return httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=app.state.context.settings.public_url)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def low_cost_hasher():
+    """Child processes, such as those of tests/production, keep the real parameters."""
+    with use_low_cost_hasher():
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -34,7 +54,7 @@ def smtp_server():
 
 @pytest.fixture(scope="session")
 def settings(smtp_server):
-    with create_temporary_database("effleur_pytest") as database_url:
+    with create_temporary_database("effleur_pytest", is_durable=False) as database_url:
         yield DevSettings(
             database_url=database_url,
             database_pool_size=4,
@@ -80,9 +100,9 @@ async def http_client(app, context):
 
 
 @pytest.fixture
-async def owner(http_client):
+async def owner(context, http_client):
     """The owner of a published practice in America/New_York, who works 09:00-17:00 every day."""
-    return await publish_practice(await sign_up_owner(http_client))
+    return await add_owner(context, http_client, "Alder Street Bodywork", "alder-street-bodywork")
 
 
 @pytest.fixture
@@ -99,22 +119,18 @@ async def appointment(owner, service):
 
 @pytest.fixture
 async def full_member(context, owner):
-    actor = await add_member(context, owner, MemberRole.FULL, "Daniel Reyes")
-    await set_work_hours(actor)
-    return actor
+    return await add_member(context, owner, MemberRole.FULL, "Daniel Reyes")
 
 
 @pytest.fixture
 async def partial_member(context, owner):
-    actor = await add_member(context, owner, MemberRole.PARTIAL, "Priya Shah")
-    await set_work_hours(actor)
-    return actor
+    return await add_member(context, owner, MemberRole.PARTIAL, "Priya Shah")
 
 
 @pytest.fixture
-async def other_owner(http_client):
+async def other_owner(context, http_client):
     """The owner of an unrelated published practice."""
-    return await publish_practice(await sign_up_owner(http_client, name="Birch Studio"))
+    return await add_owner(context, http_client, "Birch Studio", "birch-studio")
 
 
 @pytest.fixture(scope="module")

@@ -1,14 +1,10 @@
 """Signed-in members, through whom tests call the API."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import httpx
 
-from app.auth.models import User
-from app.auth.sessions import create_session
-from app.members.models import MEMBER_COLORS, Member, MemberStatus
 from tests.support.times import DEFAULT_TIME_ZONE
 
 PASSWORD = "correct horse battery"
@@ -69,26 +65,3 @@ def build_sign_up_body(email=None, **business_fields):
 async def sign_up_owner(http_client, email=None, **business_fields):
     session = read_json(await http_client.post("/auth/signup", json=build_sign_up_body(email, **business_fields)))
     return Actor(http_client, session["token"], session["member"], session["business"])
-
-
-async def add_member(context, owner, role, display_name="Daniel Reyes"):
-    """Insert an active member of owner's business, and return them signed in."""
-    async with context.session_factory.begin() as db_session:
-        user = User(email=generate_email(), email_verified_at=datetime.now(UTC))
-        db_session.add(user)
-        await db_session.flush()
-        member = Member(
-            business_id=UUID(owner.business["id"]),
-            user_id=user.id,
-            email=user.email,
-            display_name=display_name,
-            role=role,
-            status=MemberStatus.ACTIVE,
-            color=MEMBER_COLORS[1],
-        )
-        db_session.add(member)
-        await db_session.flush()
-        token = create_session(db_session, member, datetime.now(UTC))
-    actor = Actor(owner.http_client, token, {}, owner.business)
-    actor.member = read_json(await actor.get("/auth/session"))["member"]
-    return actor

@@ -3,19 +3,22 @@
 from contextlib import asynccontextmanager
 from dataclasses import replace
 
-from sqlalchemy import delete, text
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+import app.routers  # noqa: F401 (registers every table)
 from app.businesses.models import Business
 from app.core.database import Base
 from app.rate_limits.models import RateLimitCounter
 
+# The business goes first, because a signed note can be deleted only with it.
+DELETED_TABLES = [Business.__table__, *reversed(Base.metadata.sorted_tables)]
+DELETE_ALL_ROWS = text(f"DO $$ BEGIN {' '.join(f'DELETE FROM {table.name};' for table in DELETED_TABLES)} END $$")
+
 
 async def delete_all_rows(context):
-    async with context.session_factory.begin() as db_session:
-        await db_session.execute(delete(Business))
-        for table in reversed(Base.metadata.sorted_tables):
-            await db_session.execute(delete(table))
+    async with context.engine.begin() as connection:
+        await connection.execute(DELETE_ALL_ROWS)
 
 
 async def read_all_rows(context):

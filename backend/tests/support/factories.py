@@ -5,13 +5,17 @@ from uuid import uuid4
 from tests.support.actors import generate_email, read_json
 from tests.support.times import MONDAY, build_instant
 
+WORK_START_MIN = 540
+WORK_END_MIN = 1020
+PUBLISHED_SETTINGS = {"isPublished": True, "leadTimeMin": 0, "windowDays": 730}
+
 
 async def update_business(owner, **fields):
     owner.business = read_json(await owner.put(f"/businesses/{owner.business['id']}", fields))
     return owner.business
 
 
-async def set_work_hours(actor, start_min=540, end_min=1020, weekdays=range(7)):
+async def set_work_hours(actor, start_min=WORK_START_MIN, end_min=WORK_END_MIN, weekdays=range(7)):
     rules = [{"weekday": weekday, "startMin": start_min, "endMin": end_min} for weekday in weekdays]
     return read_json(await actor.put(f"/members/{actor.member['id']}/availability", {"rules": rules}))
 
@@ -34,7 +38,7 @@ async def create_service(owner, **fields):
 async def publish_practice(owner):
     """Publish the booking page with no lead time, and give owner the hours 09:00-17:00 on every day."""
     await set_work_hours(owner)
-    await update_business(owner, isPublished=True, leadTimeMin=0, windowDays=730)
+    await update_business(owner, **PUBLISHED_SETTINGS)
     return owner
 
 
