@@ -6,7 +6,7 @@ The caller holds the business lock.
 from datetime import datetime
 from uuid import uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import SQLColumnExpression, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
@@ -24,26 +24,24 @@ from app.payments.visibility import select_visible_payments
 PREPAYMENT_REFUND_REASON = "Prepayment returned"
 
 
+async def sum_charge_refunds(db_session: AsyncSession, charge: Payment, amount: SQLColumnExpression[int]) -> int:
+    """Return the sum of amount over the succeeded and pending refunds of charge."""
+    query = select(func.sum(amount)).where(
+        Payment.original_payment_id == charge.id, Payment.status != PaymentStatus.FAILED
+    )
+    return await db_session.scalar(query) or 0
+
+
 async def calculate_refundable_cents(db_session: AsyncSession, payment: Payment) -> int:
-    """Return what remains of payment after its succeeded and pending refunds."""
     if payment.kind == PaymentKind.REFUND or payment.status != PaymentStatus.SUCCEEDED:
         return 0
-    refunded_cents = await db_session.scalar(
-        select(func.sum(Payment.amount_cents)).where(
-            Payment.original_payment_id == payment.id, Payment.status != PaymentStatus.FAILED
-        )
-    )
-    return payment.amount_cents - (refunded_cents or 0)
+    return payment.amount_cents - await sum_charge_refunds(db_session, payment, Payment.amount_cents)
 
 
 async def calculate_refunded_tip(db_session: AsyncSession, charge: Payment, amount_cents: int) -> int:
     """Return the part of a new refund of amount_cents that returns the tip. The tip is returned last."""
-    refunded_without_tips = await db_session.scalar(
-        select(func.sum(Payment.amount_cents - Payment.tip_cents)).where(
-            Payment.original_payment_id == charge.id, Payment.status != PaymentStatus.FAILED
-        )
-    )
-    remaining_without_tip = charge.amount_cents - charge.tip_cents - (refunded_without_tips or 0)
+    refunded_without_tips = await sum_charge_refunds(db_session, charge, Payment.amount_cents - Payment.tip_cents)
+    remaining_without_tip = charge.amount_cents - charge.tip_cents - refunded_without_tips
     return max(amount_cents - remaining_without_tip, 0)
 
 

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.changes import ChangeOrigin
-from app.appointments.conflict_checks import RequestedSlot, find_slot_conflicts
+from app.appointments.conflict_checks import build_changed_slot, find_slot_conflicts
 from app.appointments.lifecycle import set_appointment_status, update_appointment
 from app.appointments.models import Appointment, AppointmentStatus
 from app.appointments.visibility import get_visible_appointment
@@ -39,9 +39,7 @@ async def check_colleague_is_free(
     current_time: datetime,
 ) -> None:
     colleague = await get_visible_member(db_session, current_member, member_id)
-    slot = RequestedSlot(
-        appointment.id, colleague.id, appointment.starts_at, appointment.duration_min, appointment.buffer_min
-    )
+    slot = build_changed_slot(appointment, {"member_id": colleague.id})
     if await find_slot_conflicts(db_session, current_member, slot, current_time):
         start_text = format_start(appointment, current_member.business)
         error_text = f"{colleague.display_name} isn’t free on {start_text}. Nothing was changed."
