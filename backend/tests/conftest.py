@@ -13,6 +13,7 @@ from dev.application import create_dev_app
 from dev.databases import create_temporary_database
 from dev.password_hashing import use_low_cost_hasher
 from dev.settings import DevSettings
+from tests.support.accounts import Mailbox
 from tests.support.database import delete_all_rows
 from tests.support.factories import create_appointment, create_service
 from tests.support.members import add_member, add_owner
@@ -100,6 +101,11 @@ async def http_client(app, context):
 
 
 @pytest.fixture
+def mailbox(context, smtp_server):
+    return Mailbox(context, smtp_server)
+
+
+@pytest.fixture
 async def owner(context, http_client):
     """The owner of a published practice in America/New_York, who works 09:00-17:00 every day."""
     return await add_owner(context, http_client, "Alder Street Bodywork", "alder-street-bodywork")
@@ -120,6 +126,12 @@ async def appointment(owner, service):
 @pytest.fixture
 async def full_member(context, owner):
     return await add_member(context, owner, MemberRole.FULL, "Daniel Reyes")
+
+
+@pytest.fixture
+async def shared_service(owner, full_member):
+    """Offered by owner and by full_member."""
+    return await create_service(owner, memberIds=[owner.member["id"], full_member.member["id"]])
 
 
 @pytest.fixture

@@ -1,12 +1,6 @@
 import pytest
 
-from tests.support.accounts import Mailbox
 from tests.support.actors import sign_up_owner
-
-
-@pytest.fixture
-def mailbox(context, smtp_server):
-    return Mailbox(context, smtp_server)
 
 
 @pytest.fixture

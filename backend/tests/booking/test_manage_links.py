@@ -8,6 +8,7 @@ from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, generate_card_token
 from tests.support.actors import read_error, read_json
 from tests.support.factories import create_appointment, create_booking, update_business, update_status
+from tests.support.manage_links import send_cancellation, send_reschedule
 from tests.support.pages import list_input_values, read_text
 from tests.support.payments import connect_payment_account, get_balance, list_ledger_amounts, reload_appointment
 from tests.support.times import build_instant
@@ -24,15 +25,6 @@ async def appointment(owner, service):
 async def prepaid_appointment(owner, service):
     await connect_payment_account(owner, payAtBooking="deposit")
     return await create_booking(owner, service, cardToken=generate_card_token(APPROVED_CARD_NUMBER))
-
-
-async def send_cancellation(http_client, appointment):
-    return await http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel")
-
-
-async def send_reschedule(http_client, appointment, clock_time):
-    path = f"/public/appointments/{appointment['manageToken']}/reschedule"
-    return await http_client.post(path, json={"startsAt": build_instant(clock_time)})
 
 
 def build_page_path(appointment, suffix=""):

@@ -1,7 +1,5 @@
 import pytest
-from sqlalchemy import select
 
-from app.messaging.models import MessageKind, MessageLog
 from app.waitlist.offers import send_waitlist_offers
 from tests.support.accounts import send_member_edit
 from tests.support.actors import read_error, read_json
@@ -15,33 +13,19 @@ from tests.support.factories import (
     send_booking,
     update_business,
 )
+from tests.support.manage_links import send_cancellation, send_reschedule
 from tests.support.messages import update_client
 from tests.support.pages import read_text, submit_details
 from tests.support.payments import build_card_fields, connect_payment_account, list_ledger_amounts, reload_appointment
-from tests.support.times import build_instant
-from tests.support.waitlist import build_entry_body, create_entry
+from tests.support.waitlist import build_entry_body, create_entry, list_offer_recipients
 
 REFUSAL = (409, "contact_required")
-
-
-@pytest.fixture
-async def team_service(owner, full_member):
-    return await create_service(owner, memberIds=[owner.member["id"], full_member.member["id"]])
 
 
 @pytest.fixture
 async def block(owner, client):
     """For the whole practice."""
     return await create_block(owner, client, reason="Rude to staff")
-
-
-async def send_reschedule(http_client, appointment):
-    path = f"/public/appointments/{appointment['manageToken']}/reschedule"
-    return await http_client.post(path, json={"startsAt": build_instant("14:00")})
-
-
-async def list_offer_recipients(db_session):
-    return (await db_session.scalars(select(MessageLog.recipient).filter_by(kind=MessageKind.WAITLIST))).all()
 
 
 @pytest.mark.parametrize(
@@ -105,29 +89,31 @@ async def test_staff_can_book_a_blocked_client(owner, service, client, block):
     assert (await send_appointment(owner, service, clientId=client["id"])).is_success
 
 
-async def test_member_block_refuses_that_member(owner, team_service, client):
+async def test_member_block_refuses_that_member(owner, shared_service, client):
     await create_block(owner, client, memberId=owner.member["id"])
 
-    assert read_error(await send_booking(owner, team_service, memberId=owner.member["id"])) == REFUSAL
+    assert read_error(await send_booking(owner, shared_service, memberId=owner.member["id"])) == REFUSAL
 
 
-async def test_any_provider_chooses_another_member(owner, full_member, team_service, client):
+async def test_any_provider_chooses_another_member(owner, full_member, shared_service, client):
     await create_block(owner, client, memberId=owner.member["id"])
 
-    assert (await create_booking(owner, team_service))["memberId"] == full_member.member["id"]
+    assert (await create_booking(owner, shared_service))["memberId"] == full_member.member["id"]
 
 
-async def test_any_provider_is_refused_when_only_the_blocking_member_is_free(owner, full_member, team_service, client):
+async def test_any_provider_is_refused_when_only_the_blocking_member_is_free(
+    owner, full_member, shared_service, client
+):
     await create_block(owner, client, memberId=owner.member["id"])
-    await create_appointment(full_member, team_service)
+    await create_appointment(full_member, shared_service)
 
-    assert read_error(await send_booking(owner, team_service)) == REFUSAL
+    assert read_error(await send_booking(owner, shared_service)) == REFUSAL
 
 
 async def test_manage_link_cannot_reschedule(http_client, owner, service, client, block):
     appointment = await create_appointment(owner, service, clientId=client["id"])
 
-    assert read_error(await send_reschedule(http_client, appointment)) == REFUSAL
+    assert read_error(await send_reschedule(http_client, appointment, "14:00")) == REFUSAL
 
 
 async def test_reschedule_page_shows_the_contact_message(http_client, owner, service, client, block):
@@ -141,7 +127,7 @@ async def test_reschedule_page_shows_the_contact_message(http_client, owner, ser
 async def test_manage_link_can_still_cancel(http_client, owner, service, client, block):
     appointment = await create_appointment(owner, service, clientId=client["id"])
 
-    assert (await http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel")).is_success
+    assert (await send_cancellation(http_client, appointment)).is_success
 
 
 async def test_reschedule_from_a_deactivated_member_skips_the_blocking_member(
@@ -154,7 +140,7 @@ async def test_reschedule_from_a_deactivated_member_skips_the_blocking_member(
     read_json(await send_member_edit(owner, full_member.member, status="deactivated"))
     await create_block(owner, client, memberId=owner.member["id"])
 
-    await send_reschedule(owner.http_client, appointment)
+    await send_reschedule(owner.http_client, appointment, "14:00")
 
     assert (await reload_appointment(owner, appointment))["memberId"] == partial_member.member["id"]
 
@@ -174,8 +160,8 @@ async def test_blocked_customer_cannot_join_the_waitlist(http_client, owner, ser
     assert (response.status_code, await owner.list_items("/waitlist-entries")) == (409, [])
 
 
-async def test_sick_day_plan_does_not_offer_the_blocking_member(owner, full_member, team_service, client):
-    await create_appointment(owner, team_service, clientId=client["id"])
+async def test_sick_day_plan_does_not_offer_the_blocking_member(owner, full_member, shared_service, client):
+    await create_appointment(owner, shared_service, clientId=client["id"])
     await create_block(owner, client, memberId=full_member.member["id"])
 
     [proposal] = await owner.list_items("/bulk-reassignments/proposals", memberId=owner.member["id"])

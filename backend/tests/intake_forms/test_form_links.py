@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import Mailbox
 from tests.support.actors import read_error, read_json
 from tests.support.factories import create_appointment, create_booking, create_client, update_status
 from tests.support.intake_forms import create_form, create_form_url, send_link_request, submit_form
@@ -10,11 +9,6 @@ from tests.support.messages import CLIENT_EMAIL, list_message_logs
 from tests.support.pages import read_text, submit_details
 
 LINK_LABEL = "Fill in your health form"
-
-
-@pytest.fixture
-def mailbox(context, smtp_server):
-    return Mailbox(context, smtp_server)
 
 
 @pytest.fixture

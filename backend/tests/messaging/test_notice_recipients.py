@@ -5,6 +5,7 @@ from app.members.models import Member, MemberStatus
 from app.messaging.delivery import deliver_due_messages
 from tests.support.actors import read_json
 from tests.support.factories import create_booking, create_client, create_service, send_appointment_edit, update_status
+from tests.support.manage_links import send_reschedule
 from tests.support.messages import CLIENT_EMAIL, book_client, list_message_logs, list_subjects
 from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
@@ -134,8 +135,7 @@ async def test_deactivated_member_gets_nothing_that_was_queued(context, db_sessi
 
 
 async def test_manage_link_reschedule_sends_the_customer_one_email(context, smtp_server, http_client, appointment):
-    path = f"/public/appointments/{appointment['manageToken']}/reschedule"
-    read_json(await http_client.post(path, json={"startsAt": build_instant("10:15")}))
+    read_json(await send_reschedule(http_client, appointment, "10:15"))
 
     await deliver_due_messages(context)
 

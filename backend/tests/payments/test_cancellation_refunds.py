@@ -4,9 +4,9 @@ import pytest
 
 from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import TIMEOUT_CARD_NUMBER
-from tests.support.accounts import Mailbox
 from tests.support.actors import read_json
 from tests.support.factories import update_status
+from tests.support.manage_links import send_cancellation
 from tests.support.payments import (
     build_card_fields,
     create_payment,
@@ -14,10 +14,6 @@ from tests.support.payments import (
     reconcile_after,
     refuse_refund,
 )
-
-
-async def cancel_as_customer(http_client, appointment):
-    read_json(await http_client.post(f"/public/appointments/{appointment['manageToken']}/cancel"))
 
 
 @pytest.fixture
@@ -29,7 +25,7 @@ async def pending_charge(owner, appointment):
 async def failed_refund(context, monkeypatch, owner, appointment):
     await create_payment(owner, appointment, **build_card_fields())
     monkeypatch.setattr(context.adapters.payment_gateway, "refund", refuse_refund)
-    await cancel_as_customer(owner.http_client, appointment)
+    read_json(await send_cancellation(owner.http_client, appointment))
     await reconcile_payments(context)
 
 
@@ -52,7 +48,7 @@ async def test_refund_choice_applies_to_a_pending_charge(
 
 @pytest.mark.usefixtures("pending_charge")
 async def test_customers_cancellation_refunds_a_pending_charge(context, clock, owner, appointment):
-    await cancel_as_customer(owner.http_client, appointment)
+    read_json(await send_cancellation(owner.http_client, appointment))
 
     await settle_charge_and_refund(context, clock)
 
@@ -67,8 +63,8 @@ async def test_failed_refund_appears_in_the_owners_activity(owner):
 
 
 @pytest.mark.usefixtures("failed_refund")
-async def test_failed_refund_is_emailed_to_the_owner(context, smtp_server, owner):
-    bodies = await Mailbox(context, smtp_server).list_bodies(owner.member["email"])
+async def test_failed_refund_is_emailed_to_the_owner(mailbox, owner):
+    bodies = await mailbox.list_bodies(owner.member["email"])
 
     assert "$80.00 is still owed to Elena Ruiz." in bodies[-1]
 
@@ -76,7 +72,7 @@ async def test_failed_refund_is_emailed_to_the_owner(context, smtp_server, owner
 async def test_owner_is_told_to_return_cash_after_a_customers_cancellation(owner, appointment):
     await create_payment(owner, appointment, method="cash")
 
-    await cancel_as_customer(owner.http_client, appointment)
+    read_json(await send_cancellation(owner.http_client, appointment))
 
     [notification] = await owner.list_items("/notifications")
     assert notification["title"] == "A refund for you to pay"

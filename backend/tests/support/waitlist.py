@@ -1,5 +1,8 @@
 from uuid import uuid4
 
+from sqlalchemy import select
+
+from app.messaging.models import MessageKind, MessageLog
 from tests.support.actors import read_json
 from tests.support.times import MONDAY
 
@@ -21,3 +24,8 @@ async def send_entry(actor, service, **fields):
 
 async def create_entry(actor, service, **fields):
     return read_json(await send_entry(actor, service, **fields))
+
+
+async def list_offer_recipients(db_session):
+    query = select(MessageLog.recipient).filter_by(kind=MessageKind.WAITLIST).order_by(MessageLog.created_at)
+    return (await db_session.scalars(query)).all()

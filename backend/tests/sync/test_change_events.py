@@ -187,4 +187,4 @@ async def test_disconnect_releases_the_subscription(app, open_socket, owner):
 
     await socket.close()
 
-    await wait_until(lambda: not app.state.change_broker.subscriptions_by_business_id)
+    assert await wait_until(lambda: not app.state.change_broker.subscriptions_by_business_id)

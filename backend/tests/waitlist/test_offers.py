@@ -6,18 +6,12 @@ import pytest
 from sqlalchemy import select
 
 from app.messaging.delivery import deliver_due_messages
-from app.messaging.models import MessageKind, MessageLog
 from app.waitlist.models import WaitlistEntry
 from app.waitlist.offers import send_waitlist_offers
 from tests.support.factories import create_appointment, create_booking, set_work_hours, update_business, update_status
 from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
-from tests.support.waitlist import create_entry
-
-
-async def list_offer_recipients(db_session):
-    query = select(MessageLog.recipient).filter_by(kind=MessageKind.WAITLIST).order_by(MessageLog.created_at)
-    return (await db_session.scalars(query)).all()
+from tests.support.waitlist import create_entry, list_offer_recipients
 
 
 @pytest.fixture
