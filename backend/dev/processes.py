@@ -49,13 +49,3 @@ def run_python_process(
             yield process
         finally:
             process.terminate()
-
-
-@contextmanager
-def run_server_process(environment: dict[str, str]) -> Iterator[str]:
-    """Run `python -m dev` on a free loopback port, and yield its URL."""
-    port = find_free_port()
-    server_url = f"http://127.0.0.1:{port}"
-    with run_python_process(["-m", "dev"], environment | {"PORT": str(port)}) as process:
-        wait_until_healthy(server_url, process)
-        yield server_url

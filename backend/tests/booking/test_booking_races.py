@@ -8,24 +8,23 @@ from sqlalchemy.exc import IntegrityError
 
 from app.businesses.models import Business
 from app.messaging.delivery import deliver_due_messages
-from dev.processes import run_server_process
+from dev.processes import wait_until_healthy
 from tests.support.actors import read_error
+from tests.support.api_process import run_api_process
 from tests.support.factories import build_booking_body, create_appointment, send_booking
 from tests.support.races import commit_during_request
-from tests.support.times import INITIAL_TIME, build_instant
+from tests.support.times import build_instant
 
 
 @pytest.fixture
 def server_urls(context):
     """Two server processes on this test's database."""
-    environment = {
-        "DATABASE_URL": context.settings.database_url,
-        "DATABASE_POOL_SIZE": "5",
-        "SMTP_URL": context.settings.smtp_url,
-        "PUBLIC_RATE_LIMIT": context.settings.public_rate_limit,
-        "INITIAL_TIME": INITIAL_TIME.isoformat(),
-    }
-    with run_server_process(environment) as first_url, run_server_process(environment) as second_url:
+    with (
+        run_api_process(context.settings) as (first_url, first_process),
+        run_api_process(context.settings) as (second_url, second_process),
+    ):
+        wait_until_healthy(first_url, first_process)
+        wait_until_healthy(second_url, second_process)
         yield [first_url, second_url]
 
 

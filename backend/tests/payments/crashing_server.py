@@ -2,15 +2,9 @@
 
 import os
 import signal
-from dataclasses import replace
 
-import time_machine
-import uvicorn
-
-from app.main import create_app
-from dev.application import create_dev_adapters
 from dev.fake_gateway import FakePaymentGateway
-from dev.settings import DevSettings
+from tests.support.api_process import serve_api
 
 
 class CrashingGateway(FakePaymentGateway):
@@ -20,7 +14,4 @@ class CrashingGateway(FakePaymentGateway):
 
 
 if __name__ == "__main__":
-    settings = DevSettings()
-    adapters = replace(create_dev_adapters(settings), payment_gateway=CrashingGateway(settings))
-    with time_machine.travel(settings.initial_time.timestamp()):
-        uvicorn.run(create_app(settings, adapters), host=settings.host, port=settings.port, log_level="warning")
+    serve_api(CrashingGateway)

@@ -6,23 +6,16 @@ import pytest
 
 from app.payments.reconciliation import reconcile_payments
 from dev.fake_gateway import APPROVED_CARD_NUMBER, generate_card_token
-from dev.processes import find_free_port, run_python_process, wait_until_healthy
+from dev.processes import wait_until_healthy
+from tests.support.api_process import run_api_process
 from tests.support.factories import build_booking_body, create_appointment
 from tests.support.payments import connect_payment_account, list_ledger_amounts, reconcile_after
-from tests.support.times import INITIAL_TIME
 
 
 @pytest.fixture
 def crashing_server(context):
     """The process and the URL of a server that is killed by its first charge."""
-    port = find_free_port()
-    server_url = f"http://127.0.0.1:{port}"
-    environment = {
-        "DATABASE_URL": context.settings.database_url,
-        "INITIAL_TIME": INITIAL_TIME.isoformat(),
-        "PORT": str(port),
-    }
-    with run_python_process(["-m", "tests.payments.crashing_server"], environment) as process:
+    with run_api_process(context.settings, "tests.payments.crashing_server") as (server_url, process):
         wait_until_healthy(server_url, process)
         yield process, server_url
 
