@@ -84,6 +84,21 @@ test('decodes Windows-1252', async () => {
   expect(rows).toMatchObject([{firstName: 'Renée', lastName: 'O’Neil'}]);
 });
 
+test('decodes Windows-1252 whose names resemble Polish text', async () => {
+  const rows = await readRows(['Name,Surname', 'Ewa,Kowalski', 'Jan,Wisniewski', 'Ana,Mu\xf1oz'], 'latin1');
+
+  expect(rows[2].lastName).toBe('Muñoz');
+});
+
+test('decodes UTF-8 with a single accent among English text', async () => {
+  const rows = await readRows([
+    'First Name,Notes',
+    'José,Tension in the neck and in the back of the thighs after running and sitting',
+  ]);
+
+  expect(rows).toMatchObject([{firstName: 'José'}]);
+});
+
 test('counts blank lines and line breaks in cells in the line number', async () => {
   const rows = await readRows(['Name,Notes', 'Ana,"Runner.', 'Likes quiet."', '', 'Ben,']);
 
@@ -104,6 +119,7 @@ test.each([
   ['spreadsheet', buildPickedFile('PK\x03\x04')],
   ['vcard', buildPickedFile('BEGIN:VCARD\nFN:Ana Silva\nEND:VCARD')],
   ['binary', buildPickedFile('%PDF-1.7')],
+  ['encoding', buildPickedFile(Buffer.concat([Buffer.from('Zoë\n'.repeat(20)), Buffer.from('Zoë Lee', 'latin1')]))],
   ['empty', buildPickedFile('')],
   ['too_large', {...buildPickedFile(''), byteCount: 11_000_000}],
   ['too_many_rows', buildPickedFile(`Name,Email${'\nA,'.repeat(5001)}`)],

@@ -1,5 +1,5 @@
-import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
-import {detect as detectEncoding} from 'chardet';
+import {TextDecoder} from '@exodus/bytes/encoding-lite.js';
+import {analyse as listEncodingMatches} from 'chardet';
 
 import {parseContactTable} from './contactTable';
 import {ImportFileError} from './ImportFileError';
@@ -11,6 +11,8 @@ const SPREADSHEET_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
+// In order of preference. The confidence of a match rates prose, and misjudges lists of names.
+const SUPPORTED_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'];
 // A single NUL is a stray character in one cell, which the server removes.
 const BINARY_PATTERN = /^%PDF|\0.?\0/;
 
@@ -21,8 +23,10 @@ const checkByteCount = byteCount => {
 };
 
 const decodeText = bytes => {
+  const matchNames = listEncodingMatches(bytes).map(match => match.name);
+  const encoding = SUPPORTED_ENCODINGS.find(name => matchNames.includes(name));
   try {
-    return legacyHookDecode(bytes, detectEncoding(bytes));
+    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
   } catch {
     throw new ImportFileError('encoding');
   }
