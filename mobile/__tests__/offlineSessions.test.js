@@ -67,6 +67,15 @@ test('a revoked session erases the cache and the queue', async () => {
   await waitUntil(async () => (await device.adapters.offlineStorage.getAllKeys()).length === 0);
 });
 
+test('signing out erases the cache and the queue when the keychain cannot delete the token', async () => {
+  const device = await startWithQueuedClient(await signUpOwner());
+  jest.spyOn(device.adapters.secureStorage, 'removeItem').mockRejectedValueOnce(new Error('the keychain is locked'));
+
+  await Promise.allSettled([device.dispatch(signOut())]);
+
+  await waitUntil(async () => (await device.adapters.offlineStorage.getAllKeys()).length === 0);
+});
+
 test("a change to partial access erases colleagues' records from the cache", async () => {
   const owner = await signUpOwner();
   const {id: clientId} = await createClient(owner);

@@ -15,8 +15,11 @@ const closeSession = endCode => async (dispatch, getState, extra) => {
   extra.syncContext?.stopSync();
   dispatch(sessionEnded(endCode));
   dispatch(baseApi.util.resetApiState());
-  await deleteStoredSession(extra.adapters.secureStorage);
-  await dispatch(closeSyncContext({isQueueKept: endCode === 'invalid_session'}));
+  // A failure of one erasure must not prevent the other.
+  await Promise.all([
+    deleteStoredSession(extra.adapters.secureStorage),
+    dispatch(closeSyncContext({isQueueKept: endCode === 'invalid_session'})),
+  ]);
 };
 
 export const restoreSession =
