@@ -187,6 +187,18 @@ test("shows another device's edit before replacing it", async () => {
   await expectServerItems('/appointments', [{note: 'Room 2'}]);
 });
 
+test("does not offer a check-in that would undo another device's completion", async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('10:00'));
+  const {adapters} = await prepareOfflinePhone(device => device.changeStatus(appointment, 'checked_in'));
+  await owner.post(`/appointments/${appointment.id}/status`, {status: 'checked_in', version: 1});
+  await owner.post(`/appointments/${appointment.id}/status`, {status: 'completed', version: 2});
+
+  await reconnectAndReview(adapters);
+
+  await screen.findByText('Completed');
+  expect(screen.queryByRole('button', {name: 'Use my change'})).toBeNull();
+});
+
 test('adds a draft as an addendum when its note was signed meanwhile', async () => {
   const note = await createNote(owner, await createAppointment(owner, service, buildInstant('10:00')));
   const {adapters} = await prepareOfflinePhone(device => device.saveRecord('note', note.id, {...note, plan: 'Rest.'}));

@@ -47,6 +47,14 @@ test('the next person on the phone neither sees nor sends the queue', async () =
   expect(await device.readQuery('listClients', {})).toMatchObject({items: []});
 });
 
+test('signing out deletes the files that were shared', async () => {
+  const device = await startDevice(await signUpOwner());
+
+  await device.dispatch(signOut());
+
+  expect(device.adapters.sharing.deleteSharedFiles).toHaveBeenCalled();
+});
+
 test('switching practice keeps the queue and erases the cache', async () => {
   const owner = await signUpOwner();
   const device = await startWithQueuedClient(owner);

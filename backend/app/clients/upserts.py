@@ -1,7 +1,9 @@
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.appointments.models import Appointment
 from app.clients.models import Client
 from app.clients.schemas import ClientUpsert
 from app.clients.visibility import select_visible_clients
@@ -31,6 +33,12 @@ async def assign_owner(
     client.owner_member_id = owner_member_id
 
 
+async def withdraw_booking_sms_consent(db_session: AsyncSession, client: Client) -> None:
+    """Consent from an online booking otherwise takes precedence over client.sms_opt_in for that appointment."""
+    statement = update(Appointment).filter_by(client_id=client.id, booking_sms_opt_in=True)
+    await db_session.execute(statement.values(booking_sms_opt_in=None))
+
+
 async def save_client(
     db_session: AsyncSession, current_member: Member, client_id: UUID, client_upsert: ClientUpsert
 ) -> Client:
@@ -43,6 +51,8 @@ async def save_client(
     await assign_owner(db_session, current_member, client, column_values.pop("owner_member_id", client.owner_member_id))
     if column_values.get("phone", client.phone) != client.phone:
         column_values["phone"] = validate_phone(client_upsert.phone, current_member.business.country_code)
+    if client.sms_opt_in and column_values.get("sms_opt_in") is False:
+        await withdraw_booking_sms_consent(db_session, client)
     assign_columns(client, column_values | {"version": client.version + 1})
     db_session.add(client)
     await db_session.flush()

@@ -22,6 +22,14 @@ PARTITIONS = "0123456789abcdef"
 LOOKBACK = timedelta(days=2)
 # A device refreshes daily, so seven whole days ahead need eight.
 LOOKAHEAD = timedelta(days=8)
+# A payment changes an appointment's amounts, but not its version.
+APPOINTMENTS_REVISION = func.concat_ws(
+    "/",
+    func.count(),
+    *map(func.sum, (Appointment.version, Appointment.paid_cents, Appointment.balance_cents)),
+    type_=Text,
+)
+NOTES_REVISION = func.concat_ws("/", func.sum(SoapNote.version), func.max(SoapNote.updated_at), type_=Text)
 
 
 def build_partition_condition(partition: str) -> ColumnElement[bool]:
@@ -31,10 +39,6 @@ def build_partition_condition(partition: str) -> ColumnElement[bool]:
 
 def extract_partition(client_id: SQLColumnExpression[UUID]) -> ColumnElement[str]:
     return func.left(cast(client_id, Text), literal_column("1"), type_=Text)
-
-
-def aggregate_revision(model: type[Appointment | SoapNote]) -> ColumnElement[str]:
-    return func.concat_ws("/", func.count(), func.sum(model.version), func.max(model.updated_at), type_=Text)
 
 
 async def load_link_checksums(db_session: AsyncSession, member: Member) -> dict[str, int]:
@@ -62,10 +66,8 @@ async def load_revisions(db_session: AsyncSession, current_member: Member, curre
         Appointment.status != AppointmentStatus.CANCELLED,
     )
     client_id = upcoming_appointments.with_only_columns(Appointment.client_id).distinct().subquery().c.client_id
-    history_revision = appointments.with_only_columns(aggregate_revision(Appointment)).where(
-        Appointment.client_id == client_id
-    )
-    note_revision = notes.with_only_columns(aggregate_revision(SoapNote)).where(SoapNote.client_id == client_id)
+    history_revision = appointments.with_only_columns(APPOINTMENTS_REVISION).where(Appointment.client_id == client_id)
+    note_revision = notes.with_only_columns(NOTES_REVISION).where(SoapNote.client_id == client_id)
     form_revision = select(cast(Client.revision, Text)).where(
         Client.id == client_id, Client.intake_submitted_at.is_not(None)
     )

@@ -163,3 +163,14 @@ async def test_sms_reminder_is_dropped_on_a_server_without_a_gateway(replace_ada
     await deliver_at(replace_adapters(sms_sender=None), clock, build_instant("08:00"))
 
     assert await list_message_logs(owner, appointment, channel="sms") == []
+
+
+async def test_later_opt_out_withdraws_the_sms_consent_of_a_booking(context, clock, owner, service):
+    fields = {"firstName": "Elena", "email": CLIENT_EMAIL, "phone": CLIENT_PHONE, "smsOptIn": True}
+    client = await create_client(owner, **fields)
+    await create_booking(owner, service, **fields)
+
+    await update_client(owner, client["id"], smsOptIn=False)
+    await deliver_at(context, clock, build_instant("08:00"))
+
+    assert context.adapters.sms_sender.sent_messages == []

@@ -5,6 +5,7 @@ import pytest
 from tests.support.actors import read_error, read_json
 from tests.support.factories import create_appointment, create_client, create_service, update_status
 from tests.support.intake_forms import create_form
+from tests.support.payments import create_payment
 from tests.support.times import build_instant
 
 
@@ -105,6 +106,15 @@ async def test_status_change_changes_its_clients_revision(owner, service):
     previous_revisions = await get_revisions(owner)
 
     await update_status(owner, appointment, "checked_in")
+
+    assert await list_changed_keys(owner, previous_revisions, "upcomingClients") == [appointment["clientId"]]
+
+
+async def test_payment_changes_its_clients_revision(owner, service):
+    appointment = await create_appointment(owner, service)
+    previous_revisions = await get_revisions(owner)
+
+    await create_payment(owner, appointment)
 
     assert await list_changed_keys(owner, previous_revisions, "upcomingClients") == [appointment["clientId"]]
 

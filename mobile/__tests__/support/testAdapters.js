@@ -48,7 +48,11 @@ export const createTestAdapters = overrides => ({
   },
   filePicker: {pickFile: jest.fn(async () => null)},
   imagePicker: {pickImage: jest.fn(async () => null)},
-  sharing: {shareFile: jest.fn(async () => {}), shareText: jest.fn(async () => {})},
+  sharing: {
+    shareFile: jest.fn(async () => {}),
+    shareText: jest.fn(async () => {}),
+    deleteSharedFiles: jest.fn(async () => {}),
+  },
   clipboard: {writeText: jest.fn(async () => {})},
   InAppBrowser: ({url}) => <Text>{`In-app browser: ${url}`}</Text>,
   notifications: {

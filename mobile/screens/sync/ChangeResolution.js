@@ -12,6 +12,7 @@ import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {discardChange, resubmitChange} from '../../src/offline/review';
 import {useIsOnline} from '../../src/offline/useIsOnline';
+import {APPOINTMENT_STATUSES} from '../../src/utils/appointmentStatuses';
 
 const CORRECTABLE_KINDS = ['appointment', 'client'];
 const CORRECTABLE_CODES = ['access_denied', 'not_found', 'slot_unavailable', 'validation_failed'];
@@ -25,6 +26,12 @@ const ResubmitButton = ({change, corrections, ...buttonProps}) => {
 const VersionResolution = ({change}) => {
   const {timeZone} = useSession().business;
   const {currentData: appointment} = useGetAppointmentQuery({appointmentId: change.record.id});
+  const requestedStatus = change.kind === 'status' && change.operations[0].body.status;
+
+  // The server would take a request for the previous status as an undo of the other device's change.
+  if (requestedStatus && requestedStatus === appointment?.previousStatus) {
+    return <LabeledText label="Now on the calendar" text={APPOINTMENT_STATUSES[appointment.status].label} />;
+  }
   return (
     <>
       {appointment && (

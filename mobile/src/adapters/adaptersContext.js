@@ -38,6 +38,7 @@ import {createContext, useContext} from 'react';
  * @property {object} sharing
  * @property {(file: {fileName: string, mimeType: string, bytes: Uint8Array}) => Promise<void>} sharing.shareFile
  * @property {(content: {title: string, text: string}) => Promise<void>} sharing.shareText
+ * @property {() => Promise<void>} [sharing.deleteSharedFiles] Present when shareFile keeps a copy on the device.
  * @property {{writeText: (text: string) => Promise<void>}} clipboard
  * @property {import('react').ComponentType<{url: string, title: string, onClose: () => void}>} InAppBrowser
  *   Shows `url` while it is mounted.

@@ -18,10 +18,11 @@ const sanitizeFileName = fileName =>
     .replace(/[^\w.]+/g, '-');
 
 export const createSharing = () => {
-  // The receiving app reads a file after the share sheet has closed, so files are deleted at the next launch.
+  // The receiving app reads a file after the share sheet has closed, so it stays until sign-out or the next launch.
   const cleanup = Promise.allSettled([deleteSharedFiles()]);
 
   return {
+    deleteSharedFiles,
     async shareFile({fileName, mimeType, bytes}) {
       const filePath = `${SHARED_FILES_DIRECTORY}/${sanitizeFileName(fileName)}`;
       await cleanup;

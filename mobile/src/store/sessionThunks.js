@@ -15,9 +15,10 @@ const closeSession = endCode => async (dispatch, getState, extra) => {
   extra.syncContext?.stopSync();
   dispatch(sessionEnded(endCode));
   dispatch(baseApi.util.resetApiState());
-  // A failure of one erasure must not prevent the other.
+  // A failure of one erasure must not prevent the others.
   await Promise.all([
     deleteStoredSession(extra.adapters.secureStorage),
+    extra.adapters.sharing.deleteSharedFiles?.(),
     dispatch(closeSyncContext({isQueueKept: endCode === 'invalid_session'})),
   ]);
 };
