@@ -120,6 +120,8 @@ test.each([
   ['vcard', buildPickedFile('BEGIN:VCARD\nFN:Ana Silva\nEND:VCARD')],
   ['binary', buildPickedFile('%PDF-1.7')],
   ['encoding', buildPickedFile(Buffer.concat([Buffer.from('Zoë\n'.repeat(20)), Buffer.from('Zoë Lee', 'latin1')]))],
+  // "Мария" in Windows-1251.
+  ['encoding', buildPickedFile('Name,Email\n\xcc\xe0\xf0\xe8\xff,maria@example.com', 'latin1')],
   ['empty', buildPickedFile('')],
   ['too_large', {...buildPickedFile(''), byteCount: 11_000_000}],
   ['too_many_rows', buildPickedFile(`Name,Email${'\nA,'.repeat(5001)}`)],

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {useThemedStyles} from '../src/theme/useThemedStyles';
@@ -10,4 +11,4 @@ const createStyles = colors =>
     divider: {alignSelf: 'stretch', minWidth: 1, minHeight: 1, backgroundColor: colors.outlineVariant},
   });
 
-export default Divider;
+export default memo(Divider);

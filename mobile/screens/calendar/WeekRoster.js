@@ -45,7 +45,8 @@ const WeekRoster = ({week, localDate, clock, refreshProps, onSwipe, onOpenDay}) 
       <FlatList
         data={week.members}
         renderItem={renderMember}
-        initialNumToRender={3}
+        initialNumToRender={2}
+        maxToRenderPerBatch={1}
         windowSize={5}
         contentContainerStyle={styles.content}
         {...refreshProps}

@@ -5,7 +5,7 @@ import QueryContent from '../../components/QueryContent';
 import SkeletonList from '../../components/SkeletonList';
 
 // How far past the viewport rows are rendered, in points. In a search, each keystroke replaces all of them.
-const DRAW_DISTANCES = {browsing: 250, searching: 80};
+const DRAW_DISTANCES = {browsing: 250, searching: 20};
 
 /** Returns the first letter without its accent, or "#" for a character that has no case. */
 const getInitialLetter = client => {

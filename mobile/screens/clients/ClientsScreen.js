@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 
 import ClientList from './ClientList';
@@ -20,8 +20,8 @@ import {SPACING} from '../../src/theme/scales';
 import {getToday} from '../../src/utils/dates';
 import {formatCount} from '../../src/utils/text';
 
-const ExportButton = () => {
-  const {business} = useSession();
+const HeaderActions = memo(({onImport}) => {
+  const {business, member} = useSession();
   const shareServerFile = useFileShare();
   const [exportClients, isExporting] = useAsyncAction(() =>
     shareServerFile({
@@ -30,8 +30,13 @@ const ExportButton = () => {
       mimeType: 'text/csv',
     }),
   );
-  return <LinkButton label={isExporting ? 'Exporting…' : 'Export'} onPress={exportClients} />;
-};
+  return (
+    <>
+      {member.hasFullAccess && <LinkButton label="Import" onPress={onImport} />}
+      <LinkButton label={isExporting ? 'Exporting…' : 'Export'} onPress={exportClients} />
+    </>
+  );
+});
 
 const ClientsScreen = ({navigation}) => {
   const {member} = useSession();
@@ -44,16 +49,10 @@ const ClientsScreen = ({navigation}) => {
   const hasNoClients = clientCount === 0 && !isSearching && !counts?.activeCount;
 
   const openForm = () => navigation.navigate('ClientForm');
-  const openImport = () => navigation.navigate('ClientImport');
+  const openImport = useCallback(() => navigation.navigate('ClientImport'), [navigation]);
 
   const deletedClientsLink = counts?.deletedCount > 0 && (
     <LinkButton label={`${counts.deletedCount} deleted`} onPress={() => navigation.navigate('DeletedClients')} />
-  );
-  const headerActions = (
-    <>
-      {member.hasFullAccess && <LinkButton label="Import" onPress={openImport} />}
-      <ExportButton />
-    </>
   );
   const listHeader = (
     <Row style={styles.listHeader}>
@@ -83,7 +82,7 @@ const ClientsScreen = ({navigation}) => {
   return (
     <ScreenLayout
       header={
-        <ScreenHeader variant="tab" title="Clients" actions={!hasNoClients && headerActions}>
+        <ScreenHeader variant="tab" title="Clients" actions={!hasNoClients && <HeaderActions onImport={openImport} />}>
           {!hasNoClients && (
             <SearchField
               label="Search clients"

@@ -15,6 +15,8 @@ const SPREADSHEET_SIGNATURES = [
 const SUPPORTED_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'ISO-8859-1'];
 // A single NUL is a stray character in one cell, which the server removes.
 const BINARY_PATTERN = /^%PDF|\0.?\0/;
+// A Cyrillic, Greek or Hebrew word in a legacy code page, read as Windows-1252.
+const MISREAD_WORD_PATTERN = /[À-ÿ]{5}/;
 
 const checkByteCount = byteCount => {
   if (byteCount > MAX_BYTE_COUNT) {
@@ -48,6 +50,9 @@ export const readContactFile = async file => {
   }
   if (BINARY_PATTERN.test(text)) {
     throw new ImportFileError('binary');
+  }
+  if (MISREAD_WORD_PATTERN.test(text)) {
+    throw new ImportFileError('encoding');
   }
 
   const table = parseContactTable(text);
