@@ -40,9 +40,10 @@ class Appointment(BusinessRecord):
     __tablename__ = "appointments"
     __table_args__ = (
         Index(None, "business_id", "starts_at"),
-        # The included columns answer which clients a partial member may see from either index alone.
-        Index(None, "member_id", "starts_at", postgresql_include=["client_id", "status"]),
-        Index(None, "client_id", "starts_at", postgresql_include=["member_id", "status"]),
+        Index(None, "member_id", "starts_at"),
+        Index(None, "client_id", "starts_at"),
+        # Answers which clients a partial member may see, without reading the table.
+        Index(None, "member_id", "client_id", postgresql_where=text("status <> 'cancelled'")),
         CheckConstraint(f"duration_min BETWEEN {MIN_DURATION_MIN} AND {MAX_DURATION_MIN}", name="duration"),
         CheckConstraint(f"buffer_min BETWEEN 0 AND {MAX_BUFFER_MIN}", name="buffer"),
         CheckConstraint("ends_at - starts_at = make_interval(mins => duration_min)", name="ends_at"),

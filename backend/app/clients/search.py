@@ -48,17 +48,18 @@ def build_search_condition(folded_query: str, country_code: str) -> ColumnElemen
 
 
 def select_page_ids(
-    matches: Select[UUID], name_prefix: str, pagination: PageRequest
+    client_ids: Select[UUID], folded_query: str, country_code: str, pagination: PageRequest
 ) -> Select[UUID] | CompoundSelect[UUID]:
-    """Select the ids of one page of matches, plus one. Names that start with name_prefix precede the others."""
-    if not name_prefix:
-        return pagination.restrict_query(matches, SORT_COLUMNS)
-    has_prefix = Client.sort_name.startswith(name_prefix, autoescape=True)
-    if pagination.cursor and not decode_cursor(pagination.cursor, SORT_COLUMNS)[0].startswith(name_prefix):
-        return pagination.restrict_query(matches.where(~has_prefix), SORT_COLUMNS)
-    prefix_ids = pagination.restrict_query(matches.where(has_prefix), SORT_COLUMNS).cte()
+    """Select the ids of one page of matches, plus one. Names that start with folded_query precede the others."""
+    if not folded_query:
+        return pagination.restrict_query(client_ids, SORT_COLUMNS)
+    has_prefix = Client.sort_name.startswith(folded_query, autoescape=True)
+    other_ids = client_ids.where(~has_prefix, build_search_condition(folded_query, country_code))
+    if pagination.cursor and not decode_cursor(pagination.cursor, SORT_COLUMNS)[0].startswith(folded_query):
+        return pagination.restrict_query(other_ids, SORT_COLUMNS)
+    prefix_ids = pagination.restrict_query(client_ids.where(has_prefix), SORT_COLUMNS).cte()
     remaining_count = select(pagination.limit + 1 - func.count(prefix_ids.c.id)).scalar_subquery()
-    return union_all(select(prefix_ids), matches.where(~has_prefix).order_by(*SORT_COLUMNS).limit(remaining_count))
+    return union_all(select(prefix_ids), other_ids.order_by(*SORT_COLUMNS).limit(remaining_count))
 
 
 async def search_clients(
@@ -73,15 +74,9 @@ async def search_clients(
     if is_deleted and not current_member.has_full_access:
         raise AccessDeniedError(f"role={current_member.role} cannot set isDeleted")
     folded_query = fold_text(query)
-    matches = (
-        select_visible_clients(current_member)
-        .with_only_columns(Client.id)
-        .where(
-            Client.deleted_at.is_not(None) if is_deleted else Client.deleted_at.is_(None),
-            build_search_condition(folded_query, current_member.business.country_code),
-        )
-    )
-    page_ids = select_page_ids(matches, folded_query, pagination)
+    is_listed = Client.deleted_at.is_not(None) if is_deleted else Client.deleted_at.is_(None)
+    client_ids = select_visible_clients(current_member).with_only_columns(Client.id).where(is_listed)
+    page_ids = select_page_ids(client_ids, folded_query, current_member.business.country_code, pagination)
     page_query = select_client_rows(select(Client).where(Client.id.in_(page_ids)), current_member).order_by(
         func.starts_with(Client.sort_name, folded_query).desc(), *SORT_COLUMNS
     )

@@ -1,17 +1,18 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, select, union
+from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, literal_column, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.appointments.models import Appointment, AppointmentStatus
+from app.appointments.models import Appointment
 from app.clients.models import Client
 from app.core.visibility import get_visible_record
 from app.members.models import Member
 
 MEMBER_ID = bindparam("linked_member_id", type_=Uuid)
 IS_ASSIGNED = Client.owner_member_id == MEMBER_ID
+# A prepared statement can use the partial index only when the status is a literal.
 BOOKED_CLIENT_IDS = select(Appointment.client_id).where(
-    Appointment.member_id == MEMBER_ID, Appointment.status != AppointmentStatus.CANCELLED
+    Appointment.member_id == MEMBER_ID, Appointment.status != literal_column("'cancelled'")
 )
 IS_LINKED = IS_ASSIGNED | BOOKED_CLIENT_IDS.where(Appointment.client_id == Client.id).correlate(Client).exists()
 LINKED_CLIENT_IDS = union(BOOKED_CLIENT_IDS, select(Client.id).where(IS_ASSIGNED))

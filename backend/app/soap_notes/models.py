@@ -27,7 +27,11 @@ class SoapNote(BusinessRecord):
     """One author's note on one appointment. member_id is the author."""
 
     __tablename__ = "soap_notes"
-    __table_args__ = (UniqueConstraint("appointment_id", "member_id"), Index(None, "business_id", "status"))
+    __table_args__ = (
+        UniqueConstraint("appointment_id", "member_id"),
+        Index(None, "business_id", "status"),
+        Index(None, "business_id", "created_at", postgresql_include=["appointment_id"]),
+    )
 
     appointment_id: Mapped[UUID] = mapped_column(ForeignKey("appointments.id"))
     client_id: Mapped[UUID] = mapped_column(ForeignKey("clients.id"), index=True)

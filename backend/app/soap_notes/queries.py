@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, exists, func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
@@ -17,6 +17,8 @@ from app.soap_notes.schemas import SoapNoteCounts, SoapNoteResponse
 from app.soap_notes.visibility import select_visible_notes
 
 UNWRITTEN_NOTE_WINDOW = timedelta(days=90)
+# PostgreSQL plans the equivalent NOT EXISTS as a scan of all notes.
+HAS_NO_NOTE = select(func.count()).where(SoapNote.appointment_id == Appointment.id).scalar_subquery() == 0
 SUMMARY_COLUMNS = (
     Appointment.starts_at,
     Client.full_name.label("client_name"),
@@ -52,10 +54,16 @@ async def load_note_response(db_session: AsyncSession, current_member: Member, n
 def select_unwritten_sessions(
     current_member: Member, member_id: UUID | None, current_time: datetime
 ) -> Select[Appointment]:
+    window_start = current_time - UNWRITTEN_NOTE_WINDOW
+    recently_written_ids = select(SoapNote.appointment_id).where(
+        SoapNote.business_id == current_member.business_id, SoapNote.created_at > window_start
+    )
     query = select_visible_appointments(current_member).where(
         Appointment.status == AppointmentStatus.COMPLETED,
-        Appointment.starts_at > current_time - UNWRITTEN_NOTE_WINDOW,
-        ~exists().where(SoapNote.appointment_id == Appointment.id),
+        Appointment.starts_at > window_start,
+        # This redundant condition spares most appointments the index lookup of the next one.
+        Appointment.id.not_in(recently_written_ids),
+        HAS_NO_NOTE,
     )
     return query.where(Appointment.member_id == member_id) if member_id else query
 
