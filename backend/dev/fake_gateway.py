@@ -118,7 +118,7 @@ class FakePaymentGateway:
     async def charge(self, request: ChargeRequest) -> GatewayResult:
         token_match = CARD_TOKEN_PATTERN.fullmatch(request.card_token)
         outcome, last_digits = token_match.groups() if token_match else ("decline", None)
-        async with self.ledger.begin_transaction() as connection:
+        async with self.ledger.begin_transaction(request.account_id) as connection:
             if stored_result := await find_result(connection, request.account_id, request.payment_id):
                 return stored_result
             result = await insert_entry(
@@ -133,11 +133,11 @@ class FakePaymentGateway:
         return result
 
     async def get_charge(self, account_id: str, payment_id: UUID) -> GatewayResult | None:
-        async with self.ledger.begin_transaction() as connection:
+        async with self.ledger.begin_transaction(account_id) as connection:
             return await find_result(connection, account_id, payment_id)
 
     async def refund(self, request: RefundRequest) -> GatewayResult:
-        async with self.ledger.begin_transaction() as connection:
+        async with self.ledger.begin_transaction(request.account_id) as connection:
             if stored_result := await find_result(connection, request.account_id, request.refund_id):
                 return stored_result
             is_approved = request.amount_cents <= await sum_unrefunded_cents(connection, request)

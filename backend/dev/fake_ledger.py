@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection, create_async_engine
 from sqlalchemy.schema import CreateSchema, CreateTable
 
 SCHEMA_NAME = "fake_gateway"
+MAX_CONNECTION_COUNT = 6
 
 # An entry with a charge_id is a refund of that charge.
 LEDGER_ENTRIES = Table(
@@ -24,11 +25,9 @@ LEDGER_ENTRIES = Table(
 )
 
 
-async def lock_ledger(connection: AsyncConnection) -> None:
-    """Lock the ledger against all processes until the transaction ends, and create it when it is missing."""
-    await connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(SCHEMA_NAME))))
-    await connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
-    await connection.execute(CreateTable(LEDGER_ENTRIES, if_not_exists=True))
+async def acquire_lock(connection: AsyncConnection, lock_name: str) -> None:
+    """Lock lock_name against all processes until the transaction ends."""
+    await connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
 
 
 class FakeLedger:
@@ -37,10 +36,22 @@ class FakeLedger:
         self.engine = create_async_engine(
             "postgresql+asyncpg://", async_creator=lambda: asyncpg.connect(database_url), poolclass=NullPool
         )
-        self.connection_lock = asyncio.Lock()
+        self.connection_semaphore = asyncio.Semaphore(MAX_CONNECTION_COUNT)
+        self.has_table = False
+
+    async def create_table(self) -> None:
+        async with self.engine.begin() as connection:
+            await acquire_lock(connection, SCHEMA_NAME)
+            await connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
+            await connection.execute(CreateTable(LEDGER_ENTRIES, if_not_exists=True))
+        self.has_table = True
 
     @asynccontextmanager
-    async def begin_transaction(self) -> AsyncIterator[AsyncConnection]:
-        async with self.connection_lock, self.engine.begin() as connection:
-            await lock_ledger(connection)
-            yield connection
+    async def begin_transaction(self, account_id: str) -> AsyncIterator[AsyncConnection]:
+        """Transactions with the same account_id run one at a time."""
+        async with self.connection_semaphore:
+            if not self.has_table:
+                await self.create_table()
+            async with self.engine.begin() as connection:
+                await acquire_lock(connection, account_id)
+                yield connection

@@ -58,8 +58,9 @@ async def get_balance(actor, appointment):
 
 async def list_ledger_amounts(context, owner):
     """Return the amounts that the gateway has moved for owner's account, in descending order. Refunds are negative."""
-    query = select(LEDGER_ENTRIES).filter_by(account_id=owner.business["paymentAccountId"], status="succeeded")
-    async with context.adapters.payment_gateway.ledger.begin_transaction() as connection:
+    account_id = owner.business["paymentAccountId"]
+    query = select(LEDGER_ENTRIES).filter_by(account_id=account_id, status="succeeded")
+    async with context.adapters.payment_gateway.ledger.begin_transaction(account_id) as connection:
         entries = (await connection.execute(query)).all()
     return sorted((-entry.amount_cents if entry.charge_id else entry.amount_cents for entry in entries), reverse=True)
 
