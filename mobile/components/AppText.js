@@ -4,6 +4,7 @@ import {StyleSheet, Text} from 'react-native';
 import {LIGHT_COLORS} from '../src/theme/colors';
 import {TYPOGRAPHY} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
+import {mapValues} from '../src/utils/objects';
 
 /** `variant` is a key of TYPOGRAPHY and `color` a color token. Times and amounts set `isTabular`. */
 const AppText = ({variant = 'bodyLarge', color = 'onSurface', isBold, isCentered, isTabular, style, ...textProps}) => {
@@ -24,8 +25,7 @@ const AppText = ({variant = 'bodyLarge', color = 'onSurface', isBold, isCentered
   );
 };
 
-const createColorStyles = colors =>
-  StyleSheet.create(Object.fromEntries(Object.keys(LIGHT_COLORS).map(token => [token, {color: colors[token]}])));
+const createColorStyles = colors => StyleSheet.create(mapValues(LIGHT_COLORS, (_, token) => ({color: colors[token]})));
 
 const styles = StyleSheet.create({
   ...TYPOGRAPHY,

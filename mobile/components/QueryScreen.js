@@ -6,7 +6,9 @@ import ScreenLayout from './ScreenLayout';
 const QueryScreen = ({title, variant, ...contentProps}) => (
   <QueryContent
     renderFallback={fallback => (
-      <ScreenLayout header={<ScreenHeader title={title} variant={variant} />}>{fallback}</ScreenLayout>
+      <ScreenLayout header={<ScreenHeader title={title} variant={variant} />} hasInputs={false}>
+        {fallback}
+      </ScreenLayout>
     )}
     {...contentProps}
   />

@@ -1,5 +1,5 @@
 import {useContext, useState} from 'react';
-import {RefreshControl, StyleSheet, View} from 'react-native';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView, useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -12,9 +12,19 @@ import {useThemedStyles} from '../src/theme/useThemedStyles';
 /**
  * A header, padded scrolling content, and a footer that holds the primary action above the keyboard.
  * A screen with a virtualized list sets `isScrollable` to false, and pads the list itself.
+ * A screen without text inputs can set `hasInputs` to false, because the keyboard-aware views are slow to mount.
  * A screen that shows server data sets `offlineSubject` ("your services") to get the offline banner.
  */
-const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrollable = true, onRefresh, children}) => {
+const ScreenLayout = ({
+  header,
+  footer,
+  floatingButton,
+  offlineSubject,
+  isScrollable = true,
+  hasInputs = true,
+  onRefresh,
+  children,
+}) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
@@ -22,13 +32,16 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
   const bottomGap = useContext(BottomGapContext);
   const coveredGap = useKeyboardState(keyboard => Math.min(keyboard.height, bottomGap));
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom) + (floatingButton ? SIZE.floatingButton : 0);
+  const ScrollContainer = hasInputs ? KeyboardAwareScrollView : ScrollView;
+  const FooterContainer = hasInputs ? KeyboardStickyView : View;
+  const measureFooter = event => setFooterHeight(event.nativeEvent.layout.height);
 
   return (
     <View style={[styles.screen, {paddingLeft: insets.left, paddingRight: insets.right}]}>
       {header ?? <View style={{height: insets.top}} />}
       {offlineSubject && <OfflineBanner subject={offlineSubject} />}
       {isScrollable ? (
-        <KeyboardAwareScrollView
+        <ScrollContainer
           bottomOffset={footerHeight + SPACING.xl}
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
@@ -36,21 +49,19 @@ const ScreenLayout = ({header, footer, floatingButton, offlineSubject, isScrolla
           style={styles.body}
           contentContainerStyle={[styles.column, styles.scrollContent, {paddingBottom}]}>
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollContainer>
       ) : (
         <View style={styles.body}>{children}</View>
       )}
       {floatingButton}
       {footer ? (
-        <KeyboardStickyView
+        <FooterContainer
           offset={{opened: insets.bottom + coveredGap}}
           style={[styles.footer, {paddingBottom: insets.bottom}]}>
-          <View
-            style={[styles.column, styles.footerContent]}
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+          <View style={[styles.column, styles.footerContent]} onLayout={hasInputs ? measureFooter : undefined}>
             {footer}
           </View>
-        </KeyboardStickyView>
+        </FooterContainer>
       ) : null}
     </View>
   );

@@ -1,4 +1,5 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getTabName, listRoutes} from './routeRegistry';
@@ -12,7 +13,7 @@ import {useThemedStyles} from '../src/theme/useThemedStyles';
 
 const RAIL_WIDTH = 88;
 
-const TabButton = ({tabRoute, isInRail, isSelected, onPress}) => {
+const TabButton = memo(({tabRoute, isInRail, isSelected, navigation}) => {
   const styles = useThemedStyles(createStyles);
   const {name, icon, Badge} = tabRoute;
   const color = isSelected ? 'primary' : 'onSurfaceMuted';
@@ -22,7 +23,7 @@ const TabButton = ({tabRoute, isInRail, isSelected, onPress}) => {
       role="tab"
       aria-label={name}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => navigation.navigate(getTabName(tabRoute))}
       style={[
         styles.tab,
         isInRail ? styles.railTab : styles.bottomTab,
@@ -37,7 +38,7 @@ const TabButton = ({tabRoute, isInRail, isSelected, onPress}) => {
       </AppText>
     </Touchable>
   );
-};
+});
 
 /** A side rail on a wide window. Otherwise a bottom bar, which gives way to a detail screen's primary action. */
 const TabBar = ({state, navigation, insets}) => {
@@ -45,14 +46,13 @@ const TabBar = ({state, navigation, insets}) => {
   const isWide = useIsWideLayout();
   const tabRoutes = listRoutes('tab');
   const focusedScreenName = getFocusedRouteNameFromRoute(state.routes[state.index]);
+  const isHidden = !isWide && focusedScreenName && focusedScreenName !== tabRoutes[state.index].name;
+  const barStyle = isWide
+    ? [styles.rail, {paddingTop: insets.top}]
+    : [styles.bottomBar, {paddingBottom: insets.bottom}];
 
-  if (!isWide && focusedScreenName && focusedScreenName !== tabRoutes[state.index].name) {
-    return null;
-  }
   return (
-    <View
-      role="tablist"
-      style={isWide ? [styles.rail, {paddingTop: insets.top}] : [styles.bottomBar, {paddingBottom: insets.bottom}]}>
+    <View role="tablist" style={[barStyle, isHidden && styles.hidden]}>
       {isWide && (
         <View style={styles.railMark}>
           <BrandMark size={40} />
@@ -64,7 +64,7 @@ const TabBar = ({state, navigation, insets}) => {
           tabRoute={tabRoute}
           isInRail={isWide}
           isSelected={index === state.index}
-          onPress={() => navigation.navigate(getTabName(tabRoute))}
+          navigation={navigation}
         />
       ))}
     </View>
@@ -81,6 +81,7 @@ const createStyles = colors =>
       borderRightColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
+    hidden: {display: 'none'},
     railMark: {alignItems: 'center', paddingVertical: SPACING.page},
     bottomBar: {
       flexDirection: 'row',

@@ -1,6 +1,5 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
 import {shallowEqual} from 'react-redux';
 
 import {useCalendarActions} from './calendarActionsContext';
@@ -13,7 +12,9 @@ import Touchable from '../../components/Touchable';
 import {useSession} from '../../src/hooks/useSession';
 import {getContainerColor} from '../../src/theme/colors';
 import {RADIUS, SPACING} from '../../src/theme/scales';
+import {useThemedStyles} from '../../src/theme/useThemedStyles';
 import {APPOINTMENT_STATUSES} from '../../src/utils/appointmentStatuses';
+import {mapValues} from '../../src/utils/objects';
 import {getFirstName} from '../../src/utils/text';
 
 const ICON_SIZES = {full: 13, compact: 11};
@@ -79,7 +80,7 @@ const CompactContent = ({appointment, startText, status, lineCount}) => {
 
 /** An appointment in the day and week views, with up to `lineCount` lines. `isCompact` suits a narrow column. */
 const AppointmentTile = ({appointment, isCompact, lineCount = 3, style}) => {
-  const {colors} = useTheme();
+  const statusStyles = useThemedStyles(createStatusStyles);
   const {timeZone} = useSession().business;
   const {openAppointment} = useCalendarActions();
   const pressProps = useGridPress(appointment.id, () => openAppointment(appointment));
@@ -89,12 +90,7 @@ const AppointmentTile = ({appointment, isCompact, lineCount = 3, style}) => {
   return (
     <Touchable
       aria-label={describeAppointment(appointment, timeZone)}
-      style={[
-        styles.tile,
-        isCompact && styles.compactTile,
-        {borderColor: colors[status.tone], backgroundColor: getContainerColor(colors, status.tone)},
-        style,
-      ]}
+      style={[styles.tile, isCompact && styles.compactTile, statusStyles[appointment.status], style]}
       {...pressProps}>
       <Content
         appointment={appointment}
@@ -106,17 +102,30 @@ const AppointmentTile = ({appointment, isCompact, lineCount = 3, style}) => {
   );
 };
 
+const createStatusStyles = colors =>
+  StyleSheet.create(
+    mapValues(APPOINTMENT_STATUSES, ({tone}) => ({
+      borderColor: colors[tone],
+      backgroundColor: getContainerColor(colors, tone),
+    })),
+  );
+
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    overflow: 'hidden',
     paddingTop: SPACING.xxs + 1,
     paddingLeft: SPACING.xs + 1,
     paddingRight: SPACING.xs,
     borderLeftWidth: 3,
     borderRadius: RADIUS.small,
   },
-  compactTile: {paddingTop: SPACING.xxs, paddingLeft: SPACING.xxs, paddingRight: 0, borderRadius: RADIUS.small - 2},
+  compactTile: {
+    overflow: 'hidden',
+    paddingTop: SPACING.xxs,
+    paddingLeft: SPACING.xxs,
+    paddingRight: 0,
+    borderRadius: RADIUS.small - 2,
+  },
   icons: {flexDirection: 'row', gap: ICON_GAP},
   corner: {position: 'absolute', top: SPACING.xs, right: SPACING.xs},
   regular: {fontWeight: '400'},

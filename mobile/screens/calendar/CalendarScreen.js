@@ -100,7 +100,7 @@ const CalendarScreen = ({navigation, route}) => {
           </ScrollView>
         )}
       </CalendarActionsProvider>
-      {!isTodayVisible && <TodayButton onPress={() => selectDate(clock.today)} />}
+      {!isTodayVisible && <TodayButton today={clock.today} onSelectDate={selectDate} />}
     </ScreenLayout>
   );
 };

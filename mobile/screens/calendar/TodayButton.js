@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import LinkButton from '../../components/LinkButton';
@@ -5,9 +6,9 @@ import {RADIUS, SIZE, SPACING} from '../../src/theme/scales';
 import {useThemedStyles} from '../../src/theme/useThemedStyles';
 
 /** Floats opposite the add button, within reach of a thumb. */
-const TodayButton = ({onPress}) => (
+const TodayButton = ({today, onSelectDate}) => (
   <View style={useThemedStyles(createStyles).container}>
-    <LinkButton icon="calendar-today-outline" label="Today" onPress={onPress} />
+    <LinkButton icon="calendar-today-outline" label="Today" onPress={() => onSelectDate(today)} />
   </View>
 );
 
@@ -24,4 +25,4 @@ const createStyles = colors =>
     },
   });
 
-export default TodayButton;
+export default memo(TodayButton);

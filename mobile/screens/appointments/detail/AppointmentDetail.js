@@ -51,6 +51,7 @@ const AppointmentDetail = ({appointment, onRefresh}) => {
       header={<ScreenHeader title="Appointment" actions={headerActions} />}
       footer={<NextStepButton appointment={appointment} client={client} onChangeStatus={changeStatus} />}
       offlineSubject="this appointment"
+      hasInputs={false}
       onRefresh={onRefresh}>
       <ClientHeader appointment={appointment} client={client} />
       {appointment.needsReassignment && (
