@@ -62,17 +62,17 @@ test('recurring appointment', async ({page}) => {
   await page.getByRole('radio', {name: 'Every 2 weeks'}).click();
   await scrollToTop(page.getByText('1 conflict'));
   await scrollToTop(page.getByRole('button', {name: 'Every 2 weeks'}));
-  await captureScreen(page.getByText('Skip 1 visit'), 'appointment-series-conflict');
+  await captureScreen(page.getByText('Skip 1 date'), 'appointment-series-conflict');
 
   await clickButton(page, 'Move: Wed, Jan 27');
   await page.getByRole('radio', {name: '11:15 AM'}).click();
-  await captureScreen(page.getByText('Move this visit'), 'appointment-series-move');
+  await captureScreen(page.getByText('Move this appointment'), 'appointment-series-move');
 
   await clickButton(page, /Move to/);
-  await page.getByText('Book 6 visits').waitFor();
+  await page.getByText('Book 6 appointments').waitFor();
   await failRequests(page, '/series/');
-  await clickButton(page, 'Book 6 visits');
-  await captureScreen(page.getByText('The visits weren’t checked.'), 'appointment-series-failure');
+  await clickButton(page, 'Book 6 appointments');
+  await captureScreen(page.getByText('The dates weren’t checked.'), 'appointment-series-failure');
 });
 
 test('edit with a stale version', async ({page}) => {

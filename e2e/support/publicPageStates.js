@@ -65,7 +65,7 @@ const visitUnavailablePractice = async (page, inspectState) => {
   const {manageToken} = await createAppointment(owner, service, FRIDAY_START);
   await updateBusiness(owner, {cancelCutoffHours: 168, leadTimeMin: 10080, windowDays: 1, phone: '2025550123'});
   await openPage(page, `/manage/${manageToken}`);
-  await inspectState(page.getByText('too close to your visit'), 'cutoff');
+  await inspectState(page.getByText('too close to your appointment'), 'cutoff');
   await openTimeStep(page, owner);
   await inspectState(page.getByText('Fully booked'), 'fully-booked');
   await clickLink(page, 'Join the waitlist');

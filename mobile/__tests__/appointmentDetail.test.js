@@ -127,9 +127,9 @@ test('cancels a visit together with the following ones', async () => {
 
   await chooseMenuAction(/Cancel appointment/);
   await pressRole('radio', 'This and following');
-  await pressButton('Cancel 2 visits');
+  await pressButton('Cancel 2 appointments');
 
-  await screen.findByText('2 visits cancelled');
+  await screen.findByText('2 appointments cancelled');
   const statuses = (await owner.listItems('/appointments')).map(({status}) => status);
   expect(statuses).toEqual(['booked', 'booked', 'cancelled', 'cancelled']);
 });

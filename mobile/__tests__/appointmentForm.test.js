@@ -123,9 +123,9 @@ test('books a weekly series without its conflicting visit', async () => {
   await pressButton(/Does not repeat/);
   await pressRole('radio', /Every week/);
   await pressButton('Skip: Mon, Jun 14');
-  await pressButton('Book 5 visits');
+  await pressButton('Book 5 appointments');
 
-  await screen.findByText('5 visits booked');
+  await screen.findByText('5 appointments booked');
   expect((await owner.listItems('/appointments')).filter(({seriesId}) => seriesId)).toHaveLength(5);
 });
 
@@ -137,9 +137,9 @@ test('moves a visit together with the following ones', async () => {
 
   await pressRole('radio', '3:15 PM');
   await pressRole('radio', 'This and following');
-  await pressButton('Save 2 visits');
+  await pressButton('Save 2 appointments');
 
-  await screen.findByText('2 visits updated');
+  await screen.findByText('2 appointments updated');
   expect((await listStarts(owner)).slice(1)).toEqual([buildInstant('15:15'), buildInstant('15:15', NEXT_MONDAY)]);
 });
 
@@ -150,7 +150,7 @@ test('says that repeating visits need a connection', async () => {
 
   await setIsConnected(adapters, false);
 
-  expect(await screen.findByText('Repeating visits need a connection')).toBeOnTheScreen();
+  expect(await screen.findByText('Repeating needs a connection')).toBeOnTheScreen();
 });
 
 test('opens the form at an afternoon opening from Find a time', async () => {

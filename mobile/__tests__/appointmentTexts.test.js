@@ -14,15 +14,15 @@ const buildConflict = (kind, [startTime, endTime, blockedTime = endTime], label 
 
 test.each([
   [
-    'Maya is blocked until 11:30 AM by Elena Ruiz’s 10:30 AM session.',
+    'Maya is blocked until 11:30 AM by Elena Ruiz’s 10:30 AM appointment.',
     buildConflict('appointment', ['10:30', '11:30']),
   ],
   [
-    'Maya is blocked until 11:15 AM by Elena Ruiz’s 10:00 AM session and its 15 min buffer.',
+    'Maya is blocked until 11:15 AM by Elena Ruiz’s 10:00 AM appointment and its 15 min buffer.',
     buildConflict('buffer', ['10:00', '11:00', '11:15']),
   ],
   [
-    'Maya has no time for the buffer before Elena Ruiz’s 12:00 PM session.',
+    'Maya has no time for the buffer before Elena Ruiz’s 12:00 PM appointment.',
     buildConflict('buffer', ['12:00', '13:00']),
   ],
   ['Maya has time off from 11:30 AM to 1:00 PM (Lunch).', buildConflict('time_off', ['11:30', '13:00'], 'Lunch')],

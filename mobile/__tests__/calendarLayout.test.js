@@ -145,6 +145,6 @@ describe('list', () => {
       {status: 'cancelled', durationMin: 60},
     ];
 
-    expect(summarizeAppointments(appointments)).toBe('1 session · 1½ h');
+    expect(summarizeAppointments(appointments)).toBe('1 appointment · 1½ h');
   });
 });

@@ -156,7 +156,7 @@ describe('a booking whose time was taken', () => {
     await setIsConnected(adapters, true);
     await renderApp({adapters, path: 'clients'});
     await pressButton(/1 change didn’t sync/);
-    await screen.findByText('Maya is blocked until 10:00 AM by Elena Ruiz’s 9:00 AM session.');
+    await screen.findByText('Maya is blocked until 10:00 AM by Elena Ruiz’s 9:00 AM appointment.');
   });
 
   test('syncs at another time', async () => {

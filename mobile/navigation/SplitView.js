@@ -14,7 +14,7 @@ const EMPTY_DETAIL_BY_TAB = {
   Clients: {icon: 'account-outline', title: 'Choose a client', text: 'Their visits, notes and details open here.'},
   Notes: {
     icon: 'note-text-outline',
-    title: 'Choose a session',
+    title: 'Choose an appointment',
     text: 'Its SOAP note opens here, beside the one before.',
   },
   Practice: {icon: 'tune-variant', title: 'Choose a setting', text: 'Services, staff, hours and the rest open here.'},

@@ -19,7 +19,7 @@ def build_request_email(business: Business, client: Client, token: str, lifetime
         subject=f"Your health form for {business.name}",
         heading=f"Before your visit, {client.first_name}",
         paragraphs=[
-            "Please tell us a little about your health, so that your session is safe and suits you. "
+            "Please tell us a little about your health, so that your treatment is safe and suits you. "
             "It takes about three minutes."
         ],
         links=[build_form_link(token)],

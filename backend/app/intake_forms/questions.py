@@ -43,7 +43,7 @@ DEFAULT_CONSENT_TEXT = (
     "\n\n"
     "I have listed the health conditions I know of, and I’ll tell my therapist when anything changes."
     "\n\n"
-    "I can ask to change the pressure, skip an area or stop at any time. Sessions are strictly non-sexual, and my "
+    "I can ask to change the pressure, skip an area or stop at any time. Treatments are strictly non-sexual, and my "
     "therapist may end one at any time."
     "\n\n"
     "I consent to treatment, and to the practice keeping these answers in my client record."

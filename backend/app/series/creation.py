@@ -46,7 +46,7 @@ async def book_series(
     planned_visits = plan_new_visits(series_id, column_values, request.visit_count, pattern)
     visits = [visit for visit in planned_visits if visit.column_values]
     if not visits:
-        raise ValidationFailedError({"adjustments": "Every visit is skipped. Keep at least one."})
+        raise ValidationFailedError({"adjustments": "Every date is skipped. Keep at least one."})
     overridden_slots = await authorize_visits(
         db_session, current_member, visits, current_time, override_conflict=request.override_conflict
     )

@@ -85,7 +85,7 @@ async def apply_following_changes(
     changes = await resolve_changes(db_session, current_member, appointments[0], update)
     if "client_id" in changes:
         await get_visible_client(db_session, current_member, update.client_id)
-        raise ValidationFailedError({"clientId": "The client can be changed for one visit at a time."})
+        raise ValidationFailedError({"clientId": "The client can be changed for one appointment at a time."})
     visits = await plan_following_changes(db_session, current_member, appointments, changes, update.adjustments)
     overridden_slots = await authorize_visits(
         db_session, current_member, visits, current_time, override_conflict=update.override_conflict

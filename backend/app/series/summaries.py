@@ -60,7 +60,7 @@ def build_detail_row(entry: SummaryEntry, business: Business) -> tuple[str, str]
 
 def build_links(kind: MessageKind, first_visit: Appointment, business: Business) -> list[EmailLink]:
     if kind != MessageKind.CANCELLED:
-        return [EmailLink(label="Change the first of these visits", path=first_visit.manage_path)]
+        return [EmailLink(label="Change the first appointment", path=first_visit.manage_path)]
     return [EmailLink(label="Book a new time", path=business.booking_path)] if business.is_published else []
 
 
@@ -69,14 +69,14 @@ def compose_client_summary(
 ) -> EmailContent:
     events = [build_appointment_event(entry.appointment, business, entry.title) for entry in entries]
     return EmailContent(
-        subject=f"Your visits at {business.name} {OUTCOMES_BY_KIND[kind]}",
-        heading=f"These visits {OUTCOMES_BY_KIND[kind]}, {client.first_name}",
+        subject=f"Your appointments at {business.name} {OUTCOMES_BY_KIND[kind]}",
+        heading=f"These appointments {OUTCOMES_BY_KIND[kind]}, {client.first_name}",
         details=[build_detail_row(entry, business) for entry in entries],
         links=build_links(kind, entries[0].appointment, business),
         footnote=business.contact_message,
         sender_name=business.name,
         attachments=[
-            EmailAttachment(file_name="visits.ics", mime_type="text/calendar", data=serialize_calendar(events))
+            EmailAttachment(file_name="appointments.ics", mime_type="text/calendar", data=serialize_calendar(events))
         ],
     )
 
@@ -96,7 +96,7 @@ def queue_member_summaries(
     for entry in entries:
         if entry.member.status == MemberStatus.ACTIVE:
             details_by_email[entry.member.email].append(build_detail_row(entry, origin.business))
-    subject = f"{client.full_name}’s recurring visits {outcome}"
+    subject = f"{client.full_name}’s recurring appointments {outcome}"
     for email, details in details_by_email.items():
         content = EmailContent(subject=subject, heading=subject, details=details)
         queue_email(db_session, kind, email, content, origin.current_time, business_id=origin.business.id)

@@ -36,9 +36,9 @@ class SeriesPattern:
         starts_by_index = {adjustment.series_index: adjustment.starts_at for adjustment in self.adjustments}
         starts_at = starts_by_index.get(series_index, regular_start)
         if starts_at and abs(starts_at - regular_start) > MAX_MOVE_DISTANCE:
-            raise ValidationFailedError({"adjustments": f"Move a visit by at most {MAX_INTERVAL_WEEKS} weeks."})
+            raise ValidationFailedError({"adjustments": f"Move an appointment by at most {MAX_INTERVAL_WEEKS} weeks."})
         if starts_at and starts_at.year > MAX_YEAR:
-            raise ValidationFailedError({"startsAt": f"The last visit must be in {MAX_YEAR} or earlier."})
+            raise ValidationFailedError({"startsAt": f"The last appointment must be in {MAX_YEAR} or earlier."})
         return starts_at
 
 

@@ -34,7 +34,7 @@ async def test_client_gets_one_email_that_lists_all_visits(context, smtp_server,
 async def test_member_gets_the_list_of_visits(list_subjects, owner, service):
     await create_visits(owner, service)
 
-    assert "Elena Ruiz’s recurring visits are booked" in await list_subjects(owner.member["email"])
+    assert "Elena Ruiz’s recurring appointments are booked" in await list_subjects(owner.member["email"])
 
 
 async def test_summary_can_be_switched_off(list_subjects, unannounced_visits):
@@ -50,7 +50,7 @@ async def test_later_visit_gets_its_reminder(list_subjects, clock, unannounced_v
 async def test_new_time_sends_one_summary(list_subjects, owner, unannounced_visits):
     await send_following_edit(owner, unannounced_visits[0], startsAt=build_instant("14:00"))
 
-    assert await list_subjects() == ["Your visits at Alder Street Bodywork have changed"]
+    assert await list_subjects() == ["Your appointments at Alder Street Bodywork have changed"]
 
 
 async def test_new_price_sends_nothing(list_subjects, owner, unannounced_visits):
@@ -62,7 +62,7 @@ async def test_new_price_sends_nothing(list_subjects, owner, unannounced_visits)
 async def test_cancellation_sends_one_summary(list_subjects, owner, unannounced_visits):
     await send_following_cancel(owner, unannounced_visits[0])
 
-    assert await list_subjects() == ["Your visits at Alder Street Bodywork are cancelled"]
+    assert await list_subjects() == ["Your appointments at Alder Street Bodywork are cancelled"]
 
 
 async def test_previous_member_gets_the_list_of_reassigned_visits(
@@ -70,7 +70,7 @@ async def test_previous_member_gets_the_list_of_reassigned_visits(
 ):
     await send_following_edit(owner, unannounced_visits[0], memberId=full_member.member["id"])
 
-    assert "Elena Ruiz’s recurring visits have moved to a colleague" in await list_subjects(owner.member["email"])
+    assert "Elena Ruiz’s recurring appointments have moved to a colleague" in await list_subjects(owner.member["email"])
 
 
 async def test_deactivated_member_gets_no_summary_that_was_queued(list_subjects, owner, full_member, service):

@@ -1,7 +1,7 @@
 import SegmentedControl from '../../components/SegmentedControl';
 
 const SCOPE_OPTIONS = [
-  {value: false, label: 'This visit'},
+  {value: false, label: 'This appointment'},
   {value: true, label: 'This and following'},
 ];
 

@@ -5,7 +5,7 @@ import {getFirstName} from '../../src/utils/text';
 
 const describeSessionConflict = (conflict, {firstName, startsAt, timeZone}) => {
   const sessionOwner = conflict.label ? `${conflict.label}’s` : 'another';
-  const session = `${sessionOwner} ${formatClockTime(conflict.startsAt, timeZone)} session`;
+  const session = `${sessionOwner} ${formatClockTime(conflict.startsAt, timeZone)} appointment`;
   if (conflict.kind === 'buffer' && moment(conflict.startsAt).isAfter(startsAt)) {
     return {title: `${firstName} has no time for the buffer`, text: `before ${session}.`};
   }

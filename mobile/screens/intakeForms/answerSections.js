@@ -20,7 +20,7 @@ export const listAnswerSections = form => [
     ],
   },
   {
-    title: 'Session',
+    title: 'Treatment',
     answers: [
       {label: 'Focus on', text: form.focusAreas.join(', ')},
       {label: 'Avoid', text: form.avoidedAreas.join(', ')},

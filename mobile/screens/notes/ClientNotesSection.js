@@ -47,7 +47,9 @@ const ClientNotesSection = ({client}) => {
     const sessions = listSessions(notes, appointments);
     const signedNotes = notes.filter(note => note.status === 'signed');
     if (sessions.length === 0) {
-      return <EmptyState icon="note-text-outline" title="No SOAP notes yet" text="You can write one for each visit." />;
+      return (
+        <EmptyState icon="note-text-outline" title="No SOAP notes yet" text="You can write one for each appointment." />
+      );
     }
     return (
       <>

@@ -31,7 +31,7 @@ const EMPTY_STATES = {
     icon: 'check-all',
     tone: 'success',
     title: 'Nothing to write',
-    text: 'When you complete a session, it waits here for its SOAP note.',
+    text: 'When you complete an appointment, it waits here for its SOAP note.',
   },
   draft: {
     icon: 'note-edit-outline',

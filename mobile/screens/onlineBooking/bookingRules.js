@@ -19,7 +19,7 @@ const formatLeadTime = leadTimeMin => (leadTimeMin === 0 ? 'No notice' : formatM
 
 const formatWindow = windowDays => `Up to ${formatCount(windowDays, 'day')} ahead`;
 
-const formatCutoff = hours => (hours === 0 ? 'Until the visit starts' : `Until ${formatMinutes(hours * 60)} before`);
+const formatCutoff = hours => (hours === 0 ? 'Until the start time' : `Until ${formatMinutes(hours * 60)} before`);
 
 export const buildRuleOptions = business => ({
   leadTimeMin: buildNumberOptions([...LEAD_TIMES_MIN, business.leadTimeMin], formatLeadTime),

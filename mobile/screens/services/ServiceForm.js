@@ -88,7 +88,7 @@ const ServiceForm = ({title, service, members}) => {
         label="Buffer"
         type="integer"
         suffix="min"
-        hint="Kept free after each session, to reset the room."
+        hint="Kept free after each appointment, to reset the room."
       />
 
       <SectionHeading title="Offered by" />

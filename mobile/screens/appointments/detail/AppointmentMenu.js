@@ -34,7 +34,7 @@ const AppointmentMenu = ({appointment, onChangeStatus, onUndo}) => {
       allowedActions.includes('reschedule') && {
         icon: 'link-variant',
         title: 'Copy the client’s link',
-        subtitle: 'Lets them reschedule or cancel this visit',
+        subtitle: 'Lets them reschedule or cancel online',
         onPress: () => copyText(`${serverUrl}/manage/${manageToken}`, 'Link'),
       },
     allowedActions.includes('no_show') && {

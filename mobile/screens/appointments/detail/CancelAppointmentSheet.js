@@ -20,13 +20,15 @@ const COMMON_REASONS = ['Client asked', 'Therapist away', 'Mistake'];
 const MAX_REASON_LENGTH = 200;
 
 const getConfirmLabel = (followingVisits, {isRefunded, amountText}) => {
-  const action = followingVisits ? `Cancel ${formatCount(followingVisits.visitCount, 'visit')}` : 'Cancel appointment';
+  const action = followingVisits
+    ? `Cancel ${formatCount(followingVisits.visitCount, 'appointment')}`
+    : 'Cancel appointment';
   return isRefunded ? `${action} and refund ${amountText}` : action;
 };
 
 const getScopeErrorText = (isOnline, followingQuery) => {
   if (!isOnline) {
-    return 'Cancelling several visits needs a connection.';
+    return 'Cancelling several appointments needs a connection.';
   }
   return followingQuery.isError && getErrorText(followingQuery.error);
 };
@@ -46,7 +48,7 @@ const CancelAppointmentSheet = ({appointment, onChangeStatus, onClose}) => {
     const statusOptions = {...getValues(), version, refundPrepayment: prepayment.isRefunded};
     if (includesFollowing) {
       await cancelFollowingVisits({appointmentId, statusOptions}).unwrap();
-      showSnackbar(`${formatCount(followingVisits.visitCount, 'visit')} cancelled`);
+      showSnackbar(`${formatCount(followingVisits.visitCount, 'appointment')} cancelled`);
     } else {
       await onChangeStatus({...statusOptions, status: 'cancelled'});
     }

@@ -11,7 +11,7 @@ import SeriesFields from '../series/SeriesFields';
 
 const getSubmitLabel = ({appointment, seriesPlan}) => {
   if (seriesPlan?.includedVisitCount) {
-    return `${appointment ? 'Save' : 'Book'} ${formatCount(seriesPlan.includedVisitCount, 'visit')}`;
+    return `${appointment ? 'Save' : 'Book'} ${formatCount(seriesPlan.includedVisitCount, 'appointment')}`;
   }
   return appointment ? 'Save changes' : 'Book appointment';
 };

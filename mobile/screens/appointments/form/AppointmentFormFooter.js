@@ -12,7 +12,7 @@ import ConflictActions from '../ConflictActions';
 import {formatConflicts} from '../conflictTexts';
 
 const describeSeriesConflict = ({appointment, seriesPlan: {conflictingVisits, adjustVisits}}) => {
-  const countText = formatCount(conflictingVisits.length, 'visit');
+  const countText = formatCount(conflictingVisits.length, 'date');
   return {
     summary: `${countText} won’t fit the schedule.`,
     text: `${countText} will overlap other bookings, time off or off-hours.`,

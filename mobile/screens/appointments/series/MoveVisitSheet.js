@@ -26,7 +26,7 @@ const MoveVisitSheet = ({visit, serviceId, onClose, onMove}) => {
   );
 
   return (
-    <BottomSheet title="Move this visit" isOpen onClose={onClose} footer={moveButton}>
+    <BottomSheet title="Move this appointment" isOpen onClose={onClose} footer={moveButton}>
       <StartTimePicker
         session={{appointmentId, serviceId, memberId, durationMin}}
         value={startsAt}

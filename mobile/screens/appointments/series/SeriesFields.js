@@ -14,14 +14,17 @@ const INTERVAL_OPTIONS = [
   {value: null, label: 'Does not repeat'},
   ...listIntegers(1, 8).map(intervalWeeks => ({value: intervalWeeks, label: formatInterval(intervalWeeks)})),
 ];
-const VISIT_COUNT_OPTIONS = listIntegers(2, 52).map(count => ({value: count, label: formatCount(count, 'visit')}));
+const VISIT_COUNT_OPTIONS = listIntegers(2, 52).map(count => ({
+  value: count,
+  label: formatCount(count, 'appointment'),
+}));
 
 const RecurrenceRows = ({values, updateValues}) => {
   const isOnline = useIsOnline();
   if (!isOnline && !values.intervalWeeks) {
     return (
       <RowGroup>
-        <ListRow icon="repeat" tone="neutral" title="Does not repeat" subtitle="Repeating visits need a connection" />
+        <ListRow icon="repeat" tone="neutral" title="Does not repeat" subtitle="Repeating needs a connection" />
       </RowGroup>
     );
   }
@@ -36,7 +39,7 @@ const RecurrenceRows = ({values, updateValues}) => {
       />
       {values.intervalWeeks && (
         <OptionRow
-          title="Number of visits"
+          title="Number of appointments"
           icon="calendar-multiple"
           options={VISIT_COUNT_OPTIONS}
           value={values.visitCount}

@@ -29,12 +29,12 @@ const SeriesPreview = ({seriesPlan, serviceId, members, isNew}) => {
 
   return (
     <>
-      <SectionHeading title={joinDetails('Visits', conflictText)} />
+      <SectionHeading title={joinDetails('Dates', conflictText)} />
       {previewQuery.isError && (
         <Banner
           tone="error"
           icon="refresh"
-          title="The visits weren’t checked."
+          title="The dates weren’t checked."
           text={getErrorText(previewQuery.error)}
           onPress={previewQuery.refetch}
         />

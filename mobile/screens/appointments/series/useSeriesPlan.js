@@ -65,7 +65,7 @@ export const useSeriesPlan = (values, slotFields, appointment) => {
       ? updateFollowingVisits({appointmentId: appointment.id, followingVisitsUpdate: body})
       : createSeries({seriesId, seriesCreate: {...body, intervalWeeks, visitCount}});
     await request.unwrap();
-    const visitsText = includedVisits.length > 0 ? formatCount(includedVisits.length, 'visit') : 'Visits';
+    const visitsText = includedVisits.length > 0 ? formatCount(includedVisits.length, 'appointment') : 'Appointments';
     showSnackbar(`${visitsText} ${appointment ? 'updated' : 'booked'}`);
   };
 

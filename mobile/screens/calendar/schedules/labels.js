@@ -32,15 +32,15 @@ export const describeAppointment = (appointment, timeZone) =>
 export const describeBookingTarget = ({member, localDate}) =>
   `Book with ${member.displayName} on ${formatCalendarDate(localDate)}`;
 
-/** "4 sessions · 4½ h", without cancelled appointments and to the nearest quarter-hour. */
+/** "4 appointments · 4½ h", without cancelled appointments and to the nearest quarter-hour. */
 export const summarizeAppointments = appointments => {
   const sessions = omitCancelled(appointments);
   if (sessions.length === 0) {
-    return 'No sessions';
+    return 'No appointments';
   }
   const quarterHourCount = Math.round(sessions.reduce((sum, {durationMin}) => sum + durationMin, 0) / 15);
   const hours = `${Math.floor(quarterHourCount / 4) || ''}${QUARTER_HOUR_SYMBOLS[quarterHourCount % 4]} h`;
-  return joinDetails(formatCount(sessions.length, 'session'), hours);
+  return joinDetails(formatCount(sessions.length, 'appointment'), hours);
 };
 
 /** "All day", or the clock range of the part of `timeOff` within `dayInterval`. */

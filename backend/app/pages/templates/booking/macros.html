@@ -57,7 +57,7 @@
     Cancel or reschedule online until {{ flow.local_cutoff_time | short_date_time }}.
     {{ "Cancel by then and your payment comes back in full." if flow.amount_due_cents }}
     {% else %}
-    This visit starts soon, so you’ll need to contact the practice to change or cancel it.
+    This appointment starts soon, so you’ll need to contact the practice to change or cancel it.
     {% endif %}
   </small>
 </div>

@@ -103,7 +103,7 @@
       {% set hour_count = business.cancel_cutoff_hours %}
       <p>
         Reschedule or cancel online until
-        {{ "%d hour%s before your visit" % (hour_count, "s" if hour_count > 1 else "") if hour_count else "your visit starts" }},
+        {{ "%d hour%s before your appointment" % (hour_count, "s" if hour_count > 1 else "") if hour_count else "your appointment starts" }},
         with the link in your confirmation email.
         {{ "Cancel by then and anything you paid comes back in full." if business.pay_at_booking != "none" }}
       </p>

@@ -7,7 +7,7 @@
   "allergies": "Allergies",
   "pregnancy": "Are you pregnant?",
   "dueDate": "If so, your due date",
-  "sessionNotes": "What would you like from your session?",
+  "sessionNotes": "What would you like from your treatment?",
   "emergencyName": "Name and relationship",
   "emergencyPhone": "Emergency phone number",
   "hasConsented": "I have read this and I agree",
@@ -23,7 +23,7 @@
 
 {% block content %}
 {% set heading = "Your health form, %s" % first_name if first_name else "Your health form" %}
-{{ ui.outcome("primary", "clipboard-text-outline", heading, "It takes about three minutes, and helps %s keep your session safe." % business.name) }}
+{{ ui.outcome("primary", "clipboard-text-outline", heading, "It takes about three minutes, and helps %s keep your treatment safe." % business.name) }}
 {{ ui.banner("primary", "eye-outline", "This is a preview.", "It can’t be sent.") if is_preview }}
 {{ intake.error_summary(labels, errors) if errors }}
 
@@ -48,7 +48,7 @@
   {{ ui.field("dueDate", labels.dueDate, values, errors, type="date") }}
   {% endcall %}
 
-  {% call intake.section("spa-outline", "Your session") %}
+  {% call intake.section("spa-outline", "Your treatment") %}
   {% call intake.option_group("focusAreas", "Areas to focus on", errors) %}
   {{ intake.checkbox_chips("focusAreas", options.body_areas, values) }}
   {% endcall %}

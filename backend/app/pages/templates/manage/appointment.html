@@ -21,7 +21,7 @@
 
 <div class="stack"{{ " data-confirmation" if outcome == "booked" }}>
   {% if is_upcoming %}
-  {{ booking.contact_notice(business, "It’s too close to your visit to cancel or reschedule online.") if not is_changeable }}
+  {{ booking.contact_notice(business, "It’s too close to your appointment to cancel or reschedule online.") if not is_changeable }}
   {% if has_sent_form %}
   {{ ui.banner("success", "check", "We have your health form.", "Thank you.") }}
   {% else %}
@@ -37,7 +37,7 @@
   </div>
   <small class="footnote">You can make changes online until {{ cutoff_time.astimezone(business.zone_info) | short_date_time }}.</small>
   {% elif business.is_published and not is_upcoming %}
-  <a class="button" href="{{ business.booking_path }}">Book another visit</a>
+  <a class="button" href="{{ business.booking_path }}">Book another appointment</a>
   {% endif %}
 </div>
 {% endblock %}
