@@ -1,16 +1,28 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {startFaultProxy} from './support/faultProxy';
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {buildPickedFile} from './support/pickedFiles';
 import {renderApp} from './support/renderApp';
+import {createTestAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
 import {createAppointment, createClient, createPractice, signUpOwner} from '../../test-support/records';
 
-const openImportFile = async (owner, content) => {
-  const {adapters} = await renderApp({actor: owner, path: 'clients'});
+const openImportFile = async (owner, content, adapters = createTestAdapters()) => {
+  await renderApp({actor: owner, adapters, path: 'clients'});
   adapters.filePicker.pickFile.mockResolvedValue(buildPickedFile(content));
   await pressButton('Import clients');
   await pressButton('Choose a CSV file');
+};
+
+const startImportWithFault = async fault => {
+  const proxy = await startFaultProxy();
+  const adapters = createTestAdapters({serverUrl: proxy.url});
+  await openImportFile(await signUpOwner(), 'Name,Email\nAna Silva,ana@example.com', adapters);
+  await pressButton('Preview import');
+  await screen.findByText('Import 1 client');
+  proxy.failWrites(fault);
+  await pressButton('Import 1 client');
 };
 
 const exportClients = async owner => {
@@ -101,6 +113,20 @@ test('imports two of three rows and lists the failed one', async () => {
   expect(screen.getByText('Line 3 · Ben Carter')).toBeOnTheScreen();
   expect(screen.getByText('Needs an email or a phone number.')).toBeOnTheScreen();
   expect(await owner.listItems('/clients')).toMatchObject([{firstName: 'Ana'}, {firstName: 'Cara'}]);
+});
+
+test('shows progress while the import runs', async () => {
+  await startImportWithFault('hang');
+
+  expect(await screen.findByRole('progressbar', {name: 'Importing clients'})).toBeOnTheScreen();
+});
+
+test('returns to the preview when the import fails', async () => {
+  await startImportWithFault(500);
+
+  await pressButton('Import 1 client');
+
+  expect(await screen.findByText('1 client imported')).toBeOnTheScreen();
 });
 
 test('previews a column that was mapped manually', async () => {

@@ -1,4 +1,5 @@
 import DistinctClientQuestions from './DistinctClientQuestions';
+import ImportProgress from './ImportProgress';
 import RowProblems from './RowProblems';
 import StepLayout from './StepLayout';
 import {useImportRequest} from './useImportRequest';
@@ -36,19 +37,20 @@ const PreviewStep = ({preview, onChange, onBack, onImported}) => {
   const {rows, duplicateStrategy, report} = preview;
   const [updatePreview, isUpdating] = useImportRequest({isDryRun: true, onReport: onChange});
   const [runImport, isImporting] = useImportRequest({isDryRun: false, onReport: onImported});
-  const isBusy = isUpdating || isImporting;
   const clientCount = report.createdCount + report.mergedCount;
-  const importLabel = `${isImporting ? 'Importing' : 'Import'} ${formatCount(clientCount, 'client')}`;
 
+  if (isImporting) {
+    return <ImportProgress clientCount={clientCount} />;
+  }
   return (
     <StepLayout
       stepName="Preview"
-      onBack={isBusy ? undefined : onBack}
+      onBack={isUpdating ? undefined : onBack}
       footer={
         <PrimaryButton
-          label={clientCount > 0 ? importLabel : 'Nothing new to import'}
+          label={clientCount > 0 ? `Import ${formatCount(clientCount, 'client')}` : 'Nothing new to import'}
           isDisabled={clientCount === 0}
-          isBusy={isBusy}
+          isBusy={isUpdating}
           onPress={() => runImport(preview)}
         />
       }>
@@ -68,7 +70,7 @@ const PreviewStep = ({preview, onChange, onBack, onImported}) => {
               <ChoiceRow
                 key={value}
                 isSelected={value === duplicateStrategy}
-                isDisabled={isBusy}
+                isDisabled={isUpdating}
                 onPress={() => updatePreview({rows, duplicateStrategy: value})}
                 {...rowProps}
               />
@@ -79,7 +81,7 @@ const PreviewStep = ({preview, onChange, onBack, onImported}) => {
       <DistinctClientQuestions
         rows={rows}
         report={report}
-        isDisabled={isBusy}
+        isDisabled={isUpdating}
         onChange={answeredRows => updatePreview({rows: answeredRows, duplicateStrategy})}
       />
       <RowProblems rows={rows} report={report} failureTitle="Can’t be imported" />
