@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole, setIsConnected} from './support/interactions';
 import {renderApp} from './support/renderApp';
+import {createPrivateUrlAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
 import {createInvite} from '../../test-support/invites';
 import {
@@ -28,6 +29,17 @@ describe('staff', () => {
     await pressButton('Share');
 
     expect(adapters.sharing.shareText.mock.lastCall[0].text).toMatch(/\/invite\?code=[\w-]{19}$/);
+  });
+
+  test("copies an invite link with the server's public URL", async () => {
+    const owner = await signUpOwner();
+    const adapters = createPrivateUrlAdapters();
+    await renderApp({actor: owner, adapters, path: `practice/staff/${(await createInvite(owner)).id}`});
+
+    await pressButton(/Resend invite/);
+    await pressButton('Copy link');
+
+    expect(adapters.clipboard.writeText.mock.lastCall[0]).toContain(`${process.env.TEST_SERVER_URL}/invite?code=`);
   });
 
   test('revokes an invite', async () => {

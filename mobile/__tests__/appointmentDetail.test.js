@@ -4,6 +4,7 @@ import {screen} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {renderApp} from './support/renderApp';
+import {createPrivateUrlAdapters} from './support/testAdapters';
 import {buildInstant} from './support/times';
 import {
   addMember,
@@ -16,7 +17,8 @@ import {
 
 const STARTS_AT = buildInstant('10:00');
 
-const renderDetail = (actor, appointment) => renderApp({actor, path: `practice/appointments/${appointment.id}`});
+const renderDetail = (actor, appointment, adapters) =>
+  renderApp({actor, adapters, path: `practice/appointments/${appointment.id}`});
 
 const payDeposit = (actor, appointment) =>
   actor.post('/payments', {id: randomUUID(), appointmentId: appointment.id, amountCents: 1600, method: 'cash'});
@@ -84,13 +86,15 @@ test('keeps the prepayment when a partial member cancels', async () => {
   expect(await owner.listItems('/appointments')).toMatchObject([{paidCents: 1600}]);
 });
 
-test("copies the client's manage link", async () => {
+test("copies the client's manage link with the server's public URL", async () => {
   const {owner, appointment} = await createBookedPractice(STARTS_AT);
-  const {adapters} = await renderDetail(owner, appointment);
+  const {adapters} = await renderDetail(owner, appointment, createPrivateUrlAdapters());
 
   await chooseMenuAction(/Copy the client’s link/);
 
-  expect(adapters.clipboard.writeText).toHaveBeenCalledWith(`${adapters.serverUrl}/manage/${appointment.manageToken}`);
+  expect(adapters.clipboard.writeText).toHaveBeenCalledWith(
+    `${process.env.TEST_SERVER_URL}/manage/${appointment.manageToken}`,
+  );
 });
 
 test('warns before restoring a cancellation whose slot was taken', async () => {

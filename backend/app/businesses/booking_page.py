@@ -37,6 +37,7 @@ async def load_booking_page(
     path = business.booking_path
     url = public_url + path
     return BookingPageResponse(
+        public_url=public_url,
         url=url,
         facebook_url=f"{url}?source=facebook",
         website_url=f"{url}?source=website",

@@ -112,6 +112,7 @@ class BusinessResponse(ApiSchema):
 
 
 class BookingPageResponse(ApiSchema):
+    public_url: str = Field(description="The PUBLIC_URL setting, which starts every link for another person.")
     url: str
     facebook_url: str
     website_url: str

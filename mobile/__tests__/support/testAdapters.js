@@ -63,3 +63,7 @@ export const createTestAdapters = overrides => ({
   cardReader: createFakeCardReader(),
   ...overrides,
 });
+
+/** Adapters that reach the test server by an address other than its PUBLIC_URL. */
+export const createPrivateUrlAdapters = () =>
+  createTestAdapters({serverUrl: process.env.TEST_SERVER_URL.replace('127.0.0.1', 'localhost')});

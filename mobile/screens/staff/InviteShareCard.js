@@ -9,12 +9,14 @@ import {useAsyncAction} from '../../src/hooks/useAsyncAction';
 import {useCopyText} from '../../src/hooks/useCopyText';
 import {useSession} from '../../src/hooks/useSession';
 import {SPACING} from '../../src/theme/scales';
+import {usePublicUrl} from '../onlineBooking/usePublicUrl';
 
 const InviteShareCard = ({inviteToken}) => {
-  const {serverUrl, sharing} = useAdapters();
+  const {sharing} = useAdapters();
+  const publicUrl = usePublicUrl();
   const copyText = useCopyText();
   const title = `Join ${useSession().business.name} on Effleur`;
-  const inviteUrl = `${serverUrl}/invite?code=${inviteToken}`;
+  const inviteUrl = `${publicUrl}/invite?code=${inviteToken}`;
   const [shareInvite] = useAsyncAction(() => sharing.shareText({title, text: `${title}: ${inviteUrl}`}));
 
   return (
@@ -26,8 +28,8 @@ const InviteShareCard = ({inviteToken}) => {
         {inviteToken}
       </AppText>
       <Columns>
-        <PrimaryButton label="Copy link" isTonal onPress={() => copyText(inviteUrl, 'Link')} />
-        <PrimaryButton label="Share" isTonal onPress={shareInvite} />
+        <PrimaryButton label="Copy link" isTonal isDisabled={!publicUrl} onPress={() => copyText(inviteUrl, 'Link')} />
+        <PrimaryButton label="Share" isTonal isDisabled={!publicUrl} onPress={shareInvite} />
       </Columns>
     </Card>
   );

@@ -4,8 +4,9 @@ import CancelAppointmentSheet from './CancelAppointmentSheet';
 import NoShowSheet from './NoShowSheet';
 import IconButton from '../../../components/IconButton';
 import ActionSheet from '../../../components/overlays/ActionSheet';
-import {useAdapters} from '../../../src/adapters/adaptersContext';
 import {useCopyText} from '../../../src/hooks/useCopyText';
+import {useIsOnline} from '../../../src/offline/useIsOnline';
+import {usePublicUrl} from '../../onlineBooking/usePublicUrl';
 
 const UNDO_TITLES_BY_STATUS = {
   checked_in: 'Undo check-in',
@@ -16,9 +17,10 @@ const UNDO_TITLES_BY_STATUS = {
 
 /** The header's menu of less frequent actions. It renders nothing when none is allowed. */
 const AppointmentMenu = ({appointment, onChangeStatus, onUndo}) => {
-  const {serverUrl} = useAdapters();
+  const isOnline = useIsOnline();
   const copyText = useCopyText();
   const [openSheetName, setOpenSheetName] = useState(null);
+  const publicUrl = usePublicUrl({skip: openSheetName !== 'menu'});
   const {allowedActions, manageToken} = appointment;
   const closeSheet = () => setOpenSheetName(null);
   const sheetProps = {appointment, onChangeStatus, onClose: closeSheet};
@@ -34,8 +36,9 @@ const AppointmentMenu = ({appointment, onChangeStatus, onUndo}) => {
       allowedActions.includes('reschedule') && {
         icon: 'link-variant',
         title: 'Copy the client’s link',
-        subtitle: 'Lets them reschedule or cancel online',
-        onPress: () => copyText(`${serverUrl}/manage/${manageToken}`, 'Link'),
+        subtitle: publicUrl || isOnline ? 'Lets them reschedule or cancel online' : 'Needs a connection',
+        isDisabled: !publicUrl,
+        onPress: () => copyText(`${publicUrl}/manage/${manageToken}`, 'Link'),
       },
     allowedActions.includes('no_show') && {
       icon: 'account-off-outline',

@@ -2138,6 +2138,11 @@ export interface components {
         };
         /** BookingPageResponse */
         BookingPageResponse: {
+            /**
+             * Publicurl
+             * @description The PUBLIC_URL setting, which starts every link for another person.
+             */
+            publicUrl: string;
             /** Url */
             url: string;
             /** Facebookurl */
