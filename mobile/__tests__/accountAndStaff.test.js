@@ -88,6 +88,16 @@ describe('staff', () => {
 
     expect(screen.queryByRole('button', {name: /Services|Staff|Booking page|Reminders|Practice details/})).toBeNull();
   });
+
+  test.each([
+    ['partial', 'practice/services'],
+    ['partial', 'client-import'],
+    ['full', 'delete-practice'],
+  ])('refuses a %s member the deep link %s', async (role, path) => {
+    await renderApp({actor: await addMember(await signUpOwner(), role), path});
+
+    expect(await screen.findByText('No access')).toBeOnTheScreen();
+  });
 });
 
 describe('account', () => {

@@ -11,6 +11,7 @@ import {useAdapters} from '../../src/adapters/adaptersContext';
 import {useGetIntakeSettingsQuery} from '../../src/api/generated/endpoints';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
+import {restrictScreen} from '../staff/restrictScreen';
 
 const TITLE = 'Health form and consent';
 
@@ -63,4 +64,4 @@ const ConsentTextScreen = () => (
   </QueryScreen>
 );
 
-export default ConsentTextScreen;
+export default restrictScreen(ConsentTextScreen, {title: TITLE, variant: 'modal'});

@@ -9,6 +9,7 @@ import SectionHeading from '../../components/SectionHeading';
 import {useGetReminderSettingsQuery, useUpdateReminderSettingsMutation} from '../../src/api/generated/endpoints';
 import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
+import {restrictScreen} from '../staff/restrictScreen';
 
 const TITLE = 'Reminders and notifications';
 
@@ -75,4 +76,4 @@ const ReminderSettingsScreen = () => (
   </QueryScreen>
 );
 
-export default ReminderSettingsScreen;
+export default restrictScreen(ReminderSettingsScreen, {title: TITLE, variant: 'modal'});

@@ -4,6 +4,9 @@ import FormScreen from '../../components/forms/FormScreen';
 import FormTextField from '../../components/forms/FormTextField';
 import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
+import {restrictScreen} from '../staff/restrictScreen';
+
+const TITLE = 'Link and description';
 
 const BookingPageFormScreen = () => {
   const {slug, description} = useSession().business;
@@ -12,7 +15,7 @@ const BookingPageFormScreen = () => {
 
   return (
     <FormScreen
-      title="Link and description"
+      title={TITLE}
       form={form}
       submitLabel="Save page"
       onSubmit={values => saveBusiness(values, 'Booking page saved')}>
@@ -38,4 +41,4 @@ const BookingPageFormScreen = () => {
   );
 };
 
-export default BookingPageFormScreen;
+export default restrictScreen(BookingPageFormScreen, {title: TITLE, variant: 'modal'});

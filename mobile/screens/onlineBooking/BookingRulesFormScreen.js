@@ -6,7 +6,9 @@ import FormSelectField from '../../components/forms/FormSelectField';
 import FormTextField from '../../components/forms/FormTextField';
 import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
+import {restrictScreen} from '../staff/restrictScreen';
 
+const TITLE = 'Booking rules';
 const RULE_FIELDS = [
   {name: 'leadTimeMin', label: 'Lead time', hint: 'The least notice you need for an online booking.'},
   {name: 'windowDays', label: 'Booking window', hint: 'You can always book further ahead yourself.'},
@@ -26,7 +28,7 @@ const BookingRulesFormScreen = () => {
 
   return (
     <FormScreen
-      title="Booking rules"
+      title={TITLE}
       form={form}
       submitLabel="Save rules"
       onSubmit={values => saveBusiness(values, 'Booking rules saved')}>
@@ -45,4 +47,4 @@ const BookingRulesFormScreen = () => {
   );
 };
 
-export default BookingRulesFormScreen;
+export default restrictScreen(BookingRulesFormScreen, {title: TITLE, variant: 'modal'});

@@ -8,7 +8,9 @@ import {useSession} from '../../src/hooks/useSession';
 import {useSnackbar} from '../../src/hooks/useSnackbar';
 import {endSession} from '../../src/store/sessionThunks';
 import DeletionWarning from '../account/DeletionWarning';
+import {restrictScreen} from '../staff/restrictScreen';
 
+const TITLE = 'Delete practice';
 const PENDING_PAYMENT_ERRORS = {payments: 'A payment or refund is still in progress. Try again in a few minutes.'};
 const CONSEQUENCES = [
   {
@@ -45,7 +47,7 @@ const DeletePracticeScreen = () => {
 
   return (
     <FormScreen
-      title="Delete practice"
+      title={TITLE}
       form={form}
       submitLabel="Delete practice forever"
       submitTone="error"
@@ -63,4 +65,4 @@ const DeletePracticeScreen = () => {
   );
 };
 
-export default DeletePracticeScreen;
+export default restrictScreen(DeletePracticeScreen, {title: TITLE, variant: 'modal', isOwnerOnly: true});

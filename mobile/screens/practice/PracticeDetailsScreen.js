@@ -11,6 +11,9 @@ import SectionHeading from '../../components/SectionHeading';
 import {useSaveBusiness} from '../../src/hooks/useSaveBusiness';
 import {useSession} from '../../src/hooks/useSession';
 import {formatPhone} from '../../src/utils/text';
+import {restrictScreen} from '../staff/restrictScreen';
+
+const TITLE = 'Practice details';
 
 const buildFormValues = business => {
   const {name, contactEmail, streetAddress, city, region, postalCode, countryCode, currency, timeZone} = business;
@@ -28,7 +31,7 @@ const PracticeDetailsScreen = ({navigation}) => {
 
   return (
     <FormScreen
-      title="Practice details"
+      title={TITLE}
       form={form}
       submitLabel="Save details"
       onSubmit={businessUpdate => saveBusiness(businessUpdate, 'Practice details saved')}>
@@ -80,4 +83,4 @@ const PracticeDetailsScreen = ({navigation}) => {
   );
 };
 
-export default PracticeDetailsScreen;
+export default restrictScreen(PracticeDetailsScreen, {title: TITLE, variant: 'modal'});

@@ -1,6 +1,7 @@
 import ServiceForm from './ServiceForm';
 import QueryScreen from '../../components/QueryScreen';
 import {useMembersQuery, useServicesQuery} from '../../src/hooks/practiceQueries';
+import {restrictScreen} from '../staff/restrictScreen';
 
 const ServiceFormScreen = ({route}) => {
   const serviceId = route.params?.serviceId;
@@ -21,4 +22,4 @@ const ServiceFormScreen = ({route}) => {
   );
 };
 
-export default ServiceFormScreen;
+export default restrictScreen(ServiceFormScreen, {title: 'Service', variant: 'modal'});

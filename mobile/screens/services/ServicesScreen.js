@@ -11,6 +11,7 @@ import {useServicesQuery} from '../../src/hooks/practiceQueries';
 import {useSession} from '../../src/hooks/useSession';
 import {formatCompactAmount} from '../../src/utils/money';
 import {joinDetails} from '../../src/utils/text';
+import {restrictScreen} from '../staff/restrictScreen';
 
 const getGroupTitle = service => (service.archived ? 'Archived' : '');
 
@@ -59,4 +60,4 @@ const ServicesScreen = ({navigation}) => {
   );
 };
 
-export default ServicesScreen;
+export default restrictScreen(ServicesScreen, {title: 'Services'});

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import InviteShareCard from './InviteShareCard';
+import {restrictScreen} from './restrictScreen';
 import RoleField from './RoleField';
 import EmptyState from '../../components/EmptyState';
 import EmailField from '../../components/forms/EmailField';
@@ -52,4 +53,4 @@ const InviteFormScreen = ({navigation}) => {
   );
 };
 
-export default InviteFormScreen;
+export default restrictScreen(InviteFormScreen, {title: TITLE, variant: 'modal'});

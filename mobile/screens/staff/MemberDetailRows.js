@@ -5,6 +5,7 @@ import {ROLES} from './roles';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import {useServicesQuery} from '../../src/hooks/practiceQueries';
+import {useSession} from '../../src/hooks/useSession';
 
 const formatServiceNames = (services, memberId) =>
   services
@@ -15,6 +16,7 @@ const formatServiceNames = (services, memberId) =>
 /** `onEdit` is undefined when the profile is read-only. */
 const MemberDetailRows = ({member, onEdit}) => {
   const navigation = useNavigation();
+  const {hasFullAccess} = useSession().member;
   const services = useServicesQuery().currentData?.items;
 
   return (
@@ -35,7 +37,7 @@ const MemberDetailRows = ({member, onEdit}) => {
             icon="spa-outline"
             title="Services"
             subtitle={services && formatServiceNames(services, member.id)}
-            onPress={() => navigation.navigate('Services')}
+            onPress={hasFullAccess ? () => navigation.navigate('Services') : undefined}
           />
           <ListRow
             icon="timer-sand"

@@ -5,6 +5,7 @@ import FileStep from './FileStep';
 import PreviewStep from './PreviewStep';
 import ResultStep from './ResultStep';
 import {suggestMapping} from '../../../src/import/columnMapping';
+import {restrictScreen} from '../../staff/restrictScreen';
 
 const ClientImportScreen = () => {
   const [file, setFile] = useState(null);
@@ -39,4 +40,4 @@ const ClientImportScreen = () => {
   return <FileStep onRead={handleFileRead} />;
 };
 
-export default ClientImportScreen;
+export default restrictScreen(ClientImportScreen, {title: 'Import clients', variant: 'modal'});
