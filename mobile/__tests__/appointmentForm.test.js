@@ -56,6 +56,19 @@ test('warns before saving that 11:00 is blocked until 11:15, and offers that tim
   expect(screen.getByRole('button', {name: 'Use 11:15 AM'})).toBeOnTheScreen();
 });
 
+test.each([
+  ['Daniel Reyes', 'Book with Daniel instead'],
+  ['Maya Chen', 'Book with Maya Chen instead'],
+])('offers the free colleague %s as "%s"', async (displayName, expectedLabel) => {
+  const {owner, service} = await createPracticeWithBookingAtTen();
+  const colleague = await addMember(owner, 'full', displayName);
+  await owner.put(`/services/${service.id}`, {...service, memberIds: [owner.member.id, colleague.member.id]});
+
+  await renderNewForm(owner, '10:00');
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
+});
+
 test('lets the owner book despite a conflict', async () => {
   const {owner} = await createPracticeWithBookingAtTen();
   await renderNewForm(owner, '11:00');

@@ -36,9 +36,7 @@ test.each([
   ['Daniel is free at 3:00 PM.', buildInstant('15:00')],
   ['Daniel is free on Jun 8, 9:00 AM.', buildInstant('09:00', '2027-06-08')],
 ])('describes an opening as "%s"', (expectedText, startsAt) => {
-  expect(formatColleagueOpening({memberName: 'Daniel Reyes', startsAt}, SESSION.startsAt, TIME_ZONE)).toBe(
-    expectedText,
-  );
+  expect(formatColleagueOpening('Daniel', startsAt, SESSION.startsAt, TIME_ZONE)).toBe(expectedText);
 });
 
 test('suggests one start an hour, including the first after a busy period', () => {

@@ -50,8 +50,8 @@ export const formatConflicts = (conflicts, session, timeZone) => {
 };
 
 /** "Daniel is free at 3:00 PM." */
-export const formatColleagueOpening = ({memberName, startsAt}, requestedStart, timeZone) => {
+export const formatColleagueOpening = (colleagueName, startsAt, requestedStart, timeZone) => {
   const time = formatNearbyTime(startsAt, requestedStart, timeZone);
   const preposition = time === formatClockTime(startsAt, timeZone) ? 'at' : 'on';
-  return `${getFirstName(memberName)} is free ${preposition} ${time}.`;
+  return `${colleagueName} is free ${preposition} ${time}.`;
 };

@@ -8,17 +8,19 @@ import ListRow from '../../components/ListRow';
 import QueryContent from '../../components/QueryContent';
 import {useSession} from '../../src/hooks/useSession';
 import {formatRelativeDate, formatRelativeDateTime} from '../../src/utils/dateFormats';
-import {getFirstName, joinDetails} from '../../src/utils/text';
+import {joinDetails} from '../../src/utils/text';
 import {useClientNotesQuery} from '../notes/noteQueries';
+import {useShortenMemberName} from '../staff/useShortenMemberName';
 
 const NOTE_TEXT_BY_STATUS = {draft: 'Draft note', signed: 'Note signed'};
 
-const formatSubtitle = ({serviceName, memberName}, note) =>
-  note ? joinDetails(serviceName, NOTE_TEXT_BY_STATUS[note.status]) : `${serviceName} with ${getFirstName(memberName)}`;
+const formatSubtitle = (serviceName, memberName, note) =>
+  note ? joinDetails(serviceName, NOTE_TEXT_BY_STATUS[note.status]) : `${serviceName} with ${memberName}`;
 
 const ClientVisitsSection = ({client}) => {
   const navigation = useNavigation();
   const {timeZone} = useSession().business;
+  const shortenMemberName = useShortenMemberName();
   const appointmentsQuery = useClientAppointmentsQuery(client.id);
   const notes = useClientNotesQuery(client.id).currentData?.items;
 
@@ -29,7 +31,7 @@ const ClientVisitsSection = ({client}) => {
       <ListRow
         key={appointment.id}
         title={formatStart(appointment.startsAt, timeZone)}
-        subtitle={formatSubtitle(appointment, note)}
+        subtitle={formatSubtitle(appointment.serviceName, shortenMemberName(appointment.memberName), note)}
         trailing={<AppointmentStatusPill appointment={appointment} />}
         hasChevron={false}
         onPress={() => navigation.navigate('AppointmentDetail', {appointmentId: appointment.id})}

@@ -19,7 +19,8 @@ import {usePagedQuery} from '../../src/hooks/usePagedQuery';
 import {useSession} from '../../src/hooks/useSession';
 import {SIZE} from '../../src/theme/scales';
 import {formatClockTime, formatRelativeDate} from '../../src/utils/dateFormats';
-import {getFirstName, joinDetails} from '../../src/utils/text';
+import {joinDetails} from '../../src/utils/text';
+import {useShortenMemberName} from '../staff/useShortenMemberName';
 
 const TAGS = ['soap_notes', 'appointments', 'clients', 'members', 'services'];
 const AUTHOR_OPTIONS = [
@@ -52,6 +53,7 @@ const NotesScreen = ({navigation}) => {
   const {member, business} = useSession();
   const {timeZone} = business;
   const hasColleagues = useMembersQuery().data?.items.length > 1;
+  const shortenMemberName = useShortenMemberName();
   const authorSheet = useDisclosure();
   const [isOwnOnly, setIsOwnOnly] = useState(true);
   const [status, setStatus] = useState('unwritten');
@@ -81,7 +83,7 @@ const NotesScreen = ({navigation}) => {
         title={session.clientName}
         subtitle={joinDetails(
           formatClockTime(session.startsAt, timeZone),
-          isOwnOnly ? session.serviceName : getFirstName(session.memberName),
+          isOwnOnly ? session.serviceName : shortenMemberName(session.memberName),
         )}
         trailing={<NoteStatusPill note={note} />}
         hasChevron={false}

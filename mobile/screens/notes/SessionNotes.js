@@ -5,11 +5,12 @@ import {findPreviousNote} from './noteQueries';
 import NoteViewer from './NoteViewer';
 import SegmentedControl from '../../components/SegmentedControl';
 import {useSession} from '../../src/hooks/useSession';
-import {getFirstName} from '../../src/utils/text';
+import {useShortenMemberName} from '../staff/useShortenMemberName';
 
 /** Shows one author's note on the appointment at a time. `session` is the appointment, or a note on it. */
 const SessionNotes = ({appointmentId, session, clientNotes}) => {
   const {member} = useSession();
+  const shortenMemberName = useShortenMemberName();
   const notes = clientNotes.filter(note => note.appointmentId === appointmentId);
   const findNote = memberId => notes.find(note => note.memberId === memberId);
   const [authorId, setAuthorId] = useState(findNote(session.memberId) ? session.memberId : member.id);
@@ -22,7 +23,7 @@ const SessionNotes = ({appointmentId, session, clientNotes}) => {
 
   const colleagueOptions = notes
     .filter(({memberId}) => memberId !== member.id)
-    .map(({memberId, memberName}) => ({value: memberId, label: `${getFirstName(memberName)}’s note`}));
+    .map(({memberId, memberName}) => ({value: memberId, label: `${shortenMemberName(memberName)}’s note`}));
   const authorSelector = colleagueOptions.length > 0 && (
     <SegmentedControl
       label="Author"

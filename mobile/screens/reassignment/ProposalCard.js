@@ -16,6 +16,7 @@ import {RADIUS, SIZE, SPACING} from '../../src/theme/scales';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
 import {formatCompactAmount} from '../../src/utils/money';
 import {getFirstName, joinDetails} from '../../src/utils/text';
+import {useShortenMemberName} from '../staff/useShortenMemberName';
 
 const listOptions = ({appointment, freeMemberIds, isLimitedByBlock}, members, business) => [
   ...members
@@ -52,6 +53,7 @@ const Caution = ({icon, text}) => (
 const ProposalCard = ({proposal, members, choice, onChange}) => {
   const {colors} = useTheme();
   const {business} = useSession();
+  const shortenMemberName = useShortenMemberName();
   const sheet = useDisclosure();
   const {clientName, serviceName, memberName, startsAt} = proposal.appointment;
   const startText = formatRelativeDateTime(startsAt, business.timeZone);
@@ -63,7 +65,7 @@ const ProposalCard = ({proposal, members, choice, onChange}) => {
       <View accessible>
         <AppText variant="titleMedium">{clientName}</AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant">
-          {joinDetails(startText, `${serviceName} with ${getFirstName(memberName)}`)}
+          {joinDetails(startText, `${serviceName} with ${shortenMemberName(memberName)}`)}
         </AppText>
       </View>
       <Touchable

@@ -8,7 +8,7 @@ import RowGroup from '../../../components/RowGroup';
 import SectionHeading from '../../../components/SectionHeading';
 import {useSession} from '../../../src/hooks/useSession';
 import {formatRelativeDateTime} from '../../../src/utils/dateFormats';
-import {getFirstName} from '../../../src/utils/text';
+import {useShortenMemberName} from '../../staff/useShortenMemberName';
 import ConflictBanner from '../ConflictBanner';
 import StartTimePicker from '../StartTimePicker';
 
@@ -19,6 +19,7 @@ const StartTimeField = ({editor, initialDate}) => {
   const isReadOnly = !editor.canReschedule;
   const {colleagueOpening} = slotCheck;
   const {timeZone} = useSession().business;
+  const shortenMemberName = useShortenMemberName();
   const {fieldState} = useController({control: form.control, name: 'startsAt', rules: {required: 'Choose a time.'}});
   const isPast = startsAt && !isReadOnly && moment().isAfter(startsAt);
 
@@ -43,7 +44,7 @@ const StartTimeField = ({editor, initialDate}) => {
       {colleagueOpening && !isReadOnly && (
         <LinkButton
           icon="swap-horizontal"
-          label={`Book with ${getFirstName(colleagueOpening.memberName)} instead`}
+          label={`Book with ${shortenMemberName(colleagueOpening.memberName)} instead`}
           isLeading
           onPress={() => updateValues({memberId: colleagueOpening.memberId, startsAt: colleagueOpening.startsAt})}
         />
