@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.changes import ChangeOrigin
@@ -15,7 +15,6 @@ from app.businesses.locking import lock_business
 from app.businesses.models import Business
 from app.core.errors import ApiError, InvalidTransitionError, NotFoundError
 from app.members.models import Member, MemberStatus
-from app.payments.models import Payment, PaymentKind, PaymentStatus
 from app.payments.refund_alerts import MANUAL_REFUND_ALERT, alert_owner
 from app.payments.refunds import refund_prepayment
 from app.services.models import Service
@@ -112,13 +111,3 @@ async def reschedule_booking(
     column_values = {"starts_at": starts_at, "member_id": member_id, "is_conflict_overridden": False}
     await update_appointment(db_session, appointment, column_values, ChangeOrigin(booking.business, current_time))
     return appointment
-
-
-async def sum_refunded_cents(db_session: AsyncSession, appointment: Appointment) -> int:
-    """Return the total of the appointment's succeeded and pending refunds."""
-    query = select(func.sum(Payment.amount_cents)).where(
-        Payment.appointment_id == appointment.id,
-        Payment.kind == PaymentKind.REFUND,
-        Payment.status != PaymentStatus.FAILED,
-    )
-    return await db_session.scalar(query) or 0

@@ -63,6 +63,8 @@ def build_footnote(details: NoticeDetails, practice_phone: str, current_time: da
 
 def list_detail_rows(details: NoticeDetails, values: PlaceholderValues) -> list[tuple[str, str]]:
     rows = [*details.list_time_rows(), ("What", f"{values.service} with {values.therapist}")]
+    if details.refunded_cents > 0:
+        rows.append(("Refund", format_amount(details.refunded_cents, details.business.currency)))
     if details.kind == MessageKind.CANCELLED:
         return rows
     if values.address:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from app.appointments.models import Appointment
+from app.booking.refund_totals import sum_refunded_cents
 from app.businesses.models import Business
 from app.clients.models import Client
 from app.core.formatting import format_clock_time, format_long_date, format_short_date_time
@@ -34,6 +35,8 @@ class NoticeDetails:
     member: Member
     practice_email: str | None
     templates: MessageTemplates
+    # Loaded only for a cancellation, and 0 for the other kinds.
+    refunded_cents: int
 
     def format_start(self) -> str:
         return format_short_date_time(self.notice.starts_at.astimezone(self.business.zone_info))
@@ -61,4 +64,7 @@ async def load_notice_details(db_session: AsyncSession, kind: MessageKind, notic
     )
     appointment, business, client, service, member, practice_email, stored_templates = result.one()
     templates = MessageTemplates.model_validate(stored_templates or {})
-    return NoticeDetails(kind, notice, appointment, business, client, service, member, practice_email, templates)
+    refunded_cents = await sum_refunded_cents(db_session, appointment) if kind == MessageKind.CANCELLED else 0
+    return NoticeDetails(
+        kind, notice, appointment, business, client, service, member, practice_email, templates, refunded_cents
+    )

@@ -15,8 +15,8 @@ from app.booking.management import (
     get_managed_booking,
     load_reschedule_search,
     reschedule_booking,
-    sum_refunded_cents,
 )
+from app.booking.refund_totals import sum_refunded_cents
 from app.core.dependencies import CurrentTime, DbSession
 from app.core.errors import InvalidTransitionError, SlotUnavailableError
 from app.core.schemas import Instant, LocalDate, ShortText

@@ -4,6 +4,7 @@ from app.messaging.delivery import deliver_due_messages
 from tests.support.actors import read_json
 from tests.support.factories import create_service, send_appointment_edit, update_business, update_status
 from tests.support.messages import CLIENT_EMAIL, book_client, deliver_at, get_html_body, read_calendar
+from tests.support.payments import create_payment
 from tests.support.smtp_catcher import get_text_body
 from tests.support.times import build_instant
 
@@ -35,6 +36,22 @@ async def test_cancellation_has_a_rebooking_link(deliver_latest_email, owner, ap
     await update_status(owner, appointment, "cancelled")
 
     assert f"/book/{owner.business['slug']}" in get_text_body(await deliver_latest_email())
+
+
+async def test_cancellation_states_the_refund(deliver_latest_email, owner, appointment):
+    await create_payment(owner, appointment, method="cash")
+
+    await update_status(owner, appointment, "cancelled", refundPrepayment=True)
+
+    assert "Refund: $80.00" in get_text_body(await deliver_latest_email())
+
+
+async def test_cancellation_states_no_refund_for_a_kept_prepayment(deliver_latest_email, owner, appointment):
+    await create_payment(owner, appointment, method="cash")
+
+    await update_status(owner, appointment, "cancelled", refundPrepayment=False)
+
+    assert "Refund" not in get_text_body(await deliver_latest_email())
 
 
 async def test_rescheduled_email_names_the_previous_time(deliver_latest_email, owner, appointment):
