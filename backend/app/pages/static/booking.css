@@ -56,9 +56,13 @@
   gap: 6px;
   padding-block: 4px;
   text-align: center;
+  text-wrap: balance;
 }
 .footnote .icon {
   width: 1rem;
+}
+.nowrap {
+  white-space: nowrap;
 }
 .pairs {
   display: grid;

@@ -26,10 +26,12 @@
   margin-bottom: 8px;
 }
 .byline {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 10px;
   font-size: 0.875rem;
 }
 .byline strong {
-  display: inline-block;
   color: var(--success);
 }
 .description {

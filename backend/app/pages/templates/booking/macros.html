@@ -50,11 +50,11 @@
     {% if remaining_cents or not flow.amount_due_cents %}
     <div><dt>Due at your visit</dt><dd>{{ remaining_cents | amount(currency) }}</dd></div>
     {% endif %}
-    {% if tax_cents %}<div><dt>Includes tax of</dt><dd>{{ tax_cents | amount(currency) }}</dd></div>{% endif %}
+    {% if tax_cents %}<div><dt>Tax included</dt><dd>{{ tax_cents | amount(currency) }}</dd></div>{% endif %}
   </dl>
   <small>
     {% if flow.local_cutoff_time %}
-    Cancel or reschedule online until {{ flow.local_cutoff_time | short_date_time }}.
+    Cancel or reschedule online until <span class="nowrap">{{ flow.local_cutoff_time | short_date_time }}.</span>
     {{ "Cancel by then and your payment comes back in full." if flow.amount_due_cents }}
     {% else %}
     This appointment starts soon, so you’ll need to contact the practice to change or cancel it.

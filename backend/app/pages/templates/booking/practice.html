@@ -31,7 +31,7 @@
     {% endif %}
     <h1>{{ business.name }}</h1>
     <p class="muted byline">
-      {{ business.locality }}{{ " · " if business.locality and next_opening }}
+      {{ business.locality }}
       {% if next_opening %}<strong>Next opening {{ next_opening }}</strong>{% endif %}
     </p>
     {% if business.description %}<p class="muted multiline description">{{ business.description }}</p>{% endif %}
