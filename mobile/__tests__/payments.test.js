@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
@@ -50,6 +52,20 @@ test('refunds part of a payment from the list', async () => {
   await pressButton('Refund $20.00');
 
   expect(await screen.findByText('−$20.00')).toBeOnTheScreen();
+});
+
+test.each([
+  [2000, 'Partly refunded'],
+  [8000, 'Refunded in full'],
+])('labels a payment of 8000 cents with a refund of %i as "%s"', async (amountCents, expectedLabel) => {
+  const {owner, appointment} = await createUnpaidVisit(STARTS_AT);
+  const paymentId = randomUUID();
+  await owner.post('/payments', {id: paymentId, appointmentId: appointment.id, amountCents: 8000, method: 'cash'});
+  await owner.post(`/payments/${paymentId}/refund`, {id: randomUUID(), amountCents});
+
+  await renderApp({actor: owner, path: `payments/payment/${paymentId}`});
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('offers a partial member no refund', async () => {

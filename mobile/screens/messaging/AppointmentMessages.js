@@ -18,7 +18,10 @@ const MessageRows = ({messageLogs}) => {
   return (
     <RowGroup>
       {visibleLogs.length === 0 && (
-        <ListRow title="Nothing sent to this client" subtitle="Confirmations and reminders will be listed here." />
+        <ListRow
+          title="Nothing sent to this client"
+          subtitle="Emails need their address. Texts need their number and consent."
+        />
       )}
       {visibleLogs.map(messageLog => (
         <MessageLogRow key={messageLog.id} messageLog={messageLog} />

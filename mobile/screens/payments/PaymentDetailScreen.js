@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 
 import AmountCard from './AmountCard';
 import PaymentRow from './PaymentRow';
-import {getSignedCents, getStatusDisplay, isRefund, PAYMENT_METHODS} from './paymentTexts';
+import {getDetailStatusDisplay, getSignedCents, isRefund, PAYMENT_METHODS} from './paymentTexts';
 import ReceiptActions from './ReceiptActions';
 import RefundSheet from './RefundSheet';
 import Banner from '../../components/Banner';
@@ -98,7 +98,7 @@ const PaymentDetail = ({payment, onRefresh}) => {
       onRefresh={onRefresh}>
       {payment.status !== 'succeeded' && <Banner {...NOTICE_BY_STATUS[payment.status]} />}
       <AmountCard
-        heading={<Pill {...getStatusDisplay(payment)} />}
+        heading={<Pill {...getDetailStatusDisplay(payment)} />}
         amountText={formatAmount(getSignedCents(payment), business)}
         caption={formatRelativeDateTime(payment.createdAt, business.timeZone)}
         lines={listAmountLines(payment)}

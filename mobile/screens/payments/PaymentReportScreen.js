@@ -30,14 +30,14 @@ const listTotalLines = ({serviceCents, taxCents, tipCents, refundCents, refunded
 ];
 
 const formatRates = rates =>
-  joinDetails(...RATE_COLUMNS.map(({label, field}) => `${label} ${formatRate(rates[field])}`));
+  joinDetails(...RATE_COLUMNS.map(({label, field}) => `${label}\u00A0${formatRate(rates[field])}`));
 
 /** `groups` is sorted by netCents, largest first. */
 const Breakdown = ({title, groups, columns}) => {
   const styles = useThemedStyles(createStyles);
   const {business} = useSession();
   const formatPart = (label, amountCents) =>
-    amountCents !== 0 && `${label} ${formatCompactAmount(amountCents, business)}`;
+    amountCents !== 0 && `${label}\u00A0${formatCompactAmount(amountCents, business)}`;
 
   return (
     <>

@@ -25,6 +25,17 @@ export const isRefund = payment => payment.kind === 'refund';
 
 export const getStatusDisplay = payment => (isRefund(payment) ? REFUND_STATUSES : CHARGE_STATUSES)[payment.status];
 
+/** Like getStatusDisplay, for a payment with its `refunds`. */
+export const getDetailStatusDisplay = payment => {
+  const refundedCents = payment.refunds
+    .filter(refund => refund.status === 'succeeded')
+    .reduce((sum, refund) => sum + refund.amountCents, 0);
+  if (refundedCents === 0) {
+    return getStatusDisplay(payment);
+  }
+  return {label: refundedCents < payment.amountCents ? 'Partly refunded' : 'Refunded in full', tone: 'neutral'};
+};
+
 export const getSignedCents = payment => (isRefund(payment) ? -payment.amountCents : payment.amountCents);
 
 /** An online payment has no client until it has produced an appointment. */

@@ -16,7 +16,7 @@ export const RATE_COLUMNS = [
 ];
 
 export const RATE_EXPLANATION =
-  'Utilization is booked time out of work hours. Rebooked counts the visits that had a next one booked within a day.';
+  'Utilization is booked time out of work hours. Rebooked counts the appointments that had a next one booked within a day.';
 
 export const formatRate = percent => (percent === null ? '–' : `${percent}%`);
 
