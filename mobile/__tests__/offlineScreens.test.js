@@ -149,6 +149,21 @@ test('a note written offline is held for review when its appointment went to ano
   expect(await owner.listItems('/soap-notes')).toEqual([]);
 });
 
+test('shows both prices when an offline price change meets a version conflict', async () => {
+  const appointment = await createAppointment(owner, service, buildInstant('09:00'));
+  const {adapters} = await prepareOfflinePhone();
+  await renderApp({adapters, path: `appointment-form/${appointment.id}`});
+  await fillField('Price', '70');
+  await pressButton('Save changes');
+  await owner.put(`/appointments/${appointment.id}`, {...appointment, priceCents: 9000});
+
+  await setIsConnected(adapters, true);
+  await pressButton(/didn’t sync/);
+
+  expect(await screen.findByText(/Deep tissue, 60 min · \$90/)).toBeOnTheScreen();
+  expect(screen.getByText(/Deep tissue, 60 min · \$70/)).toBeOnTheScreen();
+});
+
 describe('a booking whose time was taken', () => {
   beforeEach(async () => {
     const {adapters} = await prepareOfflinePhone(device => device.bookAppointment(client, service, '09:00'));

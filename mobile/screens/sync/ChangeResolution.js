@@ -24,7 +24,7 @@ const ResubmitButton = ({change, corrections, ...buttonProps}) => {
 };
 
 const VersionResolution = ({change}) => {
-  const {timeZone} = useSession().business;
+  const {business} = useSession();
   const {currentData: appointment} = useGetAppointmentQuery({appointmentId: change.record.id});
   const requestedStatus = change.kind === 'status' && change.operations[0].body.status;
 
@@ -35,7 +35,7 @@ const VersionResolution = ({change}) => {
   return (
     <>
       {appointment && (
-        <LabeledText label="Now on the calendar" text={formatAppointmentSummary(appointment, timeZone)} />
+        <LabeledText label="Now on the calendar" text={formatAppointmentSummary(appointment, business)} />
       )}
       <ResubmitButton
         label="Use my change"

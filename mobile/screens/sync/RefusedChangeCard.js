@@ -27,7 +27,8 @@ import {SPACING} from '../../src/theme/scales';
 const RefusedChangeCard = ({change}) => {
   const dispatch = useDispatch();
   const copyText = useCopyText();
-  const {timeZone} = useSession().business;
+  const {business} = useSession();
+  const {timeZone} = business;
   const discardDialog = useDisclosure();
   const isNote = change.kind === 'note';
   const title = getChangeTitle(change);
@@ -39,7 +40,7 @@ const RefusedChangeCard = ({change}) => {
         subtitle={isNote ? formatChangeSubtitle(change, timeZone) : getChangeLabel(change)}
       />
       <Banner tone="error" icon="alert-circle-outline" text={formatRefusalReason(change, timeZone)} />
-      {listEnteredFields(change, timeZone).map(([label, text]) => (
+      {listEnteredFields(change, business).map(([label, text]) => (
         <LabeledText key={label} label={label} text={text} />
       ))}
       <ChangeResolution change={change} />

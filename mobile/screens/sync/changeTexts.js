@@ -1,6 +1,7 @@
 import {getErrorText} from '../../src/api/apiErrors';
 import {APPOINTMENT_STATUSES} from '../../src/utils/appointmentStatuses';
 import {formatRelativeDateTime} from '../../src/utils/dateFormats';
+import {formatCompactAmount} from '../../src/utils/money';
 import {joinDetails} from '../../src/utils/text';
 import {formatConflicts} from '../appointments/conflictTexts';
 import {SECTIONS} from '../notes/noteContent';
@@ -33,17 +34,18 @@ export const formatChangeSubtitle = (change, timeZone) =>
     change.record.startsAt && formatRelativeDateTime(change.record.startsAt, timeZone),
   );
 
-export const formatAppointmentSummary = (appointment, timeZone) =>
+export const formatAppointmentSummary = (appointment, business) =>
   joinDetails(
-    formatRelativeDateTime(appointment.startsAt, timeZone),
-    appointment.serviceName,
+    formatRelativeDateTime(appointment.startsAt, business.timeZone),
+    `${appointment.serviceName}, ${appointment.durationMin} min`,
+    formatCompactAmount(appointment.priceCents, business),
     appointment.memberName,
     appointment.status !== 'booked' && APPOINTMENT_STATUSES[appointment.status].label,
     appointment.note && `“${appointment.note}”`,
   );
 
 /** Returns what the user entered, as `[label, text]` pairs without the empty ones. */
-export const listEnteredFields = ({kind, record}, timeZone) => {
+export const listEnteredFields = ({kind, record}, business) => {
   if (kind === 'note') {
     const sections = SECTIONS.map(({name, label}) => [label, record[name]]);
     return sections.filter(([, text]) => text.trim());
@@ -53,7 +55,7 @@ export const listEnteredFields = ({kind, record}, timeZone) => {
     const fields = {Phone: phone, Email: email, 'Medical alerts': medicalAlerts, Notes: notes};
     return Object.entries(fields).filter(([, text]) => text);
   }
-  return [['You entered', formatAppointmentSummary(record, timeZone)]];
+  return [['You entered', formatAppointmentSummary(record, business)]];
 };
 
 export const formatNoteText = change =>
