@@ -61,6 +61,15 @@ test('narrows the list to the clients that match the search', async () => {
   expect(screen.getByText('José Muñoz')).toBeOnTheScreen();
 });
 
+test('shows a long email on a line of its own', async () => {
+  const owner = await signUpOwner();
+  const client = await createClient(owner, {phone: '+12025550123', email: 'elena.ruiz.featherstonehaugh@example.com'});
+
+  await renderApp({actor: owner, path: `clients/client/${client.id}`});
+
+  expect(await screen.findByText(`(202) 555-0123\n${client.email}`, {normalizer: text => text})).toBeOnTheScreen();
+});
+
 test('keeps the edits of both devices after a version conflict', async () => {
   const owner = await signUpOwner();
   const client = await createClient(owner);
@@ -88,6 +97,22 @@ test('offers to cancel the upcoming appointments of a deleted client', async () 
 
   await screen.findByText('Elena Ruiz deleted');
   expect(await owner.get(`/appointments/${appointment.id}`)).toMatchObject({status: 'cancelled'});
+});
+
+test.each([
+  ['elena@example.com', 1],
+  [null, 0],
+])('deleting a client whose email is %s shows %i email switch', async (email, expectedCount) => {
+  const {owner, service} = await createPractice();
+  const client = await createClient(owner, {email});
+  await createAppointment(owner, service, buildInstant('15:00'), {clientId: client.id});
+  await renderApp({actor: owner, path: `clients/client/${client.id}`});
+
+  await pressRole('radio', 'Details');
+  await pressButton('Delete client');
+
+  await screen.findByText('Cancel 1 upcoming appointment');
+  expect(screen.queryAllByText('Email them the cancellation')).toHaveLength(expectedCount);
 });
 
 test('restores a deleted client', async () => {

@@ -30,6 +30,13 @@ const SECTION_OPTIONS = [
   {value: 'forms', label: 'Forms'},
   {value: 'details', label: 'Details'},
 ];
+// The number of characters of a ProfileHeader subtitle that fit on one line at 360 points.
+const MAX_CONTACT_LINE_LENGTH = 48;
+
+const formatContactLines = (client, countryCode) => {
+  const text = formatContactDetails(client, countryCode);
+  return text.length > MAX_CONTACT_LINE_LENGTH ? text.replace(' · ', '\n') : text;
+};
 
 const listStats = (client, business) => [
   {label: 'Visits', value: client.visitCount},
@@ -60,7 +67,7 @@ const ClientDetailScreen = ({route, navigation}) => {
           onRefresh={clientQuery.refetch}>
           <ProfileHeader
             name={client.fullName}
-            subtitle={formatContactDetails(client, business.countryCode) || 'No phone or email yet'}
+            subtitle={formatContactLines(client, business.countryCode) || 'No phone or email yet'}
           />
           {client.deletedAt ? (
             <Banner

@@ -20,7 +20,7 @@ import {formatCount} from '../../src/utils/text';
 
 const isUpcoming = appointment => appointment.status === 'booked' && moment().isBefore(appointment.startsAt);
 
-const DeletionForm = ({upcomingAppointments, onSubmit}) => {
+const DeletionForm = ({upcomingAppointments, hasEmail, onSubmit}) => {
   const {member, business} = useSession();
   const upcomingCount = upcomingAppointments.length;
   const prepaidCents = upcomingAppointments.reduce((sum, appointment) => sum + appointment.paidCents, 0);
@@ -40,7 +40,9 @@ const DeletionForm = ({upcomingAppointments, onSubmit}) => {
             name="cancelFutureAppointments"
             title={`Cancel ${formatCount(upcomingCount, 'upcoming appointment')}`}
           />
-          {isCancelling && <FormSwitchRow control={control} name="notifyClient" title="Email them the cancellation" />}
+          {isCancelling && hasEmail && (
+            <FormSwitchRow control={control} name="notifyClient" title="Email them the cancellation" />
+          )}
           {isCancelling && prepaidCents > 0 && member.hasFullAccess && (
             <FormSwitchRow
               control={control}
@@ -79,7 +81,13 @@ const DeleteClientSheet = ({client, onClose}) => {
         {member.hasFullAccess ? 'you' : 'the practice owner'} can restore them later.
       </AppText>
       <QueryContent queries={[appointmentsQuery]} skeleton={<SkeletonList rowCount={1} />}>
-        {({items}) => <DeletionForm upcomingAppointments={items.filter(isUpcoming)} onSubmit={submitDeletion} />}
+        {({items}) => (
+          <DeletionForm
+            upcomingAppointments={items.filter(isUpcoming)}
+            hasEmail={Boolean(client.email)}
+            onSubmit={submitDeletion}
+          />
+        )}
       </QueryContent>
     </BottomSheet>
   );
