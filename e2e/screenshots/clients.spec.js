@@ -92,6 +92,16 @@ test('import', async ({page}) => {
   await captureScreen(page.getByText('2 clients imported'), 'import-result');
 });
 
+test('import in progress', async ({page}) => {
+  await openApp(page, {actor: await signUpOwner(), path: 'client-import'});
+  await chooseFile(page, IMPORT_LINES.join('\n'));
+  await clickButton(page, 'Preview import');
+  await page.getByText('Import 2 clients').waitFor();
+  await stallRequests(page, '/clients');
+  await clickButton(page, 'Import 2 clients');
+  await captureScreen(page.getByText('Importing 2 clients'), 'import-progress');
+});
+
 test('loading client list', async ({page}) => {
   await stallRequests(page, '/clients');
   await openApp(page, {actor: await signInToDemo(), path: 'clients'});

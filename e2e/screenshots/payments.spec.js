@@ -110,6 +110,18 @@ test('new practice and payment settings', async ({page}) => {
 
   await clickButton(page, 'Connect payment account');
   await captureScreen(page.getByText('Connected', {exact: true}), 'payments-settings');
+
+  await clickButton(page, /Tax rate/);
+  await page.getByLabel('Rate', {exact: true}).fill('8.875');
+  await captureScreen(page.getByText('Save tax rate'), 'payments-tax-rate');
+});
+
+test('receipt for a client without an email', async ({page}) => {
+  const {owner, appointment} = await createUnpaidVisit(STARTS_AT, {clientFields: {email: null}});
+  const payment = await payByCard(owner, appointment);
+  await openApp(page, {actor: owner, path: `payments/payment/${payment.id}`});
+  await clickButton(page, 'Email receipt');
+  await captureScreen(page.getByText('Send receipt'), 'payments-receipt-email');
 });
 
 test('loading payments', async ({page}) => {

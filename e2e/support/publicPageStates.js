@@ -1,10 +1,13 @@
 // Visits every state of the public pages, for the screenshots and for the accessibility tests.
+const {expect} = require('@playwright/test');
+
 const {clickButton} = require('./app');
 const {
   CARD_NUMBERS,
   FRIDAY_START,
   bookWithDeposit,
   clickLink,
+  fillDetails,
   openFilledDetails,
   openPage,
   openTimeStep,
@@ -12,9 +15,17 @@ const {
 } = require('./bookingPages');
 const {visitHealthForm} = require('./healthFormStates');
 const {createBookingBlock} = require('../../test-support/bookingBlocks');
-const {createAppointment, createClient, createPractice, updateBusiness} = require('../../test-support/records');
+const {
+  createAppointment,
+  createClient,
+  createPractice,
+  listEmails,
+  updateBusiness,
+} = require('../../test-support/records');
 
 const LONG_NAME = 'Willowbrook Integrative Massage and Craniosacral Therapy Collective';
+// The worker offers this demo customer a time when the server starts, and its next run is 15 minutes later.
+const OFFER_RECIPIENT = 'noor.haddad@example.com';
 
 const visitDirectory = async (page, inspectState) => {
   await openPage(page, '/directory?query=nowhere');
@@ -86,6 +97,20 @@ const visitBlockedBooking = async (page, inspectState) => {
   await inspectState(page.getByText('Please contact us to book'), 'contact');
 };
 
+const visitWaitlist = async (page, inspectState) => {
+  const {owner, service} = await createPractice();
+  await openPage(page, `/book/${owner.business.slug}/waitlist?serviceId=${service.id}`);
+  await fillDetails(page);
+  await clickButton(page, 'Join the waitlist');
+  await inspectState(page.getByText('You’re on the waitlist'), 'waitlist-joined');
+  await expect.poll(() => listEmails(OFFER_RECIPIENT)).toHaveLength(1);
+  const [offerEmail] = await listEmails(OFFER_RECIPIENT);
+  await openPage(page, offerEmail.text.match(/\/waitlist\/\S+/)[0]);
+  await inspectState(page.getByText('Leave the waitlist?'), 'waitlist-leave');
+  await openPage(page, '/waitlist/already-left');
+  await inspectState(page.getByText('You’re off the waitlist'), 'waitlist-left');
+};
+
 /** Each function calls `inspectState(readyLocator, stateName)` in every state that it reaches. */
 const PAGE_VISITS = {
   'directory and first steps': visitDirectory,
@@ -93,6 +118,7 @@ const PAGE_VISITS = {
   'payment and manage pages': visitPayment,
   'unavailable practice': visitUnavailablePractice,
   'blocked customer': visitBlockedBooking,
+  'joining and leaving the waitlist': visitWaitlist,
   'health form': visitHealthForm,
 };
 
