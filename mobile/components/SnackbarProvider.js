@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import LinkButton from './LinkButton';
-import {SnackbarContext} from '../src/hooks/useSnackbar';
+import {HideSnackbarContext, SnackbarContext} from '../src/hooks/useSnackbar';
 import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
@@ -50,7 +50,7 @@ const SnackbarProvider = ({children}) => {
 
   return (
     <SnackbarContext value={showSnackbar}>
-      {children}
+      <HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
       {message && <Snackbar message={message} onDismiss={hideSnackbar} />}
     </SnackbarContext>
   );

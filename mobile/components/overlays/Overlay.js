@@ -3,6 +3,7 @@ import {Keyboard} from 'react-native';
 import {Portal} from 'react-native-paper';
 
 import {OverlayContext} from './overlayContext';
+import {HideSnackbarContext} from '../../src/hooks/useSnackbar';
 
 /**
  * The portal of a sheet or dialog. `children` render outside the navigation context, and one commit after their owner.
@@ -10,6 +11,10 @@ import {OverlayContext} from './overlayContext';
  */
 const Overlay = ({children}) => {
   const registerOverlay = useContext(OverlayContext);
+  const hideSnackbar = useContext(HideSnackbarContext);
+
+  // An earlier message would cover the fields of a short sheet.
+  useLayoutEffect(hideSnackbar, [hideSnackbar]);
 
   // This runs before the portal mounts `children`, so an input among them can still take focus.
   useLayoutEffect(() => {

@@ -66,7 +66,13 @@ const OpenMoveAppointmentSheet = ({move, onClose}) => {
         {memberId !== appointment.memberId && (
           <ListRow icon="account-switch-outline" title={memberName} subtitle={`Was: ${appointment.memberName}`} />
         )}
-        <SwitchRow icon="email-outline" title="Tell the client" value={notifyClient} onChange={setNotifyClient} />
+        <SwitchRow
+          icon="email-outline"
+          title="Tell the client"
+          subtitle="By email, if you have their address"
+          value={notifyClient}
+          onChange={setNotifyClient}
+        />
       </RowGroup>
       <ConflictBanner slotCheck={slotCheck} memberName={memberName} startsAt={startsAt} />
     </BottomSheet>

@@ -7,7 +7,6 @@ import AppIcon from '../../components/AppIcon';
 import InitialsAvatar from '../../components/InitialsAvatar';
 import Touchable from '../../components/Touchable';
 import {SIZE, SPACING} from '../../src/theme/scales';
-import {getFirstName} from '../../src/utils/text';
 
 /** Heads a member's column or row, and opens their menu. `isCompact` shows only the avatar. */
 const MemberButton = ({member, width, isCompact}) => {
@@ -23,7 +22,7 @@ const MemberButton = ({member, width, isCompact}) => {
       {!isCompact && (
         <>
           <GridText variant="bodySmall" color={isActive ? 'onSurface' : 'onSurfaceMuted'} isBold style={styles.name}>
-            {getFirstName(member.displayName)}
+            {member.shortName}
           </GridText>
           <AppIcon
             name={isActive ? 'chevron-down' : 'account-alert'}

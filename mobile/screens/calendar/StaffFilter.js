@@ -9,7 +9,6 @@ import Touchable from '../../components/Touchable';
 import {useDisclosure} from '../../src/hooks/useDisclosure';
 import {RADIUS, SIZE, SPACING} from '../../src/theme/scales';
 import {useThemedStyles} from '../../src/theme/useThemedStyles';
-import {getFirstName} from '../../src/utils/text';
 
 const ALL_STAFF_OPTION = {value: null, label: 'All staff', icon: 'account-multiple-outline'};
 
@@ -17,7 +16,7 @@ const ALL_STAFF_OPTION = {value: null, label: 'All staff', icon: 'account-multip
 const StaffFilter = ({members, selectedMember, onChange}) => {
   const styles = useThemedStyles(createStyles);
   const sheet = useDisclosure();
-  const label = selectedMember ? getFirstName(selectedMember.displayName) : ALL_STAFF_OPTION.label;
+  const label = selectedMember ? selectedMember.shortName : ALL_STAFF_OPTION.label;
 
   return (
     <>

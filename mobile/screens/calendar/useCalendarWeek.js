@@ -4,6 +4,9 @@ import {listCalendarMembers} from './schedules/daySchedules';
 import {useListAvailabilityQuery} from '../../src/api/generated/endpoints';
 import {useMembersQuery, useWeekAppointmentsQuery, useWeekTimeOffQuery} from '../../src/hooks/practiceQueries';
 import {useSession} from '../../src/hooks/useSession';
+import {getDistinctName} from '../../src/utils/names';
+
+const addShortName = (member, index, members) => ({...member, shortName: getDistinctName(member.displayName, members)});
 
 /**
  * Loads the week of `localDate`. `week` is null until all `queries` have data. Its `members` is the one with
@@ -19,9 +22,10 @@ export const useCalendarWeek = (localDate, selectedMemberId) => {
   ];
   const [allMembers, appointments, timeOff, availability] = queries.map(query => query.currentData?.items);
 
+  const namedMembers = useMemo(() => (allMembers ?? []).map(addShortName), [allMembers]);
   const selectableMembers = useMemo(
-    () => listCalendarMembers(allMembers ?? [], appointments ?? []),
-    [allMembers, appointments],
+    () => listCalendarMembers(namedMembers, appointments ?? []),
+    [namedMembers, appointments],
   );
   const selectedMember = selectableMembers.find(member => member.id === selectedMemberId);
   const isLoaded = queries.every(query => query.currentData);

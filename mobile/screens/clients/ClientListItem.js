@@ -42,6 +42,7 @@ const ClientListItem = ({client}) => {
       title={client.fullName}
       subtitle={formatSubtitle(client, business)}
       trailing={<ClientPill client={client} business={business} />}
+      hasChevron={!client.dueCents}
       onPress={() => navigation.navigate('ClientDetail', {clientId: client.id})}
     />
   );

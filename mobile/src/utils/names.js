@@ -1,3 +1,5 @@
+import {getFirstName} from './text';
+
 const NAME_SUFFIX_PATTERN = /^(jr|sr|ii|iii|iv|md|phd)\.?$/i;
 
 /** Reads "Elena de la Cruz" and "de la Cruz, Elena" alike. */
@@ -11,3 +13,9 @@ export const splitFullName = fullName => {
 };
 
 export const joinFullName = ({firstName, lastName}) => `${firstName} ${lastName}`.trim();
+
+/** Returns the first name in `displayName`, or all of it when several `members` have that first name. */
+export const getDistinctName = (displayName, members) => {
+  const firstName = getFirstName(displayName);
+  return members.filter(member => getFirstName(member.displayName) === firstName).length > 1 ? displayName : firstName;
+};

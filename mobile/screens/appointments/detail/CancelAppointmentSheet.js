@@ -76,7 +76,13 @@ const CancelAppointmentSheet = ({appointment, onChangeStatus, onClose}) => {
       />
       <PrepaymentField choice={prepayment} />
       <RowGroup>
-        <FormSwitchRow control={control} name="notifyClient" icon="email-outline" title="Tell the client" />
+        <FormSwitchRow
+          control={control}
+          name="notifyClient"
+          icon="email-outline"
+          title="Tell the client"
+          subtitle="By email, if you have their address"
+        />
       </RowGroup>
     </DestructiveSheet>
   );

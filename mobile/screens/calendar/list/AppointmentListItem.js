@@ -13,12 +13,13 @@ import {RADIUS, SPACING} from '../../../src/theme/scales';
 import {APPOINTMENT_STATUSES} from '../../../src/utils/appointmentStatuses';
 import {formatClockTime} from '../../../src/utils/dateFormats';
 import {formatCompactAmount} from '../../../src/utils/money';
-import {getFirstName, joinDetails} from '../../../src/utils/text';
+import {joinDetails} from '../../../src/utils/text';
 import {useCalendarActions} from '../calendarActionsContext';
 import {isCancelled} from '../schedules/daySchedules';
 import {describeAppointment, listMarkers} from '../schedules/labels';
 
 const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.2;
+const MAX_SIDE_BY_SIDE_NAME_LENGTH = 24;
 const PAYMENT_STATE_LABELS = {deposit_paid: 'Deposit paid', paid: 'Paid', refunded: 'Refunded'};
 const ARRIVED_STATUSES = ['checked_in', 'completed'];
 
@@ -32,7 +33,9 @@ const AppointmentListItem = ({appointment, member}) => {
   const {colors} = useTheme();
   const {business} = useSession();
   const {openAppointment} = useCalendarActions();
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked =
+    useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ||
+    appointment.clientName.length > MAX_SIDE_BY_SIDE_NAME_LENGTH;
   const tone = appointment.isPendingSync ? 'warning' : APPOINTMENT_STATUSES[appointment.status].tone;
   // The status pill already shows a pending sync.
   const markers = listMarkers(appointment).filter(marker => marker.field !== 'isPendingSync');
@@ -59,7 +62,7 @@ const AppointmentListItem = ({appointment, member}) => {
                 color="onSurfaceVariant"
                 numberOfLines={1}
                 style={!isStacked && styles.memberName}>
-                {getFirstName(member.displayName)}
+                {member.shortName}
               </AppText>
             </Row>
           )}

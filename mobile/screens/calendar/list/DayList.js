@@ -12,7 +12,7 @@ import Touchable from '../../../components/Touchable';
 import {CONTENT_COLUMN, RADIUS, SIZE, SPACING} from '../../../src/theme/scales';
 import {useThemedStyles} from '../../../src/theme/useThemedStyles';
 import {formatClockRange, formatRelativeDate} from '../../../src/utils/dateFormats';
-import {getFirstName, joinDetails} from '../../../src/utils/text';
+import {joinDetails} from '../../../src/utils/text';
 import {getTimeOffTitle} from '../../../src/utils/timeOff';
 import {useCalendarActions} from '../calendarActionsContext';
 import {buildDaySchedules} from '../schedules/daySchedules';
@@ -44,7 +44,7 @@ const DayList = ({week, localDate, clock, refreshProps, onSwipe}) => {
         onPress={() => bookSlot({memberId: member.id, startsAt: formatInstant(startMs)})}
         style={[styles.row, styles.gap]}>
         <AppText variant="bodySmall" color="onSurfaceMuted" style={styles.rowText}>
-          {hasSeveralMembers ? `${getFirstName(member.displayName)} is free ${hours}` : `${hours} is free`}
+          {hasSeveralMembers ? `${member.shortName} is free ${hours}` : `${hours} is free`}
         </AppText>
         <AppText variant="labelLarge" color="primary">
           Book
@@ -58,7 +58,7 @@ const DayList = ({week, localDate, clock, refreshProps, onSwipe}) => {
       <AppIcon name="calendar-remove-outline" size={16} color="onSurfaceVariant" />
       <AppText variant="bodySmall" color="onSurfaceVariant" style={styles.rowText}>
         {joinDetails(
-          hasSeveralMembers && getFirstName(member.displayName),
+          hasSeveralMembers && member.shortName,
           getTimeOffTitle(record),
           formatTimeOffHours(record, dayInterval, timeZone),
         )}
