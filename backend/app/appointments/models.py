@@ -39,7 +39,7 @@ class PaymentState(StrEnum):
 class Appointment(BusinessRecord):
     __tablename__ = "appointments"
     __table_args__ = (
-        Index(None, "business_id", "starts_at"),
+        Index(None, "business_id", "starts_at", "id"),
         Index(None, "member_id", "starts_at"),
         Index(None, "client_id", "starts_at"),
         # Answers which clients a partial member may see, without reading the table.

@@ -45,14 +45,12 @@ def group_by_part_of_day(local_starts: list[datetime]) -> dict[PartOfDay, list[d
     return starts_by_part_of_day
 
 
-async def load_time_picker(db_session: AsyncSession, search: SlotSearch, requested_date: date | None) -> TimePicker:
-    """Return the week of requested_date with its nearest free day selected. None requests the first free day."""
-    target_date = requested_date or await find_free_date(db_session, search, search.current_date) or search.current_date
+async def load_week(db_session: AsyncSession, search: SlotSearch, target_date: date) -> TimePicker:
     target_date = min(max(target_date, search.current_date), search.last_bookable_date)
     week_start = target_date - timedelta(days=target_date.weekday())
     week_end = week_start + timedelta(days=6)
 
-    starts = await list_online_slots(db_session, search, week_start, week_end)
+    starts = await list_online_slots(db_session, search, max(week_start, search.current_date), week_end)
     local_starts = [start.astimezone(search.business.zone_info) for start in starts]
     free_dates = sorted({start.date() for start in local_starts})
     selected_date = min(free_dates, key=lambda free_date: abs(free_date - target_date), default=target_date)
@@ -65,3 +63,11 @@ async def load_time_picker(db_session: AsyncSession, search: SlotSearch, request
         next_week_date=week_start + WEEK if week_end < search.last_bookable_date else None,
         suggested_date=None if free_dates else await find_free_date(db_session, search, target_date),
     )
+
+
+async def load_time_picker(db_session: AsyncSession, search: SlotSearch, requested_date: date | None) -> TimePicker:
+    """Return the week of requested_date with its nearest free day selected. None requests the first free day."""
+    time_picker = await load_week(db_session, search, requested_date or search.current_date)
+    if requested_date is None and time_picker.suggested_date:
+        return await load_week(db_session, search, time_picker.suggested_date)
+    return time_picker

@@ -40,7 +40,7 @@ def select_note_rows(current_member: Member, **column_filters: object) -> Select
         .join(Client, Client.id == SoapNote.client_id)
         .join(Service, Service.id == Appointment.service_id)
         .join(Member, Member.id == SoapNote.member_id)
-        # This redundant condition lets a list read the index on (business_id, starts_at) in order.
+        # This redundant condition lets a list read the index on (business_id, starts_at, id) in order.
         .where(Appointment.business_id == current_member.business_id)
         .with_only_columns(*SoapNote.__table__.columns, *SUMMARY_COLUMNS)
     )
