@@ -2,6 +2,7 @@
 
 import asyncio
 import signal
+import subprocess
 import sys
 from typing import Annotated
 
@@ -14,10 +15,9 @@ from app.core.context import ServerContext, create_server_context
 from app.core.database import create_database_engine
 from app.core.field_errors import build_field_errors
 from app.core.logs import configure_logging
-from app.core.migrations import upgrade_database
 from app.main import UVICORN_OPTIONS
 from app.production import create_production_adapters, load_settings
-from app.settings import DatabaseSettings, Settings
+from app.settings import BACKEND_DIRECTORY, DatabaseSettings, Settings
 from app.support.agents import create_support_agent
 from app.worker import run_worker
 
@@ -42,7 +42,9 @@ async def store_support_agent(database_url: str, email: str, display_name: str, 
 @cli.command("migrate")
 def migrate_database() -> None:
     """Apply all pending migrations."""
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    load_settings(DatabaseSettings)
+    # A child process keeps Alembic's modules out of the memory of the API and the worker.
+    sys.exit(subprocess.call([sys.executable, "-m", "alembic", "upgrade", "head"], cwd=BACKEND_DIRECTORY))
 
 
 @cli.command("api")

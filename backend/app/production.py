@@ -10,6 +10,7 @@ from pydantic_settings import BaseSettings
 
 from app.core.context import Adapters
 from app.core.logs import configure_logging
+from app.core.memory import limit_retained_memory
 from app.main import create_app
 from app.messaging.apprise_sender import AppriseSmsSender
 from app.messaging.smtp_sender import SmtpMailSender
@@ -40,6 +41,7 @@ def create_production_adapters(settings: Settings) -> Adapters:
 def create_production_app() -> FastAPI:
     settings = load_settings(Settings)
     configure_logging()
+    limit_retained_memory()
     app = create_app(settings, create_production_adapters(settings))
     # A full garbage collection would otherwise stall all requests while it traverses every imported module.
     gc.freeze()

@@ -8,6 +8,8 @@ import limits
 from pydantic import AfterValidator, Field, ImportString
 from pydantic_settings import BaseSettings
 
+BACKEND_DIRECTORY = Path(__file__).parents[1]
+
 
 def validate_rate_limit(rate_limit: str) -> str:
     limits.parse(rate_limit)
@@ -27,4 +29,4 @@ class Settings(DatabaseSettings):
     public_rate_limit: Annotated[str, AfterValidator(validate_rate_limit)] = "30/minute"
     sms_gateway_url: str | None = None
     payment_gateway: ImportString[Callable[[], Any]] | None = None
-    desktop_directory: Path = Path(__file__).parents[2] / "build" / "desktop"
+    desktop_directory: Path = BACKEND_DIRECTORY.parent / "build" / "desktop"

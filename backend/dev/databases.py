@@ -7,8 +7,10 @@ from contextlib import contextmanager, suppress
 from urllib.parse import urlsplit
 
 import asyncpg
+from alembic import command
+from alembic.config import Config
 
-from app.core.migrations import upgrade_database
+from app.settings import BACKEND_DIRECTORY
 from dev.settings import DevSettings
 
 
@@ -40,7 +42,8 @@ async def create_database_if_missing(database_url: str) -> None:
 
 def prepare_database(database_url: str) -> None:
     asyncio.run(create_database_if_missing(database_url))
-    upgrade_database(database_url)
+    config = Config(toml_file=BACKEND_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
+    command.upgrade(config, "head")
 
 
 @contextmanager

@@ -30,6 +30,12 @@ async def acquire_lock(connection: AsyncConnection, lock_name: str) -> None:
     await connection.execute(select(func.pg_advisory_xact_lock(func.hashtext(lock_name))))
 
 
+async def create_ledger_table(connection: AsyncConnection) -> None:
+    await acquire_lock(connection, SCHEMA_NAME)
+    await connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
+    await connection.execute(CreateTable(LEDGER_ENTRIES, if_not_exists=True))
+
+
 class FakeLedger:
     def __init__(self, database_url: str) -> None:
         # Gateways have no shutdown hook, so no connection stays open between calls.
@@ -39,19 +45,14 @@ class FakeLedger:
         self.connection_semaphore = asyncio.Semaphore(MAX_CONNECTION_COUNT)
         self.has_table = False
 
-    async def create_table(self) -> None:
-        async with self.engine.begin() as connection:
-            await acquire_lock(connection, SCHEMA_NAME)
-            await connection.execute(CreateSchema(SCHEMA_NAME, if_not_exists=True))
-            await connection.execute(CreateTable(LEDGER_ENTRIES, if_not_exists=True))
-        self.has_table = True
-
     @asynccontextmanager
     async def begin_transaction(self, account_id: str) -> AsyncIterator[AsyncConnection]:
         """Transactions with the same account_id run one at a time."""
         async with self.connection_semaphore:
             if not self.has_table:
-                await self.create_table()
+                async with self.engine.begin() as connection:
+                    await create_ledger_table(connection)
+                self.has_table = True
             async with self.engine.begin() as connection:
                 await acquire_lock(connection, account_id)
                 yield connection

@@ -12,7 +12,7 @@ from typing import IO
 
 import httpx
 
-from app.core.migrations import BACKEND_DIRECTORY
+from app.settings import BACKEND_DIRECTORY
 
 STARTUP_TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.1

@@ -7,8 +7,7 @@ from alembic import context
 from sqlalchemy import Connection
 
 from app.core.database import Base, create_database_engine
-from app.core.migrations import BACKEND_DIRECTORY
-from app.settings import DatabaseSettings
+from app.settings import BACKEND_DIRECTORY, DatabaseSettings
 
 
 def import_models() -> None:

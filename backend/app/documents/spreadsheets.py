@@ -5,7 +5,7 @@ import codecs
 import csv
 import re
 from collections.abc import Callable, Iterable, Sequence
-from io import StringIO
+from io import BytesIO, StringIO
 from typing import Any
 
 from sqlalchemy import Row, Select
@@ -34,9 +34,10 @@ async def build_csv(
     build_cells: Callable[[Row[*tuple[Any, ...]]], Sequence[object]] = tuple,
 ) -> bytes:
     """Return a file with one line for each row of query. Only BATCH_ROW_COUNT rows are in memory at a time."""
+    output = BytesIO()
     # Without a byte order mark, Excel decodes the file with the system's legacy code page.
-    chunks = [codecs.BOM_UTF8, encode_rows([header])]
+    output.write(codecs.BOM_UTF8 + encode_rows([header]))
     result = await db_session.stream(query.execution_options(yield_per=BATCH_ROW_COUNT))
     async for rows in result.partitions():
-        chunks.append(await asyncio.to_thread(encode_rows, map(build_cells, rows)))
-    return b"".join(chunks)
+        output.write(await asyncio.to_thread(encode_rows, map(build_cells, rows)))
+    return output.getvalue()

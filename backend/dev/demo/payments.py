@@ -15,7 +15,7 @@ from app.payments.deposits import calculate_deposit_cents
 from app.payments.models import Payment, PaymentKind, PaymentMethod, PaymentStatus, Receipt
 from dev.demo.practice import DemoPractice
 from dev.fake_gateway import format_account_id, format_provider_ref
-from dev.fake_ledger import LEDGER_ENTRIES, lock_ledger
+from dev.fake_ledger import LEDGER_ENTRIES, create_ledger_table
 
 CHECKOUT_METHODS = (PaymentMethod.READER, PaymentMethod.IN_PERSON_CARD, PaymentMethod.CASH, PaymentMethod.EXTERNAL)
 CHECKOUT_METHOD_WEIGHTS = (8, 5, 4, 1)
@@ -70,7 +70,7 @@ def build_refund(appointment: Appointment, charge: Payment) -> Payment:
 
 
 async def copy_to_ledger(db_session: AsyncSession, account_id: str, payments: list[Payment]) -> None:
-    await lock_ledger(await db_session.connection())
+    await create_ledger_table(await db_session.connection())
     entries = [
         {
             "id": payment.id,

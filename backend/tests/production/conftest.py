@@ -7,7 +7,7 @@ from pathlib import Path
 import httpx
 import pytest
 
-from app.core.migrations import BACKEND_DIRECTORY
+from app.settings import BACKEND_DIRECTORY
 from dev.databases import create_temporary_database
 from dev.processes import find_free_port, run_python_process, wait_until_healthy
 

@@ -5,7 +5,7 @@ import re
 from dataclasses import dataclass, field
 from urllib.parse import quote, urlencode
 
-from app.core.migrations import BACKEND_DIRECTORY
+from app.settings import BACKEND_DIRECTORY
 
 PLACEHOLDER_PATTERN = re.compile(r"\{(\w+)\}")
 QUERY_METHODS = ("GET", "HEAD", "DELETE")
