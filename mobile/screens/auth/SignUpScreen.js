@@ -39,7 +39,7 @@ const SignUpScreen = () => {
     <AuthLayout
       icon="storefront-outline"
       title="Create a practice"
-      text="Your booking page stays private until you publish it."
+      text="Nothing is public until you publish it."
       control={control}
       label="Create practice"
       isBusy={isSubmitting}

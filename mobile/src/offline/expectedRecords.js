@@ -109,6 +109,7 @@ const buildStatusChange = ({body: {status, cancelReason = null}, previous = NEW_
     ...previous,
     status,
     cancelReason,
+    needsReassignment: previous.needsReassignment && status === 'booked',
     previousStatus: isUndo ? null : previous.status,
     allowedActions: [
       ...ACTIONS_BY_STATUS[status],

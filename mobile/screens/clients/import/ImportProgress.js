@@ -21,7 +21,7 @@ const ImportProgress = ({clientCount}) => (
 );
 
 const styles = StyleSheet.create({
-  track: {height: SPACING.sm, borderRadius: RADIUS.full},
+  track: {height: SPACING.sm, overflow: 'hidden', borderRadius: RADIUS.full},
 });
 
 export default ImportProgress;
