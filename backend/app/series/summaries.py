@@ -68,10 +68,11 @@ def compose_client_summary(
     kind: MessageKind, entries: Sequence[SummaryEntry], client: Client, business: Business
 ) -> EmailContent:
     events = [build_appointment_event(entry.appointment, business, entry.title) for entry in entries]
+    address_rows = [("Where", business.address)] if business.address and kind != MessageKind.CANCELLED else []
     return EmailContent(
         subject=f"Your appointments at {business.name} {OUTCOMES_BY_KIND[kind]}",
         heading=f"These appointments {OUTCOMES_BY_KIND[kind]}, {client.first_name}",
-        details=[build_detail_row(entry, business) for entry in entries],
+        details=[build_detail_row(entry, business) for entry in entries] + address_rows,
         links=build_links(kind, entries[0].appointment, business),
         footnote=business.contact_message,
         sender_name=business.name,

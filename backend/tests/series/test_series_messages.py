@@ -31,6 +31,16 @@ async def test_client_gets_one_email_that_lists_all_visits(context, smtp_server,
     assert get_text_body(message).count("2027, 10:00 AM") == 3
 
 
+async def test_client_email_has_the_address(context, smtp_server, owner, service):
+    await owner.put(f"/businesses/{owner.business['id']}", {"streetAddress": "12 Alder Street"})
+    await create_visits(owner, service)
+
+    await deliver_due_messages(context)
+
+    [message] = smtp_server.list_messages(CLIENT_EMAIL)
+    assert "12 Alder Street" in get_text_body(message)
+
+
 async def test_member_gets_the_list_of_visits(list_subjects, owner, service):
     await create_visits(owner, service)
 
