@@ -5,7 +5,6 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import Enum, Row, Select, Text, Uuid, and_, bindparam, cast, null, or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +13,7 @@ from app.appointments.schemas import AppointmentAction, AppointmentResponse
 from app.appointments.status_rules import is_within_undo_window, list_allowed_actions
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
+from app.core.json_responses import build_json_items
 from app.members.models import Member, MemberStatus
 from app.series.models import AppointmentSeries
 from app.services.models import Service
@@ -44,7 +44,6 @@ JOINED_COLUMNS = (
         Appointment.starts_at > bindparam("current_time"),
     ).label("needs_reassignment"),
 )
-JSON_KEYS_BY_NAME = {name: to_camel(name) for name in AppointmentResponse.model_fields}
 
 
 def select_appointment_rows(current_member: Member, current_time: datetime) -> Select[*tuple[Any, ...]]:
@@ -72,12 +71,11 @@ def list_member_actions(
 def build_appointment_items(
     rows: Sequence[Row[*tuple[Any, ...]]], current_member: Member, current_time: datetime
 ) -> list[dict[str, Any]]:
-    """Return rows as AppointmentResponse serializes them. Constructing the models would double a week's latency."""
-    keys = [JSON_KEYS_BY_NAME.get(name, name) for name in rows[0]._fields] if rows else []
-    items = [dict(zip(keys, row, strict=True)) for row in rows]
-    for item in items:
+    """Return rows as AppointmentResponse serializes them."""
+    items = build_json_items(AppointmentResponse, rows)
+    for item, row in zip(items, rows, strict=True):
         item["allowedActions"] = list_member_actions(
-            current_member, item["status"], item["balanceCents"], item.pop("status_changed_at"), current_time
+            current_member, item["status"], item["balanceCents"], row.status_changed_at, current_time
         )
     return items
 

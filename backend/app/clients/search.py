@@ -12,9 +12,10 @@ from app.clients.models import Client
 from app.clients.responses import select_client_rows
 from app.clients.schemas import ClientCounts, ClientResponse
 from app.clients.visibility import select_linked_client_ids, select_visible_clients
-from app.core.database import force_custom_plans
+from app.core.database import execute_with_custom_plan
 from app.core.errors import AccessDeniedError
-from app.core.pagination import Page, PageRequest, decode_cursor
+from app.core.json_responses import build_json_items
+from app.core.pagination import PageRequest, decode_cursor
 from app.core.text import fold_text
 from app.members.models import Member
 
@@ -70,7 +71,8 @@ async def search_clients(
     current_time: datetime,
     *,
     is_deleted: bool,
-) -> Page[ClientResponse]:
+) -> dict[str, object]:
+    """Return one page, as Page[ClientResponse] serializes it."""
     if is_deleted and not current_member.has_full_access:
         raise AccessDeniedError(f"role={current_member.role} cannot set isDeleted")
     folded_query = fold_text(query)
@@ -81,21 +83,22 @@ async def search_clients(
         func.starts_with(Client.sort_name, folded_query).desc(), *SORT_COLUMNS
     )
 
-    await force_custom_plans(db_session)
-    rows = await db_session.execute(page_query, {"current_time": current_time})
-    return pagination.build_row_page(ClientResponse.model_validate, rows, SORT_COLUMNS)
+    rows = (await execute_with_custom_plan(db_session, page_query.params(current_time=current_time))).all()
+    return {
+        "items": build_json_items(ClientResponse, rows[: pagination.limit]),
+        "nextCursor": pagination.encode_next_cursor(rows, SORT_COLUMNS),
+    }
 
 
 async def count_clients(db_session: AsyncSession, current_member: Member) -> ClientCounts:
     client_count = select_visible_clients(current_member).with_only_columns(func.count())
     # Counting a partial member's links needs no client row.
-    link_count = select(func.count()).select_from(select_linked_client_ids(current_member).subquery())
+    link_count = select(func.count(select_linked_client_ids(current_member).subquery().c.client_id.distinct()))
     count_query = select(
         (client_count if current_member.has_full_access else link_count).scalar_subquery(),
         client_count.where(Client.deleted_at.is_not(None)).scalar_subquery(),
     )
-    await force_custom_plans(db_session)
-    total_count, deleted_count = (await db_session.execute(count_query)).one()
+    total_count, deleted_count = (await execute_with_custom_plan(db_session, count_query)).one()
     return ClientCounts(
         active_count=total_count - deleted_count, deleted_count=deleted_count if current_member.has_full_access else 0
     )

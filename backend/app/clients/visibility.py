@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, literal_column, select, union
+from sqlalchemy import CompoundSelect, Select, Uuid, bindparam, literal_column, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
@@ -15,11 +15,11 @@ BOOKED_CLIENT_IDS = select(Appointment.client_id).where(
     Appointment.member_id == MEMBER_ID, Appointment.status != literal_column("'cancelled'")
 )
 IS_LINKED = IS_ASSIGNED | BOOKED_CLIENT_IDS.where(Appointment.client_id == Client.id).correlate(Client).exists()
-LINKED_CLIENT_IDS = union(BOOKED_CLIENT_IDS, select(Client.id).where(IS_ASSIGNED))
+LINKED_CLIENT_IDS = union_all(BOOKED_CLIENT_IDS, select(Client.id).where(IS_ASSIGNED))
 
 
 def select_linked_client_ids(partial_member: Member) -> CompoundSelect[UUID]:
-    """Select the ids that select_visible_clients would, without reading the business's other clients."""
+    """Select the ids of select_visible_clients, with duplicates, without reading the business's other clients."""
     return LINKED_CLIENT_IDS.params(linked_member_id=partial_member.id)
 
 

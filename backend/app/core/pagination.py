@@ -14,7 +14,7 @@ from sqlalchemy import Result, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from app.core.database import force_custom_plans
+from app.core.database import execute_with_custom_plan
 from app.core.errors import ValidationFailedError
 from app.core.schemas import ApiSchema, Instant, LongText
 
@@ -64,10 +64,8 @@ class PageRequest:
         self, db_session: AsyncSession, query: SelectT, sort_columns: SortColumns, *, is_descending: bool = False
     ) -> Result[*tuple[Any, ...]]:
         """Execute the restricted column query on a table whose row count varies widely between businesses."""
-        await force_custom_plans(db_session)
-        # The connection skips the ORM's per-row processing.
-        connection = await db_session.connection()
-        return await connection.execute(self.restrict_query(query, sort_columns, is_descending=is_descending))
+        page_query = self.restrict_query(query, sort_columns, is_descending=is_descending)
+        return await execute_with_custom_plan(db_session, page_query)
 
     def encode_next_cursor(self, rows: Sequence[Any], sort_columns: SortColumns) -> str | None:
         if len(rows) <= self.limit:

@@ -47,8 +47,6 @@ async def set_alert_visibility(
 ) -> None:
     client = await db_session.get_one(Client, form.client_id)
     form.shows_alerts = shows_alerts
-    # Offline copies detect a changed form by a write to its client.
-    client.version += 1
     await refresh_client_columns(db_session, business, client)
 
 

@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment
-from app.core.database import force_custom_plans
+from app.core.database import execute_with_custom_plan
 from app.members.models import Member
 from app.payments.amounts import calculate_ratio_percent
 from app.payments.models import Payment, PaymentKind, PaymentStatus
@@ -83,13 +83,12 @@ def sum_groups(rows: Sequence[TotalsRow], key_column: str, name_column: str) -> 
 async def build_payment_report(
     db_session: AsyncSession, current_member: Member, period: Period, current_time: datetime
 ) -> PaymentReport:
-    await force_custom_plans(db_session)
     bucket_starts = list_bucket_starts(period)
     # The boundaries come from Python, because PostgreSQL's time zone rules can be outdated.
     bucket_number = func.width_bucket(Payment.created_at, literal(bucket_starts, ARRAY(DateTime(timezone=True))))
     group_columns = (*GROUP_COLUMNS, bucket_number.label("bucket_number"))
     query = select_succeeded_payments(current_member, period.interval).with_only_columns(*TOTAL_COLUMNS, *group_columns)
-    rows = (await db_session.execute(query.group_by(*group_columns))).all()
+    rows = (await execute_with_custom_plan(db_session, query.group_by(*group_columns))).all()
     prior_query = select_succeeded_payments(current_member, get_comparison_interval(period, current_time))
     prior_net_cents = (await db_session.scalars(prior_query.with_only_columns(NET_CENTS))).one()
 

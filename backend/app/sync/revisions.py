@@ -3,21 +3,23 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, cast, func, literal, literal_column, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Text, cast, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
 from app.appointments.visibility import select_visible_appointments
 from app.clients.models import Client
-from app.clients.visibility import select_linked_client_ids
-from app.core.database import force_custom_plans
+from app.clients.visibility import select_linked_client_ids, select_visible_clients
+from app.core.database import execute_with_custom_plan
+from app.intake_forms.models import IntakeForm
 from app.members.models import Member
 from app.soap_notes.models import SoapNote
 from app.soap_notes.visibility import select_visible_notes
 from app.sync.schemas import RevisionsResponse
 
 PARTITIONS = "0123456789abcdef"
+CLIENT_PARTITION = func.left(cast(Client.id, Text), literal_column("1"), type_=Text)
 # Yesterday's notes are often written today.
 LOOKBACK = timedelta(days=2)
 # A device refreshes daily, so seven whole days ahead need eight.
@@ -30,6 +32,8 @@ APPOINTMENTS_REVISION = func.concat_ws(
     type_=Text,
 )
 NOTES_REVISION = func.concat_ws("/", func.sum(SoapNote.version), func.max(SoapNote.updated_at), type_=Text)
+# Forms are append-only, except for shows_alerts.
+FORMS_REVISION = cast(func.array_agg(aggregate_order_by(IntakeForm.shows_alerts, IntakeForm.created_at)), Text)
 
 
 def build_partition_condition(partition: str) -> ColumnElement[bool]:
@@ -37,23 +41,19 @@ def build_partition_condition(partition: str) -> ColumnElement[bool]:
     return Client.id.between(UUID(partition.ljust(32, "0")), UUID(partition.ljust(32, "f")))
 
 
-def extract_partition(client_id: SQLColumnExpression[UUID]) -> ColumnElement[str]:
-    return func.left(cast(client_id, Text), literal_column("1"), type_=Text)
-
-
 async def load_link_checksums(db_session: AsyncSession, member: Member) -> dict[str, int]:
     """Return, by partition, a value that changes when member gains or loses access to a client."""
     client_id = select_linked_client_ids(member).subquery().c.client_id
-    partition = extract_partition(client_id)
-    rows = await db_session.execute(select(partition, func.sum(func.uuid_hash(client_id))).group_by(partition))
-    return {row[0]: row[1] for row in rows}
+    # The high half of the first byte is the first digit, without a conversion of each id to text.
+    partition_index = func.get_byte(func.uuid_send(client_id), 0).bitwise_rshift(4).label("partition_index")
+    query = select(partition_index, func.sum(func.uuid_hash(client_id))).group_by(partition_index)
+    return {PARTITIONS[index]: checksum for index, checksum in await db_session.execute(query)}
 
 
 async def load_partition_revisions(db_session: AsyncSession, current_member: Member) -> dict[str, str]:
     partition = func.unnest(literal(list(PARTITIONS), ARRAY(Text))).column_valued("partition")
-    latest_revision = select(func.max(Client.revision)).where(
-        Client.business_id == current_member.business_id, extract_partition(Client.id) == partition
-    )
+    partition_clients = select_visible_clients(current_member).where(partition == CLIENT_PARTITION)
+    latest_revision = partition_clients.with_only_columns(Client.revision).order_by(Client.revision.desc()).limit(1)
     rows = await db_session.execute(select(partition, latest_revision.scalar_subquery()))
     checksums = {} if current_member.has_full_access else await load_link_checksums(db_session, current_member)
     return {digit: f"{revision or 0}/{checksums.get(digit, 0)}" for digit, revision in rows}
@@ -68,17 +68,14 @@ async def load_revisions(db_session: AsyncSession, current_member: Member, curre
     client_id = upcoming_appointments.with_only_columns(Appointment.client_id).distinct().subquery().c.client_id
     history_revision = appointments.with_only_columns(APPOINTMENTS_REVISION).where(Appointment.client_id == client_id)
     note_revision = notes.with_only_columns(NOTES_REVISION).where(SoapNote.client_id == client_id)
-    form_revision = select(cast(Client.revision, Text)).where(
-        Client.id == client_id, Client.intake_submitted_at.is_not(None)
-    )
+    form_revision = select(FORMS_REVISION).where(IntakeForm.client_id == client_id)
     query = select(
         cast(client_id, Text),
         history_revision.scalar_subquery() + "/" + note_revision.scalar_subquery(),
         form_revision.scalar_subquery(),
     )
 
-    await force_custom_plans(db_session)
-    rows = (await db_session.execute(query)).all()
+    rows = (await execute_with_custom_plan(db_session, query)).all()
     return RevisionsResponse(
         client_partitions=await load_partition_revisions(db_session, current_member),
         upcoming_clients={row[0]: row[1] for row in rows},

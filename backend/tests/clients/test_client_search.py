@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.actors import read_json, sign_up_owner
-from tests.support.factories import create_client
+from tests.support.factories import create_appointment, create_client
 
 
 async def list_first_names(actor, **params):
@@ -35,6 +35,12 @@ async def test_search_reads_a_dialing_prefix(http_client, query):
     await create_client(owner, phone="020 7946 0958")
 
     assert await list_first_names(owner, query=query) == ["Elena"]
+
+
+async def test_list_item_equals_the_detail_response(owner, service):
+    appointment = await create_appointment(owner, service)
+
+    assert await owner.list_items("/clients") == [read_json(await owner.get(f"/clients/{appointment['clientId']}"))]
 
 
 async def test_next_page_continues_after_the_cursor(owner):
