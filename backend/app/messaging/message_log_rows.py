@@ -12,9 +12,31 @@ from app.clients.models import Client
 from app.core.errors import AccessDeniedError, InvalidTransitionError, NotFoundError
 from app.members.models import Member
 from app.messaging.models import ContentFormat, MessageLog, MessageStatus
-from app.messaging.reminders import build_reminder_recipient
+from app.messaging.reminder_recipients import REMINDER_RECIPIENT
 from app.messaging.schemas import MessageLogResponse
 from app.messaging.visibility import select_visible_message_logs
+
+IS_REMINDER = MessageLog.content_format == ContentFormat.REMINDER
+RECIPIENT = case(
+    (IS_REMINDER & (MessageLog.status == MessageStatus.QUEUED), REMINDER_RECIPIENT), else_=MessageLog.recipient
+)
+# A notice that a later change has superseded would announce the wrong time.
+IS_LATEST_NOTICE = MessageLog.content["calendar_sequence"].as_integer() == Appointment.calendar_sequence
+IS_CURRENT = case((IS_REMINDER, REMINDER_RECIPIENT.is_not(None)), else_=func.coalesce(IS_LATEST_NOTICE, True))
+ROW_COLUMNS = (
+    MessageLog.id,
+    MessageLog.appointment_id,
+    MessageLog.channel,
+    MessageLog.kind,
+    MessageLog.status,
+    MessageLog.attempt_count,
+    MessageLog.due_at,
+    MessageLog.sent_at,
+    MessageLog.provider_ref,
+    RECIPIENT.label("recipient"),
+    (MessageLog.content_format == ContentFormat.MEMBER_NOTICE).label("is_for_staff"),
+    ((MessageLog.status == MessageStatus.FAILED) & IS_CURRENT).label("can_resend"),
+)
 
 MessageLogRows = Select[*tuple[Any, ...]]
 
@@ -23,32 +45,12 @@ def select_message_log_rows(
     current_member: Member, current_time: datetime, *, is_sms_available: bool
 ) -> MessageLogRows:
     """Select the fields of MessageLogResponse. A queued reminder that would not be sent is left out."""
-    is_reminder = MessageLog.content_format == ContentFormat.REMINDER
-    reminder_recipient = build_reminder_recipient(current_time, is_sms_available=is_sms_available)
-    recipient = case(
-        (is_reminder & (MessageLog.status == MessageStatus.QUEUED), reminder_recipient), else_=MessageLog.recipient
-    )
-    # A notice that a later change has superseded would announce the wrong time.
-    is_latest_notice = MessageLog.content["calendar_sequence"].as_integer() == Appointment.calendar_sequence
-    is_current = case((is_reminder, reminder_recipient.is_not(None)), else_=func.coalesce(is_latest_notice, True))
     return (
         select_visible_message_logs(current_member)
         .join(Client, Client.id == Appointment.client_id)
-        .where(recipient.is_not(None))
-        .with_only_columns(
-            MessageLog.id,
-            MessageLog.appointment_id,
-            MessageLog.channel,
-            MessageLog.kind,
-            MessageLog.status,
-            MessageLog.attempt_count,
-            MessageLog.due_at,
-            MessageLog.sent_at,
-            MessageLog.provider_ref,
-            recipient.label("recipient"),
-            (MessageLog.content_format == ContentFormat.MEMBER_NOTICE).label("is_for_staff"),
-            ((MessageLog.status == MessageStatus.FAILED) & is_current).label("can_resend"),
-        )
+        .where(RECIPIENT.is_not(None))
+        .with_only_columns(*ROW_COLUMNS)
+        .params(current_time=current_time, is_sms_available=is_sms_available)
     )
 
 

@@ -5,17 +5,14 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, and_, case, delete, literal, select, tuple_
+from sqlalchemy import ColumnElement, delete, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.appointments.models import Appointment, AppointmentStatus
-from app.clients.models import Client
 from app.core.database import assign_columns
 from app.messaging.appointment_content import ReminderContent
 from app.messaging.models import (
-    CONTENT_CLIENT_ID,
     ContentFormat,
-    MessageChannel,
     MessageKind,
     MessageLog,
     MessageStatus,
@@ -78,25 +75,3 @@ async def save_reminder_setting(
         for appointment in appointments:
             db_session.add_all(build_reminders(appointment, added_offsets, current_time))
     return setting
-
-
-def build_reminder_recipient(current_time: datetime, *, is_sms_available: bool) -> ColumnElement[str | None]:
-    """Return the address that a reminder would go to now, or NULL when it must not be sent.
-
-    The query joins MessageLog, Appointment and Client.
-    """
-    is_applicable = and_(
-        Appointment.status == AppointmentStatus.BOOKED,
-        Appointment.starts_at > current_time,
-        Appointment.starts_at == MessageLog.content["starts_at"].as_string().cast(DateTime(timezone=True)),
-        Appointment.client_id == CONTENT_CLIENT_ID,
-        Client.deleted_at.is_(None),
-    )
-    consented_phone = case(
-        (Appointment.booking_sms_opt_in.is_(True), Appointment.booking_phone),
-        (Appointment.booking_sms_opt_in.is_(None) & Client.sms_opt_in, Client.phone),
-    )
-    return case(
-        (and_(is_applicable, MessageLog.channel == MessageChannel.EMAIL, Client.email_opt_in), Client.email),
-        (and_(is_applicable, MessageLog.channel == MessageChannel.SMS, literal(is_sms_available)), consented_phone),
-    )

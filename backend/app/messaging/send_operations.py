@@ -20,7 +20,7 @@ from app.messaging.email_rendering import build_email_message
 from app.messaging.member_messages import compose_member_email, compose_push_body, get_member_title
 from app.messaging.models import ContentFormat, MessageChannel, MessageKind, MessageLog
 from app.messaging.notice_details import PRACTICE_EMAIL, NoticeDetails, load_notice_details
-from app.messaging.reminders import build_reminder_recipient
+from app.messaging.reminder_recipients import REMINDER_RECIPIENT
 from app.messaging.senders import PushPayload
 
 # It does not use the database session, so several can run concurrently.
@@ -88,10 +88,11 @@ class SendOperationBuilder:
     async def build_reminder(self) -> SendOperation | None:
         sms_sender = self.context.adapters.sms_sender
         result = await self.db_session.execute(
-            select(Appointment, build_reminder_recipient(self.current_time, is_sms_available=sms_sender is not None))
+            select(Appointment, REMINDER_RECIPIENT)
             .join_from(MessageLog, Appointment)
             .join(Client, Client.id == Appointment.client_id)
             .where(MessageLog.id == self.message_log.id)
+            .params(current_time=self.current_time, is_sms_available=sms_sender is not None)
         )
         appointment, recipient = result.one()
         if recipient is None:
