@@ -62,7 +62,6 @@ const startTestServers = async initialTime => {
       PUBLIC_URL: serverUrl,
       SMTP_URL: `smtp://${HOST}:${smtpPort}`,
       PUBLIC_RATE_LIMIT: '100000/minute',
-      DATABASE_POOL_SIZE: 5,
       INITIAL_TIME: initialTime,
     },
   });

@@ -12,6 +12,7 @@ import time_machine
 import typer
 import uvicorn
 
+from app.core.context import create_server_context
 from app.main import UVICORN_OPTIONS
 from app.worker import run_worker
 from dev.application import create_dev_app
@@ -26,12 +27,15 @@ async def serve_with_worker(settings: DevSettings) -> None:
     await seed_demo_practice(app.state.context)
     server = uvicorn.Server(uvicorn.Config(app, host=settings.host, port=settings.port, **UVICORN_OPTIONS))
     stop_event = asyncio.Event()
-    worker_task = asyncio.create_task(run_worker(app.state.context, stop_event))
+    # As in production, the worker has its own pool, so that sends take no connections from requests.
+    worker_context = create_server_context(settings, app.state.context.adapters)
+    worker_task = asyncio.create_task(run_worker(worker_context, stop_event))
     try:
         await server.serve()
     finally:
         stop_event.set()
         await worker_task
+        await worker_context.engine.dispose()
 
 
 def run_dev_server(

@@ -19,6 +19,8 @@ from app.messaging.send_operations import SendOperationBuilder
 
 RETRY_DELAYS = (timedelta(minutes=1), timedelta(minutes=5), timedelta(minutes=25))
 SEND_TIMEOUT_SECONDS = 60
+# A send holds a connection. Most messages are emails, and each waits for several SMTP round trips.
+POOL_PERCENT_BY_CHANNEL = {MessageChannel.EMAIL: 60, MessageChannel.SMS: 20, MessageChannel.PUSH: 10}
 NOTICE_KINDS = (MessageKind.CONFIRMED, MessageKind.RESCHEDULED, MessageKind.CANCELLED)
 EARLIER_NOTICE = aliased(MessageLog)
 # Without this order, the retry of a confirmation could arrive after the cancellation.
@@ -89,9 +91,8 @@ async def deliver_next_message(context: ServerContext, channel: MessageChannel) 
     return message_log is not None
 
 
-def calculate_channel_concurrency(pool_size: int) -> int:
-    """A send holds a connection, so each channel gets an equal share of the pool."""
-    return max(pool_size // len(MessageChannel), 1)
+def calculate_channel_concurrency(pool_size: int, channel: MessageChannel) -> int:
+    return max(pool_size * POOL_PERCENT_BY_CHANNEL[channel] // 100, 1)
 
 
 async def drain_channel(context: ServerContext, channel: MessageChannel) -> None:
@@ -101,10 +102,10 @@ async def drain_channel(context: ServerContext, channel: MessageChannel) -> None
 
 async def deliver_due_messages(context: ServerContext, channels: Iterable[MessageChannel] = MessageChannel) -> None:
     """Send every due message of channels. The worker has a job for each, so that a hung gateway delays no other."""
-    concurrency = calculate_channel_concurrency(context.settings.database_pool_size)
     for channel in channels:
         # Polling an idle channel costs one query.
         if await deliver_next_message(context, channel):
+            concurrency = calculate_channel_concurrency(context.settings.database_pool_size, channel)
             await asyncio.gather(*(drain_channel(context, channel) for _ in range(concurrency)))
 
 

@@ -8,7 +8,7 @@ from structlog.testing import capture_logs
 
 from app.messaging.delivery import calculate_channel_concurrency, deliver_due_messages
 from app.messaging.email_content import EmailAttachment, EmailContent
-from app.messaging.models import MessageKind, MessageLog
+from app.messaging.models import MessageChannel, MessageKind, MessageLog
 from app.messaging.outbox import queue_email
 from app.worker import run_worker
 from dev.processes import run_python_process
@@ -208,8 +208,9 @@ async def test_killed_worker_loses_and_repeats_no_message(
     # The child process has the system's clock, on which this instant has passed.
     clock.move_to(datetime(2020, 1, 1, tzinfo=UTC))
     await queue_emails(db_session, 24)
+    concurrency = calculate_channel_concurrency(WORKER_POOL_SIZE, MessageChannel.EMAIL)
     with run_worker_process(context.settings, stalling_smtp_server.url) as process:
-        await wait_until(lambda: stalling_smtp_server.stalled_count >= calculate_channel_concurrency(WORKER_POOL_SIZE))
+        await wait_until(lambda: stalling_smtp_server.stalled_count >= concurrency)
         process.kill()
     # This returns once PostgreSQL has released the locks of the killed process.
     await db_session.execute(select(MessageLog.id).with_for_update())
