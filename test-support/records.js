@@ -109,8 +109,10 @@ const updateStatus = (actor, appointment, status) =>
 
 /** Returns the emails to `recipient` in the mail catcher, oldest first. Each has `subject`, `text` and `html`. */
 const listEmails = async recipient => {
-  const response = await fetch(`${process.env.TEST_MAIL_URL}/api/email`);
-  return JSON.parse(await response.text()).filter(email => email.to[0].address === recipient);
+  // Polling the unfiltered mailbox keeps the mail catcher too busy to accept messages.
+  const query = new URLSearchParams({'to.address': recipient});
+  const response = await fetch(`${process.env.TEST_MAIL_URL}/api/email?${query}`);
+  return JSON.parse(await response.text());
 };
 
 module.exports = {
