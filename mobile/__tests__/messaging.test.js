@@ -82,7 +82,8 @@ describe('activity', () => {
   });
 
   test('opens the appointment, which lists its messages', async () => {
-    await renderApp({actor: await createNotifiedOwner(), path: 'practice/activity'});
+    const adapters = createTestAdapters({createWebSocket: createLiveWebSocket});
+    await renderApp({actor: await createNotifiedOwner(), adapters, path: 'practice/activity'});
 
     await pressButton(/New booking/);
 
