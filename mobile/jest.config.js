@@ -16,6 +16,9 @@ const TRANSFORMED_PACKAGES = [
   'color',
 ];
 
+// These files of those packages are already compiled.
+const COMMONJS_PATTERNS = ['/lib/commonjs/', '\\.cjs$'];
+
 const createProject = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -25,7 +28,9 @@ const createProject = platform => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupTests.js'],
   transform: {...transform, '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
-  transformIgnorePatterns: ['/test-support/', `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // A lookup of a global is slow inside Jest's sandbox, and React uses these for each element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+  transformIgnorePatterns: ['/test-support/', ...COMMONJS_PATTERNS, `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 });
 
 module.exports = {

@@ -17,6 +17,9 @@ setMaxListeners(100);
 // React's development build captures a stack for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 
+// The preset's jest.fn() would record each of the millions of calls from React's scheduler.
+performance.now = Date.now;
+
 configure({asyncUtilTimeout: 20_000});
 
 // The app reads the time only through moment, so this aligns its clock with the test server's.
