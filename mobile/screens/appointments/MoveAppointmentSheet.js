@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {formatSessionTime} from './appointmentTexts';
 import ConflictActions from './ConflictActions';
 import ConflictBanner from './ConflictBanner';
+import {NOTIFY_CLIENT_PROPS} from './notifyClientProps';
 import {useSaveCheckedAppointment} from './useSaveCheckedAppointment';
 import {useSlotCheck} from './useSlotCheck';
 import ListRow from '../../components/ListRow';
@@ -66,13 +67,7 @@ const OpenMoveAppointmentSheet = ({move, onClose}) => {
         {memberId !== appointment.memberId && (
           <ListRow icon="account-switch-outline" title={memberName} subtitle={`Was: ${appointment.memberName}`} />
         )}
-        <SwitchRow
-          icon="email-outline"
-          title="Tell the client"
-          subtitle="By email, if you have their address"
-          value={notifyClient}
-          onChange={setNotifyClient}
-        />
+        <SwitchRow {...NOTIFY_CLIENT_PROPS} value={notifyClient} onChange={setNotifyClient} />
       </RowGroup>
       <ConflictBanner slotCheck={slotCheck} memberName={memberName} startsAt={startsAt} />
     </BottomSheet>

@@ -13,6 +13,7 @@ import {useCancelFollowingVisitsMutation, useGetFollowingVisitsQuery} from '../.
 import {useSnackbar} from '../../../src/hooks/useSnackbar';
 import {useIsOnline} from '../../../src/offline/useIsOnline';
 import {formatCount} from '../../../src/utils/text';
+import {NOTIFY_CLIENT_PROPS} from '../notifyClientProps';
 import SeriesScopeControl from '../SeriesScopeControl';
 import {useLiveQueryArguments} from '../useLiveQueryArguments';
 
@@ -76,13 +77,7 @@ const CancelAppointmentSheet = ({appointment, onChangeStatus, onClose}) => {
       />
       <PrepaymentField choice={prepayment} />
       <RowGroup>
-        <FormSwitchRow
-          control={control}
-          name="notifyClient"
-          icon="email-outline"
-          title="Tell the client"
-          subtitle="By email, if you have their address"
-        />
+        <FormSwitchRow control={control} name="notifyClient" {...NOTIFY_CLIENT_PROPS} />
       </RowGroup>
     </DestructiveSheet>
   );

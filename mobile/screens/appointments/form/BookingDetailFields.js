@@ -8,6 +8,7 @@ import RowGroup from '../../../components/RowGroup';
 import SectionHeading from '../../../components/SectionHeading';
 import SegmentedControl from '../../../components/SegmentedControl';
 import {buildNumberOptions} from '../../../src/utils/options';
+import {NOTIFY_CLIENT_PROPS} from '../notifyClientProps';
 
 const STAFF_SOURCE_OPTIONS = [
   {value: 'phone', label: 'Phone'},
@@ -68,13 +69,7 @@ const BookingDetailFields = ({editor}) => {
       />
       {isClientAffected && (
         <RowGroup>
-          <FormSwitchRow
-            control={control}
-            name="notifyClient"
-            icon="email-outline"
-            title="Tell the client"
-            subtitle="By email, if you have their address"
-          />
+          <FormSwitchRow control={control} name="notifyClient" {...NOTIFY_CLIENT_PROPS} />
         </RowGroup>
       )}
     </>
