@@ -25,7 +25,7 @@ async def load_checkout(db_session: AsyncSession, current_member: Member, appoin
         tax_cents=appointment.tax_cents,
         tax_rate_ppm=appointment.tax_rate_ppm,
         due_cents=0 if appointment.status == AppointmentStatus.CANCELLED else due_cents,
-        refunds_reopen_balance=not any(is_finished_at(appointment, refund.created_at) for refund in refunds),
+        reopening_refund_ids=[refund.id for refund in refunds if not is_finished_at(appointment, refund.created_at)],
         tip_options=[
             TipOption(percent=percent, tip_cents=calculate_percentage(appointment.price_cents, percent))
             for percent in TIP_PERCENTS

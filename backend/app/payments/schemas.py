@@ -70,7 +70,7 @@ class CheckoutResponse(ApiSchema):
     tax_cents: int
     tax_rate_ppm: int
     due_cents: int = Field(description="The balance that no pending charge reserves. Zero once cancelled.")
-    refunds_reopen_balance: bool
+    reopening_refund_ids: list[UUID] = Field(description="The refunds among payments that add to the balance.")
     tip_options: list[TipOption]
     payments: list[PaymentResponse] = Field(description="The appointment's payments, oldest first.")
 

@@ -66,13 +66,14 @@ async def test_completion_keeps_the_balance_that_a_refund_reopened(owner, appoin
     assert await get_balance(owner, appointment) == ("deposit_paid", 3000)
 
 
-async def test_checkout_of_a_completed_visit_counts_an_earlier_refund(owner, appointment, payment):
-    await create_refund(owner, payment, amountCents=3000)
+async def test_checkout_of_a_completed_visit_counts_only_the_earlier_refund(owner, appointment, payment):
+    earlier_refund = await create_refund(owner, payment, amountCents=3000)
     await complete_appointment(owner, appointment)
+    await create_refund(owner, payment, amountCents=1000)
 
     checkout = read_json(await owner.get(f"/appointments/{appointment['id']}/checkout"))
 
-    assert checkout["refundsReopenBalance"] is True
+    assert checkout["reopeningRefundIds"] == [earlier_refund["id"]]
 
 
 async def test_refund_with_a_no_show_does_not_reopen_the_balance(owner, appointment):

@@ -25,6 +25,7 @@ export const listBalanceLines = (appointment, checkout, timeZone) => [
   {label: 'Discount', amountCents: -checkout.discountCents},
   {label: `Tax (${formatTaxRate(checkout.taxRatePpm)})`, amountCents: checkout.taxCents},
   ...checkout.payments
-    .filter(payment => payment.status === 'succeeded' && (checkout.refundsReopenBalance || !isRefund(payment)))
+    .filter(payment => payment.status === 'succeeded')
+    .filter(payment => !isRefund(payment) || checkout.reopeningRefundIds.includes(payment.id))
     .map(payment => buildPaymentLine(payment, timeZone)),
 ];

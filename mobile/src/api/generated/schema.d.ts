@@ -2457,8 +2457,11 @@ export interface components {
              * @description The balance that no pending charge reserves. Zero once cancelled.
              */
             dueCents: number;
-            /** Refundsreopenbalance */
-            refundsReopenBalance: boolean;
+            /**
+             * Reopeningrefundids
+             * @description The refunds among payments that add to the balance.
+             */
+            reopeningRefundIds: string[];
             /** Tipoptions */
             tipOptions: components["schemas"]["TipOption"][];
             /**
