@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {fillField, pressButton, pressRole} from './support/interactions';
 import {renderApp} from './support/renderApp';
@@ -101,6 +101,18 @@ describe('activity', () => {
 
     const notification = {id: expect.any(String), title: 'New booking', body: 'Jordan Park · Thu, Jun 10, 10:00 AM'};
     await waitFor(() => expect(adapters.notifications.showNotification.mock.calls).toEqual([[notification]]));
+  });
+
+  test('a press on a system notification closes an open sheet', async () => {
+    const {adapters} = await renderApp({actor: await signUpOwner()});
+    const [handlePress] = adapters.notifications.subscribeToPresses.mock.lastCall;
+    await pressButton(/choose a date/);
+    await screen.findByText('Go to date');
+
+    await act(async () => handlePress('summary'));
+
+    await screen.findByText('No activity yet');
+    expect(screen.queryByText('Go to date')).not.toBeOnTheScreen();
   });
 
   test('asks for permission only when the user turns notifications on', async () => {

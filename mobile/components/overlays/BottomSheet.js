@@ -60,7 +60,7 @@ const BottomSheet = ({isOpen, onClose, ...panelProps}) => {
     return null;
   }
   return (
-    <Overlay>
+    <Overlay onClose={onClose}>
       <Modal visible onDismiss={handleDismiss} style={styles.modal} contentContainerStyle={[styles.container, {width}]}>
         <SheetPanel onClose={onClose} {...panelProps} />
       </Modal>

@@ -33,7 +33,7 @@ const ConfirmDialog = ({
     return null;
   }
   return (
-    <Overlay>
+    <Overlay onClose={onClose}>
       <Dialog visible onDismiss={onClose} style={styles.dialog}>
         <ScrollView role="alertdialog" aria-label={title} style={{maxHeight}} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="titleLarge">
