@@ -82,6 +82,10 @@ test('import', async ({page}) => {
   await chooseFile(page, 'PK\x03\x04');
   await captureScreen(page.getByText('not a CSV file'), 'import-file');
 
+  await chooseFile(page, Buffer.from('Name,Email\nRenée Muñoz,renee@example.com\nZoë Lee,zoe@example.com', 'latin1'));
+  await captureScreen(page.getByText('Are these spelled right?'), 'import-encoding');
+  await clickButton(page, 'No, choose another file');
+
   await chooseFile(page, IMPORT_LINES.join('\n'));
   await captureScreen(page.getByText('Check the columns'), 'import-columns');
 

@@ -140,6 +140,18 @@ test('imports two of three rows and lists the failed one', async () => {
   expect(await owner.listItems('/clients')).toMatchObject([{firstName: 'Ana'}, {firstName: 'Cara'}]);
 });
 
+test('imports a Windows-1252 file once its letters are confirmed', async () => {
+  const owner = await signUpOwner();
+  await openImportFile(owner, Buffer.from('Name,Email\nRenée Lee,renee@example.com', 'latin1'));
+
+  await pressButton('Yes, continue');
+  await pressButton('Preview import');
+  await pressButton('Import 1 client');
+
+  await screen.findByText('1 client imported');
+  expect(await owner.listItems('/clients')).toMatchObject([{firstName: 'Renée'}]);
+});
+
 test('shows progress while the import runs', async () => {
   await startImportWithFault('hang');
 

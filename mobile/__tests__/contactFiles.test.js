@@ -99,6 +99,15 @@ test('decodes UTF-8 with a single accent among English text', async () => {
   expect(rows).toMatchObject([{firstName: 'José'}]);
 });
 
+test.each([
+  ['Mac Roman', buildPickedFile('Name,Email\nRen\x8ee Lee,renee@example.com', 'latin1'), ['RenŽe']],
+  ['Windows-1250', buildPickedFile('Name,Email\nMicha\xb3 Lis,michal@example.com', 'latin1'), ['Micha³']],
+  ['UTF-8', buildPickedFile('Name,Email\nMichał Lis,michal@example.com'), []],
+  ['ASCII', buildPickedFile('Name,Email\nAna Silva,ana@example.com'), []],
+])('lists the uncertain words of a file in %s', async (_, file, expectedWords) => {
+  expect((await readContactFile(file)).uncertainWords).toEqual(expectedWords);
+});
+
 test('counts blank lines and line breaks in cells in the line number', async () => {
   const rows = await readRows(['Name,Notes', 'Ana,"Runner.', 'Likes quiet."', '', 'Ben,']);
 

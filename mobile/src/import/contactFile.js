@@ -17,6 +17,8 @@ const SUPPORTED_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'I
 const BINARY_PATTERN = /^%PDF|\0.?\0/;
 // A Cyrillic, Greek or Hebrew word in a legacy code page, read as Windows-1252.
 const MISREAD_WORD_PATTERN = /[À-ÿ]{5}/;
+const NON_ASCII_PATTERN = /[^ -~]/;
+const MAX_UNCERTAIN_WORD_COUNT = 6;
 
 const checkByteCount = byteCount => {
   if (byteCount > MAX_BYTE_COUNT) {
@@ -28,13 +30,20 @@ const decodeText = bytes => {
   const matchNames = listEncodingMatches(bytes).map(match => match.name);
   const encoding = SUPPORTED_ENCODINGS.find(name => matchNames.includes(name));
   try {
-    return new TextDecoder(encoding, {fatal: true}).decode(bytes);
+    const decoder = new TextDecoder(encoding, {fatal: true});
+    return {text: decoder.decode(bytes), isUnicode: decoder.encoding.startsWith('utf')};
   } catch {
     throw new ImportFileError('encoding');
   }
 };
 
-/** Returns the table in a file from `filePicker`, or rejects with an ImportFileError. */
+const listNonAsciiWords = text =>
+  [...new Set(text.split(/[\s,;"]+/).filter(word => NON_ASCII_PATTERN.test(word)))].slice(0, MAX_UNCERTAIN_WORD_COUNT);
+
+/**
+ * Returns the table in a file from `filePicker`, or rejects with an ImportFileError. Every legacy code page is valid
+ * Windows-1252, so the table has `uncertainWords` for the user to check.
+ */
 export const readContactFile = async file => {
   checkByteCount(file.byteCount);
   const bytes = await file.readBytes();
@@ -44,7 +53,7 @@ export const readContactFile = async file => {
     throw new ImportFileError('spreadsheet');
   }
 
-  const text = decodeText(bytes);
+  const {text, isUnicode} = decodeText(bytes);
   if (/^\s*BEGIN:VCARD/i.test(text)) {
     throw new ImportFileError('vcard');
   }
@@ -62,5 +71,5 @@ export const readContactFile = async file => {
   if (table.rows.length > MAX_ROW_COUNT) {
     throw new ImportFileError('too_many_rows');
   }
-  return table;
+  return {...table, uncertainWords: isUnicode ? [] : listNonAsciiWords(text)};
 };
