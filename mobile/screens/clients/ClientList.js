@@ -6,6 +6,8 @@ import SkeletonList from '../../components/SkeletonList';
 
 // How far past the viewport rows are rendered, in points. In a search, each keystroke replaces all of them.
 const DRAW_DISTANCES = {browsing: 250, searching: 20};
+// FlashList also renders the rows in its recycle pool again when the data changes.
+const RECYCLE_POOL_SIZE = 1;
 
 /** Returns the first letter without its accent, or "#" for a character that has no case. */
 const getInitialLetter = client => {
@@ -27,6 +29,7 @@ const ClientList = ({clientsQuery, isSearching, header, emptyState}) => (
             renderRow={renderClient}
             header={!isSearching && header}
             drawDistance={isSearching ? DRAW_DISTANCES.searching : DRAW_DISTANCES.browsing}
+            maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
             keyboardDismissMode="on-drag"
             onRefresh={clientsQuery.refetch}
             onEndReached={clientsQuery.loadNextPage}
