@@ -17,7 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // These files of those packages are already compiled.
-const COMMONJS_PATTERNS = ['/lib/commonjs/', '\\.cjs$'];
+const COMMONJS_PATTERNS = ['/react-native-(paper|screens|svg)/lib/commonjs/', '\\.cjs$'];
 
 const createProject = platform => ({
   displayName: platform,
@@ -29,8 +29,12 @@ const createProject = platform => ({
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupTests.js'],
   transform: {...transform, '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
   // A lookup of a global is slow inside Jest's sandbox, and React uses these for each element.
-  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
-  transformIgnorePatterns: ['/test-support/', ...COMMONJS_PATTERNS, `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object'],
+  transformIgnorePatterns: [
+    '/test-support/',
+    ...COMMONJS_PATTERNS,
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  ],
 });
 
 module.exports = {
