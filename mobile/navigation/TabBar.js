@@ -1,6 +1,6 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getTabName, listRoutes} from './routeRegistry';
 import AppIcon from '../components/AppIcon';
@@ -40,30 +40,28 @@ const TabButton = memo(({tabRoute, isInRail, isSelected, navigation}) => {
   );
 });
 
-/** A side rail on a wide window. Otherwise a bottom bar, which gives way to a detail screen's primary action. */
-const TabBar = ({state, navigation, insets}) => {
+/** A side rail on a wide window, and otherwise a bottom bar. */
+const TabBar = ({selectedRoute, navigation}) => {
   const styles = useThemedStyles(createStyles);
   const isWide = useIsWideLayout();
-  const tabRoutes = listRoutes('tab');
-  const focusedScreenName = getFocusedRouteNameFromRoute(state.routes[state.index]);
-  const isHidden = !isWide && focusedScreenName && focusedScreenName !== tabRoutes[state.index].name;
+  const insets = useSafeAreaInsets();
   const barStyle = isWide
     ? [styles.rail, {paddingTop: insets.top}]
     : [styles.bottomBar, {paddingBottom: insets.bottom}];
 
   return (
-    <View role="tablist" style={[barStyle, isHidden && styles.hidden]}>
+    <View role="tablist" style={barStyle}>
       {isWide && (
         <View style={styles.railMark}>
           <BrandMark size={40} />
         </View>
       )}
-      {tabRoutes.map((tabRoute, index) => (
+      {listRoutes('tab').map(tabRoute => (
         <TabButton
           key={tabRoute.name}
           tabRoute={tabRoute}
           isInRail={isWide}
-          isSelected={index === state.index}
+          isSelected={tabRoute === selectedRoute}
           navigation={navigation}
         />
       ))}
@@ -81,7 +79,6 @@ const createStyles = colors =>
       borderRightColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    hidden: {display: 'none'},
     railMark: {alignItems: 'center', paddingVertical: SPACING.page},
     bottomBar: {
       flexDirection: 'row',
@@ -95,4 +92,4 @@ const createStyles = colors =>
     selectedRailTab: {backgroundColor: colors.primaryContainer},
   });
 
-export default TabBar;
+export default memo(TabBar);

@@ -8,13 +8,17 @@ import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 
 const Tab = createBottomTabNavigator();
 
-const renderTabBar = tabBarProps => <TabBar {...tabBarProps} />;
+const TAB_OPTIONS = {headerShown: false, tabBarPosition: 'left'};
+
+const renderRail = ({state, navigation}) => (
+  <TabBar selectedRoute={listRoutes('tab')[state.index]} navigation={navigation} />
+);
+
+const renderNothing = () => null;
 
 const TabNavigator = () => (
   <>
-    <Tab.Navigator
-      tabBar={renderTabBar}
-      screenOptions={{headerShown: false, tabBarPosition: useIsWideLayout() ? 'left' : 'bottom'}}>
+    <Tab.Navigator tabBar={useIsWideLayout() ? renderRail : renderNothing} screenOptions={TAB_OPTIONS}>
       {listRoutes('tab').map(tabRoute => (
         <Tab.Screen key={tabRoute.name} name={getTabName(tabRoute)}>
           {() => <TabStack tabRoute={tabRoute} />}

@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {listRoutes} from './routeRegistry';
 import SplitView from './SplitView';
 import {STACK_OPTIONS} from './stackOptions';
+import TabBar from './TabBar';
 import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 
 const Stack = createStackNavigator();
@@ -20,15 +21,28 @@ const extendRouter = stackRouter => ({
 const renderSplitView = ({state, descriptors}) => <SplitView routes={state.routes} descriptors={descriptors} />;
 
 /** A tab's first screen, and every detail screen. */
-const TabStack = ({tabRoute}) => (
-  <Stack.Navigator
-    screenOptions={STACK_OPTIONS}
-    UNSTABLE_router={extendRouter}
-    layout={useIsWideLayout() ? renderSplitView : undefined}>
-    {[tabRoute, ...listRoutes('detail')].map(({name, component}) => (
-      <Stack.Screen key={name} name={name} component={component} />
-    ))}
-  </Stack.Navigator>
-);
+const TabStack = ({tabRoute}) => {
+  const isWide = useIsWideLayout();
+
+  // The bottom bar is part of the first screen, so a detail screen slides over it and nothing is resized.
+  const renderFirstScreen = ({children, navigation}) => (
+    <>
+      {children}
+      {!isWide && <TabBar selectedRoute={tabRoute} navigation={navigation} />}
+    </>
+  );
+
+  return (
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      UNSTABLE_router={extendRouter}
+      layout={isWide ? renderSplitView : undefined}>
+      <Stack.Screen name={tabRoute.name} component={tabRoute.component} layout={renderFirstScreen} />
+      {listRoutes('detail').map(({name, component}) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+};
 
 export default TabStack;
