@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -20,4 +21,4 @@ const styles = StyleSheet.create({
   tile: {width: TILE_SIZE, height: TILE_SIZE, borderRadius: 10, alignItems: 'center', justifyContent: 'center'},
 });
 
-export default IconTile;
+export default memo(IconTile);

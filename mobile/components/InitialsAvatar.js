@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import AppText from './AppText';
@@ -19,4 +20,4 @@ const styles = StyleSheet.create({
   avatar: {alignItems: 'center', justifyContent: 'center'},
 });
 
-export default InitialsAvatar;
+export default memo(InitialsAvatar);

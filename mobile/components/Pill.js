@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 
@@ -23,4 +24,4 @@ const styles = StyleSheet.create({
   pill: {paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill},
 });
 
-export default Pill;
+export default memo(Pill);

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import AppointmentTile from './AppointmentTile';
@@ -72,4 +73,4 @@ const createStyles = colors =>
     closed: {borderWidth: 0, backgroundColor: colors.surfaceVariant},
   });
 
-export default RosterCell;
+export default memo(RosterCell);

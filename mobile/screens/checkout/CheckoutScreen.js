@@ -27,7 +27,7 @@ const CheckoutScreen = ({route}) => {
   const accountQuery = useGetPaymentAccountQuery();
 
   const renderFallback = fallback => (
-    <ScreenLayout header={<ScreenHeader variant="modal" title="Checkout" />}>
+    <ScreenLayout header={<ScreenHeader variant="modal" title="Checkout" />} hasInputs={false}>
       {isOnline ? fallback : OFFLINE_STATE}
     </ScreenLayout>
   );

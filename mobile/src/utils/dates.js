@@ -32,11 +32,15 @@ export const getMinuteOfDay = (instant, timeZone) => {
 export const addMinutes = (instant, minuteCount) =>
   new Date(new Date(instant).getTime() + minuteCount * MS_PER_MINUTE).toISOString();
 
-/** Returns the instant at which the clock in `timeZone` reads `minuteOfDay` (0 to 1440) on `localDate`. */
-export const resolveLocalTime = (localDate, minuteOfDay, timeZone) => {
+/** Returns the epoch milliseconds at which the clock in `timeZone` reads `minuteOfDay` (0 to 1440) on `localDate`. */
+export const resolveLocalTimeMs = (localDate, minuteOfDay, timeZone) => {
   const clockReadingMs = Date.parse(localDate) + minuteOfDay * MS_PER_MINUTE;
-  return addMinutes(clockReadingMs, moment.tz.zone(timeZone).parse(clockReadingMs));
+  return clockReadingMs + moment.tz.zone(timeZone).parse(clockReadingMs) * MS_PER_MINUTE;
 };
+
+/** Like resolveLocalTimeMs, as an instant. */
+export const resolveLocalTime = (localDate, minuteOfDay, timeZone) =>
+  new Date(resolveLocalTimeMs(localDate, minuteOfDay, timeZone)).toISOString();
 
 export const addDays = (localDate, dayCount) =>
   formatUtcDate(new Date(Date.parse(localDate) + dayCount * MINUTES_PER_DAY * MS_PER_MINUTE));

@@ -1,5 +1,5 @@
 import {isOverlapping, parseInterval, subtractIntervals} from './intervals';
-import {getWeekday, MINUTES_PER_DAY, resolveLocalTime} from '../../../src/utils/dates';
+import {getWeekday, MINUTES_PER_DAY, resolveLocalTimeMs} from '../../../src/utils/dates';
 import {getMemberRules, listDayRules} from '../../availability/workHours';
 
 /**
@@ -28,7 +28,7 @@ export const listCalendarMembers = (members, appointments) => {
 
 /** @returns {DaySchedule[]} One for each of `members`. */
 export const buildDaySchedules = ({members, appointments, timeOff, availability, timeZone}, localDate) => {
-  const resolveMinute = minuteOfDay => Date.parse(resolveLocalTime(localDate, minuteOfDay, timeZone));
+  const resolveMinute = minuteOfDay => resolveLocalTimeMs(localDate, minuteOfDay, timeZone);
   const resolveRange = ({startMin, endMin}) => ({startMs: resolveMinute(startMin), endMs: resolveMinute(endMin)});
   const dayInterval = resolveRange({startMin: 0, endMin: MINUTES_PER_DAY});
   const weekday = getWeekday(localDate);
@@ -46,7 +46,7 @@ export const buildDaySchedules = ({members, appointments, timeOff, availability,
       dayInterval,
       appointments: dayAppointments
         .filter(isInSchedule)
-        .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt)),
+        .sort((left, right) => parseInterval(left).startMs - parseInterval(right).startMs),
       timeOff: memberTimeOff,
       openIntervals: subtractIntervals([dayInterval], [...offHours, ...memberTimeOff.map(parseInterval)]),
     };

@@ -1,6 +1,11 @@
 // An interval is `{startMs, endMs}` in epoch milliseconds, and excludes its end.
+import {weakMapMemoize} from '@reduxjs/toolkit';
 
-export const parseInterval = ({startsAt, endsAt}) => ({startMs: Date.parse(startsAt), endMs: Date.parse(endsAt)});
+// Each change of day reads the interval of every record in the week.
+export const parseInterval = weakMapMemoize(({startsAt, endsAt}) => ({
+  startMs: Date.parse(startsAt),
+  endMs: Date.parse(endsAt),
+}));
 
 export const formatInstant = epochMs => new Date(epochMs).toISOString();
 
