@@ -3,7 +3,7 @@ const {expect, test} = require('@playwright/test');
 const {createPractice, signUpOwner} = require('../../test-support/records');
 const {clickButton, openApp} = require('../support/app');
 
-test('scrolling the client list loads the next page', async ({page}) => {
+const openLongClientList = async page => {
   const owner = await signUpOwner();
   const rows = Array.from({length: 60}, (_, index) => ({
     firstName: `Guest ${100 + index}`,
@@ -12,6 +12,20 @@ test('scrolling the client list loads the next page', async ({page}) => {
   await owner.post('/clients/import', {rows, duplicateStrategy: 'skip'});
   await openApp(page, {actor: owner, path: 'clients'});
   await page.getByText('60 clients').hover();
+};
+
+test('a search in a scrolled client list shows its first match', async ({page}) => {
+  await openLongClientList(page);
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByText('Guest 125')).toBeInViewport();
+
+  await page.getByLabel('Search clients').fill('guest');
+
+  await expect(page.getByText('Guest 100')).toBeInViewport();
+});
+
+test('scrolling the client list loads the next page', async ({page}) => {
+  await openLongClientList(page);
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

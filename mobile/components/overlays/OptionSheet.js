@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
+import {useScrollReset} from '../../src/hooks/useScrollReset';
 import {SPACING} from '../../src/theme/scales';
 import ChoiceRow from '../ChoiceRow';
 import EmptyState from '../EmptyState';
@@ -11,12 +12,14 @@ const MAX_OPTIONS_WITHOUT_SEARCH = 20;
 
 const SearchableOptions = ({options, renderOption}) => {
   const [query, setQuery] = useState('');
+  const listRef = useScrollReset(query);
   const matchingOptions = options.filter(({label}) => label.toLowerCase().includes(query.trim().toLowerCase()));
 
   return (
     <View style={styles.searchableOptions}>
       <SearchField label="Search" value={query} onChangeText={setQuery} />
       <FlatList
+        ref={listRef}
         data={matchingOptions}
         keyExtractor={option => String(option.value)}
         renderItem={({item}) => renderOption(item)}

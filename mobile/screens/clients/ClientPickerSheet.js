@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import BottomSheet from '../../components/overlays/BottomSheet';
 import QueryContent from '../../components/QueryContent';
 import SearchField from '../../components/SearchField';
+import {useScrollReset} from '../../src/hooks/useScrollReset';
 import {useSession} from '../../src/hooks/useSession';
 import {SPACING} from '../../src/theme/scales';
 
@@ -17,6 +18,7 @@ const ClientSearch = ({onSelect, onAdd}) => {
   const {business} = useSession();
   const [searchText, setSearchText] = useState('');
   const clientsQuery = useClientSearchQuery(searchText);
+  const listRef = useScrollReset(searchText);
   const query = searchText.trim();
 
   const renderClient = ({item: client}) => (
@@ -45,6 +47,7 @@ const ClientSearch = ({onSelect, onAdd}) => {
       <QueryContent queries={[clientsQuery]}>
         {clients => (
           <FlatList
+            ref={listRef}
             data={clients}
             renderItem={renderClient}
             keyboardShouldPersistTaps="handled"

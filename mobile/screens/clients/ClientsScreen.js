@@ -98,7 +98,7 @@ const ClientsScreen = ({navigation}) => {
       isScrollable={false}>
       <ClientList
         clientsQuery={clientsQuery}
-        isSearching={isSearching}
+        searchText={searchText}
         header={listHeader}
         emptyState={hasNoClients && emptyState}
       />

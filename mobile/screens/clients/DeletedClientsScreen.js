@@ -21,7 +21,7 @@ const DeletedClientsScreen = () => {
       isScrollable={false}>
       <ClientList
         clientsQuery={clientsQuery}
-        isSearching={searchText.trim() !== ''}
+        searchText={searchText}
         emptyState={
           <EmptyState
             icon="delete-restore"

@@ -107,7 +107,7 @@ const NotesScreen = ({navigation}) => {
             <EmptyState {...EMPTY_STATES[status]} />
           ) : (
             <GroupedList
-              key={status}
+              key={`${status}/${memberId}`}
               items={sessions}
               getGroupTitle={getGroupTitle}
               renderRow={renderSession}
