@@ -5,7 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import LinkButton from './LinkButton';
-import {HideSnackbarContext, SnackbarContext} from '../src/hooks/useSnackbar';
+import {useRegistration} from '../src/hooks/useRegistration';
+import {HideSnackbarContext, RaiseSnackbarContext, SnackbarContext} from '../src/hooks/useSnackbar';
 import {RADIUS, SIZE, SPACING} from '../src/theme/scales';
 import {useThemedStyles} from '../src/theme/useThemedStyles';
 
@@ -13,11 +14,13 @@ const DURATION_MS = 5000;
 const DURATION_WITH_ACTION_MS = 8000;
 // Clears the tab bar and a screen's primary action.
 const BOTTOM_OFFSET = 88;
+const RAISED_BOTTOM_OFFSET = BOTTOM_OFFSET + SIZE.floatingButton;
 
-const Snackbar = ({message, onDismiss}) => {
+const Snackbar = ({message, isRaised, onDismiss}) => {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const {text, action} = message;
+  const bottom = insets.bottom + (isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message.text);
@@ -31,7 +34,7 @@ const Snackbar = ({message, onDismiss}) => {
   };
 
   return (
-    <KeyboardStickyView pointerEvents="box-none" style={[styles.container, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
+    <KeyboardStickyView pointerEvents="box-none" style={[styles.container, {bottom}]}>
       <View role="status" style={styles.snackbar}>
         <AppText color="inverseOnSurface" style={styles.text}>
           {text}
@@ -45,13 +48,16 @@ const Snackbar = ({message, onDismiss}) => {
 /** Provides `useSnackbar`, and renders the snackbar above `children`. */
 const SnackbarProvider = ({children}) => {
   const [message, setMessage] = useState(null);
+  const [isRaised, raiseSnackbar] = useRegistration();
   const showSnackbar = useCallback((text, action) => setMessage({text, action}), []);
   const hideSnackbar = useCallback(() => setMessage(null), []);
 
   return (
     <SnackbarContext value={showSnackbar}>
-      <HideSnackbarContext value={hideSnackbar}>{children}</HideSnackbarContext>
-      {message && <Snackbar message={message} onDismiss={hideSnackbar} />}
+      <HideSnackbarContext value={hideSnackbar}>
+        <RaiseSnackbarContext value={raiseSnackbar}>{children}</RaiseSnackbarContext>
+      </HideSnackbarContext>
+      {message && <Snackbar message={message} isRaised={isRaised} onDismiss={hideSnackbar} />}
     </SnackbarContext>
   );
 };

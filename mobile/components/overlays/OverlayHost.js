@@ -1,18 +1,12 @@
-import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 
 import {OverlayContext} from './overlayContext';
+import {useRegistration} from '../../src/hooks/useRegistration';
 
 /** Renders each Overlay above `children`. Screen readers skip `children` while one is open. */
 const OverlayHost = ({children}) => {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const isCovered = overlayCount > 0;
-
-  const registerOverlay = useCallback(() => {
-    setOverlayCount(count => count + 1);
-    return () => setOverlayCount(count => count - 1);
-  }, []);
+  const [isCovered, registerOverlay] = useRegistration();
 
   return (
     <OverlayContext value={registerOverlay}>

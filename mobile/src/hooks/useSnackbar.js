@@ -6,3 +6,6 @@ export const SnackbarContext = createContext(null);
 export const useSnackbar = () => useContext(SnackbarContext);
 
 export const HideSnackbarContext = createContext(null);
+
+/** Holds `raiseSnackbar()`, which keeps the snackbar above a floating button until its result is called. */
+export const RaiseSnackbarContext = createContext(null);
