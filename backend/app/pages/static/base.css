@@ -95,6 +95,9 @@ textarea {
   color: inherit;
   font: inherit;
 }
+::placeholder {
+  color: var(--on-surface-muted);
+}
 button,
 fieldset,
 legend {

@@ -39,9 +39,6 @@
   background: none;
   font-size: 1rem;
 }
-.search ::placeholder {
-  color: var(--on-surface-muted);
-}
 .search .button {
   min-height: 44px;
   padding-inline: 16px;
