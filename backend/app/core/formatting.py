@@ -1,5 +1,6 @@
 """Formats times, amounts, names and phone numbers for pages, messages and documents."""
 
+import re
 from datetime import date, datetime
 from decimal import Decimal
 
@@ -35,7 +36,9 @@ def convert_to_major_units(amount_cents: int, currency: str) -> Decimal:
 
 def format_amount(amount_cents: int, currency: str) -> str:
     """Return amount_cents, an integer in the minor unit of currency, as "$80.00"."""
-    return format_currency(convert_to_major_units(amount_cents, currency), currency, locale=DISPLAY_LOCALE)
+    text = format_currency(convert_to_major_units(amount_cents, currency), currency, locale=DISPLAY_LOCALE)
+    # Babel omits CLDR's space between an alphabetic symbol and the digits.
+    return re.sub(r"(?<=[A-Za-z])(?=\d)", " ", text)
 
 
 def format_phone(e164_phone: str, country_code: str) -> str:

@@ -9,7 +9,7 @@ from app.payments.deposits import calculate_deposit_cents
 
 @pytest.mark.parametrize(
     ("price_cents", "currency", "expected_text"),
-    [(8000, "USD", "$16.00"), (8000, "JPY", "¥1,600"), (25_000, "KWD", "KWD5.000")],
+    [(8000, "USD", "$16.00"), (8000, "JPY", "¥1,600"), (25_000, "KWD", "KWD 5.000")],
 )
 def test_default_deposit_is_20_percent_in_any_minor_unit(price_cents, currency, expected_text):
     deposit_text = format_amount(calculate_deposit_cents(price_cents, None), currency)
