@@ -7,7 +7,7 @@
 // A 401 ends the session, and the request can succeed in the member's next one.
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-const DEFAULT_ERROR_TEXT = 'Something went wrong on our side. Please try again.';
+const DEFAULT_ERROR_TEXT = 'Something went wrong. Please try again.';
 
 const ERROR_TEXT_BY_CODE = {
   access_denied: 'Your role doesn’t have access to this. Ask the practice owner if you need it.',
