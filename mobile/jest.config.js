@@ -41,7 +41,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/__tests__/support/globalSetup.js',
   globalTeardown: '<rootDir>/__tests__/support/globalTeardown.js',
-  // A test spends much of its time waiting for the server, so two cores get two workers.
-  maxWorkers: Math.min(os.availableParallelism(), 3),
+  // A test spends much of its time waiting for the server, so two cores get three workers.
+  maxWorkers: Math.min(os.availableParallelism() + 1, 3),
   testTimeout: 120_000,
 };
