@@ -14,7 +14,7 @@ from app.payments.deposits import calculate_deposit_cents
 def test_default_deposit_is_20_percent_in_any_minor_unit(price_cents, currency, expected_text):
     deposit_text = format_amount(calculate_deposit_cents(price_cents, None), currency)
 
-    assert "".join(deposit_text.split()) == expected_text
+    assert deposit_text == expected_text
 
 
 def test_deposit_is_capped_at_the_price():
