@@ -73,6 +73,8 @@ const exitGuard = {
 export const createBrowserAdapters = serverUrl => ({
   serverUrl,
   basePath: import.meta.env.BASE_URL,
+  // A browser detaches a screen with `display: none`. FlashList then measures each row as empty, and mounts them all.
+  detachInactiveScreens: false,
   secureStorage: wrapWebStorage(localStorage),
   preferenceStorage: wrapWebStorage(localStorage),
   // A browser has no keychain to protect an encryption key, so client data is never written to its disk.

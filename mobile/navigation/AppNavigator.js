@@ -36,7 +36,7 @@ const AppNavigator = () => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const modalOptions = createModalOptions(useIsWideLayout(), theme.colors);
-  const {basePath} = useAdapters();
+  const {basePath, detachInactiveScreens} = useAdapters();
   const linking = useMemo(() => createLinking(basePath), [basePath]);
   const {isRestored, token, memberId, member} = useSession();
   const sessionQuery = useGetSessionQuery(undefined, {skip: !token});
@@ -48,7 +48,10 @@ const AppNavigator = () => {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={{enabled: false}}>
       {/* "lastUnhandled" opens, after sign-in, a link that arrived while signed out. */}
-      <Stack.Navigator screenOptions={STACK_OPTIONS} UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
+      <Stack.Navigator
+        detachInactiveScreens={detachInactiveScreens}
+        screenOptions={STACK_OPTIONS}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
         {member ? (
           <Stack.Group navigationKey={memberId}>
             <Stack.Screen name="Tabs" component={TabNavigator} layout={renderSessionBoundary} />
