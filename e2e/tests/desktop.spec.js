@@ -49,6 +49,26 @@ test('the keyboard operates the side rail', async ({page}) => {
   await expect(page).toHaveURL(/\/app\/notes$/);
 });
 
+test('the Tab key skips a covered tab', async ({page}) => {
+  await openDemo(page, 'calendar');
+  await page.getByRole('tab', {name: 'Clients'}).click();
+  await page.getByRole('tab', {name: 'Practice'}).focus();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', {name: 'Import'})).toBeFocused();
+});
+
+test('the Tab key enters an open sheet', async ({page}) => {
+  await openDemo(page, 'calendar');
+  await clickButton(page, /choose a date/);
+  await page.getByText('Go to date').waitFor();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', {name: 'Close modal'})).toBeFocused();
+});
+
 test('exporting clients downloads a file', async ({page}) => {
   await openDemo(page, 'clients');
 

@@ -11,7 +11,7 @@ const SwitchRow = ({value, onChange, ...rowProps}) => (
     hasChevron={false}
     onPress={() => onChange(!value)}
     trailing={
-      <View aria-hidden style={styles.indicator}>
+      <View aria-hidden inert style={styles.indicator}>
         <Switch value={value} />
       </View>
     }

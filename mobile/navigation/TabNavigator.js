@@ -1,4 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useNavigationState} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
 
 import {getTabName, listRoutes} from './routeRegistry';
 import TabBar from './TabBar';
@@ -16,12 +18,22 @@ const renderRail = ({state, navigation}) => (
 
 const renderNothing = () => null;
 
+// In a browser, the Tab key would otherwise reach the controls of a covered tab.
+const TabScene = ({tabRoute}) => {
+  const isSelected = useNavigationState(({routes, index}) => routes[index].name === getTabName(tabRoute));
+  return (
+    <View inert={!isSelected} style={StyleSheet.absoluteFill}>
+      <TabStack tabRoute={tabRoute} />
+    </View>
+  );
+};
+
 const TabNavigator = () => (
   <>
     <Tab.Navigator tabBar={useIsWideLayout() ? renderRail : renderNothing} screenOptions={TAB_OPTIONS}>
       {listRoutes('tab').map(tabRoute => (
         <Tab.Screen key={tabRoute.name} name={getTabName(tabRoute)}>
-          {() => <TabStack tabRoute={tabRoute} />}
+          {() => <TabScene tabRoute={tabRoute} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

@@ -4,7 +4,7 @@ import {Portal} from 'react-native-paper';
 import {OverlayContext} from './overlayContext';
 import {useRegistration} from '../../src/hooks/useRegistration';
 
-/** Renders each Overlay above `children`. Screen readers skip `children` while one is open. */
+/** Renders each Overlay above `children`. Screen readers and the Tab key skip `children` while one is open. */
 const OverlayHost = ({children}) => {
   const [isCovered, registerOverlay] = useRegistration();
 
@@ -13,6 +13,7 @@ const OverlayHost = ({children}) => {
       <Portal.Host>
         <View
           collapsable={false}
+          inert={isCovered}
           accessibilityElementsHidden={isCovered}
           importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
           style={styles.content}>
