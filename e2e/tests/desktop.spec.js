@@ -39,6 +39,23 @@ test('choosing another client in the list replaces the open one', async ({page})
   await expect(page.getByText('Choose a client')).toBeVisible();
 });
 
+for (const width of [390, 1024]) {
+  test(`the note list keeps its scroll position under a note, at width ${width}`, async ({page}) => {
+    await page.setViewportSize({width, height: 768});
+    await openDemo(page, 'notes');
+    await page.getByRole('radio', {name: 'Signed'}).click();
+    await page.getByText('Sat, Jan 9').hover();
+    await page.mouse.wheel(0, 900);
+    await expect(page.getByText('Wed, Jan 6')).toBeInViewport();
+
+    await page.mouse.click(250, 400);
+    await page.getByText('Signed by').waitFor();
+    await clickButton(page, 'Back');
+
+    await expect(page.getByText('Wed, Jan 6')).toBeInViewport();
+  });
+}
+
 test('the keyboard operates the side rail', async ({page}) => {
   await openDemo(page, 'clients');
   await page.getByRole('tab', {name: 'Clients'}).focus();

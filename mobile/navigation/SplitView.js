@@ -20,6 +20,13 @@ const EMPTY_DETAIL_BY_TAB = {
   Practice: {icon: 'tune-variant', title: 'Choose a setting', text: 'Services, staff, hours and the rest open here.'},
 };
 
+// Under `display: 'none'`, FlashList would measure each row as empty and lose its scroll position.
+const Pane = ({isCovered, style, children}) => (
+  <View collapsable={false} aria-hidden={isCovered} inert={isCovered} style={[style, isCovered && styles.covered]}>
+    {children}
+  </View>
+);
+
 /** Shows a tab's stack as two panes: its first screen, and its top detail screen. */
 const SplitView = ({routes, descriptors}) => {
   const [firstRoute, ...detailRoutes] = routes;
@@ -31,11 +38,11 @@ const SplitView = ({routes, descriptors}) => {
 
   return (
     <View style={styles.container}>
-      <View style={[emptyDetail ? styles.list : styles.flexible, isFullWidth && styles.covered]}>
+      <Pane isCovered={isFullWidth} style={emptyDetail ? styles.list : styles.flexible}>
         <DetailParamsContext value={detailRoutes[0]?.params}>
           {descriptors[firstRoute.key].render()}
         </DetailParamsContext>
-      </View>
+      </Pane>
       {(hasDetail || emptyDetail) && !isFullWidth && <Divider />}
       {!hasDetail && emptyDetail && (
         <View style={styles.flexible}>
@@ -43,14 +50,12 @@ const SplitView = ({routes, descriptors}) => {
         </View>
       )}
       {detailRoutes.map((route, index) => (
-        <View
+        <Pane
           key={route.key}
-          style={[
-            emptyDetail || isFullWidth ? styles.flexible : styles.panel,
-            index < detailRoutes.length - 1 && styles.covered,
-          ]}>
+          isCovered={index < detailRoutes.length - 1}
+          style={emptyDetail || isFullWidth ? styles.flexible : styles.panel}>
           {descriptors[route.key].render()}
-        </View>
+        </Pane>
       ))}
     </View>
   );
@@ -61,7 +66,7 @@ const styles = StyleSheet.create({
   flexible: {flex: 1, overflow: 'hidden'},
   list: {width: LIST_WIDTH},
   panel: {width: PANEL_WIDTH},
-  covered: {display: 'none'},
+  covered: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, opacity: 0, pointerEvents: 'none'},
 });
 
 export default SplitView;

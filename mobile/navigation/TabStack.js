@@ -4,6 +4,7 @@ import {listRoutes} from './routeRegistry';
 import SplitView from './SplitView';
 import {STACK_OPTIONS} from './stackOptions';
 import TabBar from './TabBar';
+import {useAdapters} from '../src/adapters/adaptersContext';
 import {useIsWideLayout} from '../src/hooks/useIsWideLayout';
 
 const Stack = createStackNavigator();
@@ -22,6 +23,7 @@ const renderSplitView = ({state, descriptors}) => <SplitView routes={state.route
 
 /** A tab's first screen, and every detail screen. */
 const TabStack = ({tabRoute}) => {
+  const {detachInactiveScreens} = useAdapters();
   const isWide = useIsWideLayout();
 
   // The bottom bar is part of the first screen, so a detail screen slides over it and nothing is resized.
@@ -34,6 +36,7 @@ const TabStack = ({tabRoute}) => {
 
   return (
     <Stack.Navigator
+      detachInactiveScreens={detachInactiveScreens}
       screenOptions={STACK_OPTIONS}
       UNSTABLE_router={extendRouter}
       layout={isWide ? renderSplitView : undefined}>

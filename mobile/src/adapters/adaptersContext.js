@@ -22,7 +22,7 @@ import {createContext, useContext} from 'react';
  * @typedef {object} Adapters
  * @property {string} serverUrl
  * @property {string} [basePath] The URL path under which a browser shows the app.
- * @property {boolean} [detachInactiveScreens] Whether the screens under a modal are detached.
+ * @property {boolean} [detachInactiveScreens] Whether a stack detaches its covered screens.
  * @property {KeyValueStorage} secureStorage Holds the session token and encryption keys.
  * @property {KeyValueStorage} preferenceStorage
  * @property {KeyValueStorage & {getAllKeys: () => Promise<string[]>}} offlineStorage Holds the cache and the queue.
