@@ -17,7 +17,7 @@ const SUPPORTED_ENCODINGS = ['UTF-16LE', 'UTF-16BE', 'UTF-8', 'windows-1252', 'I
 const BINARY_PATTERN = /^%PDF|\0.?\0/;
 // A Cyrillic, Greek or Hebrew word in a legacy code page, read as Windows-1252.
 const MISREAD_WORD_PATTERN = /[À-ÿ]{5}/;
-const NON_ASCII_PATTERN = /[^ -~]/;
+const NON_ASCII_PATTERN = /[\u0080-\uFFFF]/;
 const MAX_UNCERTAIN_WORD_COUNT = 6;
 
 const checkByteCount = byteCount => {
