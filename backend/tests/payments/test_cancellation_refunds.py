@@ -66,7 +66,7 @@ async def test_failed_refund_appears_in_the_owners_activity(owner):
 async def test_failed_refund_is_emailed_to_the_owner(mailbox, owner):
     bodies = await mailbox.list_bodies(owner.member["email"])
 
-    assert "$80.00 is still owed to Elena Ruiz." in "\n".join(bodies)
+    assert "\n".join(bodies).count("$80.00 is still owed to Elena Ruiz.") == 1
 
 
 async def test_owner_is_told_to_return_cash_after_a_customers_cancellation(owner, appointment):
