@@ -17,7 +17,7 @@ setMaxListeners(100);
 // React's development build captures a stack for each element, and Jest's limit of 100 frames makes that slow.
 Error.stackTraceLimit = 10;
 
-// The preset's jest.fn() would record each of the millions of calls from React's scheduler.
+// The preset's jest.fn() would record every call from React's scheduler.
 performance.now = Date.now;
 
 configure({asyncUtilTimeout: 20_000});
